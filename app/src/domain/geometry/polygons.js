@@ -1,0 +1,65 @@
+/** Returns the polygons of a GeoJSON Polygon or MultiPolygon, each as `[exterior, ...holes]`. */
+export function getPolygons(geometry) {
+  return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
+}
+
+/** Wraps polygons in the simplest GeoJSON geometry that holds them. */
+export function createGeometry(polygons) {
+  return polygons.length === 1
+    ? { type: 'Polygon', coordinates: polygons[0] }
+    : { type: 'MultiPolygon', coordinates: polygons };
+}
+
+/** Returns `[west, south, east, north]` of a Polygon or MultiPolygon. */
+export function computeBoundingBox(geometry) {
+  const bbox = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const polygon of getPolygons(geometry)) {
+    const exterior = polygon[0];
+    for (let index = 0; index < exterior.length; index += 1) {
+      const lon = exterior[index][0];
+      const lat = exterior[index][1];
+      if (lon < bbox[0]) bbox[0] = lon;
+      if (lat < bbox[1]) bbox[1] = lat;
+      if (lon > bbox[2]) bbox[2] = lon;
+      if (lat > bbox[3]) bbox[3] = lat;
+    }
+  }
+  return bbox;
+}
+
+/** Returns the bounding box around all `boxes`, or null when there are none. */
+export function mergeBoundingBoxes(boxes) {
+  if (boxes.length === 0) return null;
+  return boxes.reduce((merged, box) => [
+    Math.min(merged[0], box[0]),
+    Math.min(merged[1], box[1]),
+    Math.max(merged[2], box[2]),
+    Math.max(merged[3], box[3]),
+  ]);
+}
+
+export function isInBoundingBox(bbox, { lat, lon }) {
+  return lon >= bbox[0] && lat >= bbox[1] && lon <= bbox[2] && lat <= bbox[3];
+}
+
+/** Even-odd test of the point (x, y) against a ring of `[x, y]` vertices, closed or not. */
+export function isInRing(ring, x, y) {
+  let isInside = false;
+  let previous = ring[ring.length - 1];
+  for (let index = 0; index < ring.length; index += 1) {
+    const current = ring[index];
+    if (current[1] > y !== previous[1] > y) {
+      const fraction = (y - current[1]) / (previous[1] - current[1]);
+      if (x < current[0] + fraction * (previous[0] - current[0])) isInside = !isInside;
+    }
+    previous = current;
+  }
+  return isInside;
+}
+
+/** Tells whether a position lies inside a Polygon or MultiPolygon and outside its holes. */
+export function containsPosition(geometry, { lat, lon }) {
+  return getPolygons(geometry).some((rings) =>
+    rings.every((ring, index) => isInRing(ring, lon, lat) === (index === 0)),
+  );
+}

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { createRepository } from './createRepository';
+
+export const LANGUAGES = ['en', 'de', 'fr'];
+export const MAX_LOOK_AHEAD_S = 10;
+
+export const settingsSchema = z.object({
+  id: z.string(),
+  units: z.enum(['metric', 'imperial']),
+  language: z.enum(LANGUAGES),
+  smoothing: z.enum(['low', 'med', 'high']),
+  lookAheadS: z.number().min(0).max(MAX_LOOK_AHEAD_S),
+  theme: z.enum(['system', 'day', 'night']),
+});
+
+export const createSettingsRepository = (recordStore) =>
+  createRepository({ recordStore, collection: 'settings', schema: settingsSchema });
