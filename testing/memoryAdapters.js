@@ -1,4 +1,5 @@
 import { createRecordStore } from '@drawbar/app/src/storage/createRecordStore';
+import { createMemoryAuthClient } from './memoryAuthClient';
 import { createSimulatedClock } from './simulatedClock';
 
 /** AsyncStorage in memory. Set `beforeWrite` to a function that throws to make writes fail. */
@@ -125,6 +126,7 @@ export function createMemoryAdapters(overrides = {}) {
     network: createMemoryNetwork(),
     appState: createEventSource(),
     errorSource: createEventSource(),
+    authClient: createMemoryAuthClient(),
     location: createMemoryLocation(),
     keepAwake: createCallRecorder('setActive'),
     orientation: createCallRecorder('lockLandscape', 'unlock'),

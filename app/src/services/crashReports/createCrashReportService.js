@@ -1,0 +1,73 @@
+import { createStore } from 'zustand/vanilla';
+import { getTimestamp } from '../../domain/time/getTimestamp';
+import { createCrashReportQueue } from './createCrashReportQueue';
+import { redactError } from './redactError';
+
+/** Reports unhandled errors. A fatal one switches the sections off and sets `fatalReport`. */
+export function createCrashReportService(dependencies) {
+  const { clock, config, control, createId, errorSource, fields, implementRegistry } = dependencies;
+  const store = createStore(() => ({ fatalReport: null }));
+  const queue = createCrashReportQueue(dependencies);
+  const reportedSignatures = new Set();
+  let unsubscribe = null;
+
+  function createReport({ error, kind, isFatal }) {
+    const fieldNames = fields.store.getState().fields.map((field) => field.name);
+    return {
+      id: createId(),
+      kind,
+      isFatal,
+      ...redactError(error, fieldNames),
+      appVersion: config.appVersion,
+      platform: config.platform,
+      occurredAt: getTimestamp(clock),
+    };
+  }
+
+  // An error in a timer repeats on every tick and would displace all other reports.
+  function queueOnce(report) {
+    const signature = `${report.name}\n${report.message}\n${report.stack}`;
+    if (reportedSignatures.has(signature)) return;
+    reportedSignatures.add(signature);
+    queue.addReport(report);
+  }
+
+  function switchSectionsOff() {
+    // The control loop may be what has failed, so the implements are also commanded directly.
+    for (const switchOff of [
+      () => control.shutDown(),
+      () => implementRegistry.commandAllSectionsOff(),
+    ]) {
+      try {
+        switchOff();
+      } catch (error) {
+        queueOnce(createReport({ error, kind: 'exception', isFatal: true }));
+      }
+    }
+  }
+
+  /** `kind` is `exception`, `rejection` or `render`. */
+  function reportError({ error, kind, isFatal }) {
+    const isFirstFatalError = isFatal && !store.getState().fatalReport;
+    if (isFirstFatalError) switchSectionsOff();
+    const report = createReport({ error, kind, isFatal });
+    queueOnce(report);
+    if (isFirstFatalError) store.setState({ fatalReport: report });
+  }
+
+  return {
+    store,
+    reportError,
+    clearFatalReport: () => store.setState({ fatalReport: null }),
+
+    async load() {
+      unsubscribe = errorSource.subscribe(reportError);
+      queue.start();
+    },
+
+    dispose() {
+      unsubscribe?.();
+      queue.stop();
+    },
+  };
+}
