@@ -1,0 +1,16 @@
+export { default as common } from './common.json';
+export { default as connect } from './connect.json';
+export { default as diagnostics } from './diagnostics.json';
+export { default as export } from './export.json';
+export { default as fields } from './fields.json';
+export { default as guidance } from './guidance.json';
+export { default as implements } from './implements.json';
+export { default as import } from './import.json';
+export { default as license } from './license.json';
+export { default as map } from './map.json';
+export { default as offlineMaps } from './offlineMaps.json';
+export { default as recovery } from './recovery.json';
+export { default as run } from './run.json';
+export { default as settings } from './settings.json';
+export { default as tasks } from './tasks.json';
+export { default as virtualTerminal } from './virtualTerminal.json';

@@ -1,0 +1,46 @@
+/** Colors of what is drawn over imagery; they are the same by day and night. */
+export const mapColors = {
+  boundary: '#FFB020',
+  boundaryFill: 'rgba(255, 176, 32, 0.16)',
+  selected: '#FFFFFF',
+  selectedFill: 'rgba(255, 255, 255, 0.28)',
+  line: '#FFFFFF',
+  secondaryLine: 'rgba(255, 255, 255, 0.5)',
+  referenceLine: '#FF7AD9',
+  invalid: '#FF5A4D',
+  marker: '#1650C8',
+  alarm: '#D02B20',
+  outline: '#FFFFFF',
+  labelBackground: 'rgba(7, 15, 31, 0.78)',
+  label: '#FFFFFF',
+  nightScrim: 'rgba(4, 9, 20, 0.5)',
+  ground: { day: '#5E6B66', night: '#1A2430' },
+  gridLine: { day: '#74817B', night: '#33404F' },
+  machine: {
+    body: '#1650C8',
+    bodyShade: '#0B1F44',
+    roof: '#FFFFFF',
+    tire: '#14181F',
+    tank: '#F3F6FB',
+    sectionOn: '#2BE06B',
+    sectionOff: '#8791A3',
+    sectionOverride: '#FF4438',
+  },
+  /** One color per coverage layer, in order. */
+  coverage: ['#38B6FF', '#C58BFF', '#FFE14D', '#FF8A5B', '#3FE0C5', '#FF7AB6'],
+  /** One pass, two passes, three or more. */
+  passCount: ['#38B6FF', '#FFD23F', '#FF4438'],
+  /** Lowest to highest rate (Viridis), which stays ordered for color-blind readers. */
+  rateScale: [
+    '#FDE725',
+    '#B5DE2B',
+    '#6ECE58',
+    '#35B779',
+    '#1F9E89',
+    '#26828E',
+    '#31688E',
+    '#3E4989',
+    '#482878',
+  ],
+  zeroRate: '#D9DEE7',
+};
