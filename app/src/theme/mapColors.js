@@ -26,8 +26,6 @@ export const mapColors = {
     sectionOff: '#8791A3',
     sectionOverride: '#FF4438',
   },
-  /** One color per coverage layer, in order. */
-  coverage: ['#38B6FF', '#C58BFF', '#FFE14D', '#FF8A5B', '#3FE0C5', '#FF7AB6'],
   /** One pass, two passes, three or more. */
   passCount: ['#38B6FF', '#FFD23F', '#FF4438'],
   /** Lowest to highest rate (Viridis), which stays ordered for color-blind readers. */

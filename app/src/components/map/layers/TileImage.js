@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { TILE_SIZE_PX } from '../../../domain/geometry/webMercator';
+import { useMapPlane } from '../mapContext';
+
+/**
+ * Stretches an image over a geographic bounding box. It is placed by a transform, because layout
+ * rounds to whole pixels and would open seams. `overlapPx` hides the seams of opaque tiles.
+ */
+export const TileImage = memo(function TileImage({
+  west,
+  south,
+  east,
+  north,
+  uri,
+  headers,
+  opacity = 1,
+  overlapPx = 0,
+  cachePolicy = 'none',
+  onError,
+  testID,
+}) {
+  const { plane } = useMapPlane();
+  const [left, right] = [plane.toPixelX(west), plane.toPixelX(east)];
+  const [top, bottom] = [plane.toPixelY(north), plane.toPixelY(south)];
+  const transform = [
+    { translateX: (left + right) / 2 },
+    { translateY: (top + bottom) / 2 },
+    { scaleX: (right - left + overlapPx) / TILE_SIZE_PX },
+    { scaleY: (bottom - top + overlapPx) / TILE_SIZE_PX },
+  ];
+  return (
+    <Image
+      accessible={false}
+      cachePolicy={cachePolicy}
+      contentFit="fill"
+      source={{ uri, headers }}
+      style={[styles.image, { opacity, transform }]}
+      testID={testID}
+      onError={onError}
+    />
+  );
+});
+
+/** Converts a bounding box to the props of `TileImage`, which are primitives so that it memoizes. */
+export function getEdgeProps([west, south, east, north]) {
+  return { west, south, east, north };
+}
+
+const styles = StyleSheet.create({
+  image: {
+    position: 'absolute',
+    left: -TILE_SIZE_PX / 2,
+    top: -TILE_SIZE_PX / 2,
+    width: TILE_SIZE_PX,
+    height: TILE_SIZE_PX,
+  },
+});

@@ -1,0 +1,35 @@
+import lineclip from 'lineclip';
+import simplify from 'simplify-js';
+
+const SIMPLIFY_TOLERANCE_PX = 0.5;
+
+function projectCoordinates(coordinates, plane) {
+  return coordinates.map(([lon, lat]) => [plane.toPixelX(lon), plane.toPixelY(lat)]);
+}
+
+function simplifyPath(path) {
+  return simplify(
+    path.map(([x, y]) => ({ x, y })),
+    SIMPLIFY_TOLERANCE_PX,
+  );
+}
+
+/** Returns the parts of a GeoJSON line that lie in `region`, as simplified `{x, y}` paths. */
+export function projectLine(coordinates, plane, region) {
+  if (coordinates.length < 2) return [];
+  return lineclip
+    .polyline(coordinates, region.bbox)
+    .map((part) => simplifyPath(projectCoordinates(part, plane)));
+}
+
+/** Returns a GeoJSON ring cut to `region`, as a simplified `{x, y}` path; empty if it is outside. */
+export function projectRing(ring, plane, region) {
+  return simplifyPath(projectCoordinates(lineclip.polygon(ring, region.bbox), plane));
+}
+
+/** Tells whether two bounding boxes share any ground. */
+export function intersectsBbox(first, second) {
+  return (
+    first[0] <= second[2] && first[2] >= second[0] && first[1] <= second[3] && first[3] >= second[1]
+  );
+}
