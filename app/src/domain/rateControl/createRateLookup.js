@@ -29,7 +29,8 @@ function createGridLookup({
 
 function computeBucketIndex(value, minimum, maximum, bucketCount) {
   const index = Math.floor(((value - minimum) / (maximum - minimum)) * bucketCount);
-  return index >= bucketCount ? bucketCount - 1 : index > 0 ? index : 0;
+  if (index >= bucketCount) return bucketCount - 1;
+  return index > 0 ? index : 0;
 }
 
 /** Returns, for each band of latitude, the end points of the edges that reach into it. */

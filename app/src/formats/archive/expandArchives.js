@@ -1,0 +1,73 @@
+import { AppError } from '../../domain/AppError';
+import { getDirectory, getFileName, hasExtension } from './filePaths';
+import { openZip } from './openZip';
+
+const BYTES_PER_MB = 1024 * 1024;
+const MAX_ZIP_DEPTH = 3;
+
+export const MAX_IMPORT_MB = 50;
+export const MAX_EXPANDED_MB = 250;
+
+function isMacMetadata({ path }) {
+  return getFileName(path).startsWith('._') || /(^|\/)__MACOSX\//i.test(path);
+}
+
+/** Whether `file` is the main file of an ISO-XML set. */
+export function isTaskDataFile({ path }) {
+  return getFileName(path).toUpperCase() === 'TASKDATA.XML';
+}
+
+function checkSize(code, sizeBytes, limitMb) {
+  if (sizeBytes <= limitMb * BYTES_PER_MB) return;
+  const sizeMb = Math.ceil(sizeBytes / BYTES_PER_MB);
+  throw new AppError(code, `Size ${sizeMb} MB exceeds the limit of ${limitMb} MB`, {
+    sizeMb,
+    limitMb,
+  });
+}
+
+/**
+ * Replaces each zip among `pickedFiles` (`{path, sizeBytes, readBytes()}`) with its contents, at
+ * `<zip path>/<entry path>`, and leaves out macOS metadata. Rejects an import that is too large.
+ */
+export async function expandArchives(pickedFiles, { slicer, issueLog }) {
+  checkSize(
+    'import.tooLarge',
+    pickedFiles.reduce((sum, file) => sum + file.sizeBytes, 0),
+    MAX_IMPORT_MB,
+  );
+  let expandedBytes = 0;
+
+  async function expandFiles(listedFiles, pathPrefix, depth) {
+    const files = listedFiles
+      .map((file) => ({
+        path: pathPrefix + file.path.replace(/\\/g, '/'),
+        readBytes: file.readBytes,
+      }))
+      .filter((file) => !isMacMetadata(file));
+    // A zip beside TASKDATA.XML is an attachment or a copy of that set.
+    const setDirectories = new Set(
+      files.filter(isTaskDataFile).map(({ path }) => getDirectory(path)),
+    );
+
+    let expandedFiles = files.filter((file) => !hasExtension(file.path, '.zip'));
+    for (const file of files.filter(({ path }) => hasExtension(path, '.zip'))) {
+      if (depth === MAX_ZIP_DEPTH || setDirectories.has(getDirectory(file.path))) {
+        expandedFiles.push(file);
+        continue;
+      }
+      const zip = await issueLog
+        .forFile(file.path)
+        .attempt(async () => openZip(await file.readBytes(slicer)));
+      if (!zip) continue;
+      expandedBytes += zip.expandedBytes;
+      checkSize('import.expandsTooLarge', expandedBytes, MAX_EXPANDED_MB);
+      expandedFiles = expandedFiles.concat(
+        await expandFiles(zip.files, `${file.path}/`, depth + 1),
+      );
+    }
+    return expandedFiles;
+  }
+
+  return expandFiles(pickedFiles, '', 0);
+}
