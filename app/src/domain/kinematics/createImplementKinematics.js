@@ -1,0 +1,77 @@
+import {
+  computeAngleDifferenceDeg,
+  computeHeadingDeg,
+  normalizeHeadingDeg,
+  toRadians,
+} from '../geometry/angles';
+import { createLocalProjection, offsetPosition } from '../geometry/localProjection';
+
+/** A drawbar meets the tractor's rear wheels at about this angle. */
+const MAX_ARTICULATION_DEG = 80;
+
+function computeMountedPose(pose, { x, y }) {
+  const yawRateRadPerS = toRadians(pose.yawRateDegPerS);
+  return {
+    hitch: offsetPosition(pose, pose.headingDeg, -x, -y),
+    headingDeg: pose.headingDeg,
+    forwardMps: pose.speedMps + yawRateRadPerS * y,
+    rightMps: -yawRateRadPerS * x,
+    yawRateRadPerS,
+  };
+}
+
+/** The axle cannot slide sideways, so it moves along the line from itself to the new hitch. */
+function computeArticulationDeg(previousPose, mountedPose, hitchToAxleM) {
+  const { eastM, northM } = createLocalProjection(previousPose.hitch).toLocal(mountedPose.hitch);
+  if (Math.hypot(eastM, northM) > hitchToAxleM) return 0;
+  const previousHeadingRad = toRadians(previousPose.headingDeg);
+  const headingDeg = computeHeadingDeg(
+    eastM + hitchToAxleM * Math.sin(previousHeadingRad),
+    northM + hitchToAxleM * Math.cos(previousHeadingRad),
+  );
+  const articulationDeg = computeAngleDifferenceDeg(headingDeg, mountedPose.headingDeg);
+  return Math.max(-MAX_ARTICULATION_DEG, Math.min(MAX_ARTICULATION_DEG, articulationDeg));
+}
+
+function computeTrailedPose(mountedPose, articulationDeg, hitchToAxleM) {
+  const sine = Math.sin(toRadians(articulationDeg));
+  const cosine = Math.cos(toRadians(articulationDeg));
+  const rightMps = mountedPose.forwardMps * sine + mountedPose.rightMps * cosine;
+  return {
+    hitch: mountedPose.hitch,
+    headingDeg: normalizeHeadingDeg(mountedPose.headingDeg - articulationDeg),
+    forwardMps: mountedPose.forwardMps * cosine - mountedPose.rightMps * sine,
+    rightMps,
+    yawRateRadPerS: rightMps / hitchToAxleM,
+  };
+}
+
+/**
+ * Follows one implement. `updatePose(tractorPose, implement)` returns its hitch position, its
+ * heading, the hitch's velocity along the implement's own axes and its clockwise yaw rate. A
+ * trailed implement is assumed to be in line at first and after a jump of the position.
+ */
+export function createImplementKinematics() {
+  let previousPose = null;
+
+  return {
+    updatePose(tractorPose, { mounting, hitchToAntenna, hitchToAxleM }) {
+      let pose = computeMountedPose(tractorPose, hitchToAntenna);
+      if (mounting === 'trailed' && hitchToAxleM > 0) {
+        const articulationDeg = previousPose
+          ? computeArticulationDeg(previousPose, pose, hitchToAxleM)
+          : 0;
+        pose = computeTrailedPose(pose, articulationDeg, hitchToAxleM);
+      }
+      previousPose = pose;
+      return pose;
+    },
+  };
+}
+
+/** Returns where the implement's point (xM, yM) will be after `delayS` at its present velocity. */
+export function projectImplementPoint(pose, xM, yM, delayS) {
+  const forwardM = xM + (pose.forwardMps - pose.yawRateRadPerS * yM) * delayS;
+  const rightM = yM + (pose.rightMps + pose.yawRateRadPerS * xM) * delayS;
+  return offsetPosition(pose.hitch, pose.headingDeg, forwardM, rightM);
+}

@@ -1,0 +1,33 @@
+import { projectImplementPoint } from '../kinematics/createImplementKinematics';
+
+/** Returns the indexes of the sections through which the product leaves the implement. */
+export function listProductSectionIndexes(implement, product) {
+  return implement.sections
+    .filter((section) => product.boomIndexes.includes(section.boomIndex))
+    .map((section) => section.index);
+}
+
+/** Returns the centre `{xM, yM}` of the product's booms, or its own offset if it has none. */
+export function computeApplicationCentre(implement, product) {
+  const sections = listProductSectionIndexes(implement, product).map(
+    (index) => implement.sections[index],
+  );
+  if (sections.length === 0) return { xM: product.offsetXM ?? 0, yM: 0 };
+  const leftM = Math.min(...sections.map(({ offsetM, widthM }) => offsetM - widthM / 2));
+  const rightM = Math.max(...sections.map(({ offsetM, widthM }) => offsetM + widthM / 2));
+  const xM = sections.reduce((sum, { offsetXM }) => sum + offsetXM, 0) / sections.length;
+  return { xM, yM: (leftM + rightM) / 2 };
+}
+
+/**
+ * Returns `{target, source}`: the prescription's rate at `centre` projected over `latencyS`, else
+ * the default rate, else nulls.
+ */
+export function resolveTargetRate({ implementPose, centre, latencyS, rateLookup, defaultRate }) {
+  if (rateLookup && implementPose) {
+    const { lat, lon } = projectImplementPoint(implementPose, centre.xM, centre.yM, latencyS);
+    const mapRate = rateLookup.getRate(lat, lon);
+    if (mapRate !== null) return { target: mapRate, source: 'map' };
+  }
+  return { target: defaultRate, source: defaultRate === null ? null : 'default' };
+}

@@ -1,0 +1,80 @@
+import { SectionOverride } from '../../domain/sectionControl/createRowController';
+import { isImplementControllable } from '../tasks/taskSetup';
+import { createImplementController, createImplementState } from './createImplementController';
+
+/** Keeps one implement controller for each controllable implement, and the operator's overrides. */
+export function createControllerSet({ implementRegistry }) {
+  const statesById = new Map();
+  let controllers = [];
+  let knownImplementList = null;
+  let knownSession = null;
+
+  function getState({ id, sections }) {
+    if (statesById.get(id)?.overrides.length !== sections.length) {
+      statesById.set(id, createImplementState(sections.length));
+    }
+    return statesById.get(id);
+  }
+
+  function findOrCreateController(implement, session) {
+    return (
+      controllers.find(
+        (controller) => controller.implement === implement && controller.session === session,
+      ) ??
+      createImplementController({
+        implement,
+        state: getState(implement),
+        session,
+        implementRegistry,
+      })
+    );
+  }
+
+  function changeOverride(implementId, index, selectOverride) {
+    const overrides = statesById.get(implementId)?.overrides;
+    if (overrides) overrides[index] = selectOverride(overrides[index]);
+  }
+
+  return {
+    /** Returns the controllers; only those of `task`'s implements take part in its `session`. */
+    updateControllers(session, task) {
+      const { implementList } = implementRegistry.store.getState();
+      if (implementList === knownImplementList && session === knownSession) return controllers;
+      const nextControllers = implementList
+        .filter(isImplementControllable)
+        .map((implement) =>
+          findOrCreateController(
+            implement,
+            session && task.implementIds.includes(implement.id) ? session : null,
+          ),
+        );
+      controllers
+        .filter((controller) => !nextControllers.includes(controller))
+        .forEach((controller) => controller.endSwaths());
+      [controllers, knownImplementList, knownSession] = [nextControllers, implementList, session];
+      return controllers;
+    },
+
+    /** Returns `{overrides, commandedStates}` of an implement, also while it is off the bus. */
+    getState,
+    endSwaths: () => controllers.forEach((controller) => controller.endSwaths()),
+
+    /** Forces the section off, or removes whichever override it has. */
+    toggleForcedOff: (implementId, index) =>
+      changeOverride(implementId, index, (override) =>
+        override === SectionOverride.NONE ? SectionOverride.OFF : SectionOverride.NONE,
+      ),
+
+    forceOn: (implementId, index) => changeOverride(implementId, index, () => SectionOverride.ON),
+
+    clearForcedOn() {
+      statesById.forEach(({ overrides }) => {
+        overrides.set(
+          overrides.map((override) =>
+            override === SectionOverride.ON ? SectionOverride.NONE : override,
+          ),
+        );
+      });
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { SectionOverride } from '../../domain/sectionControl/createRowController';
+
+/** What the operator should know while control goes on, in order of precedence. */
+export const ControlWarning = {
+  MANUAL_OUTSIDE_FIELD: 'manualOutsideField',
+  MANUAL_NO_TASK: 'manualNoTask',
+  IMPLEMENT_MANUAL: 'implementManual',
+  RATE_UNKNOWN: 'rateUnknown',
+};
+
+const OVERRIDE_NAMES = {
+  [SectionOverride.NONE]: null,
+  [SectionOverride.OFF]: 'off',
+  [SectionOverride.ON]: 'on',
+};
+
+function findWarning({ mode, offReason, session, boundary, isLocated, controllers }) {
+  if (mode === 'manual' && offReason === null) {
+    if (session === null) return ControlWarning.MANUAL_NO_TASK;
+    if (
+      isLocated &&
+      boundary &&
+      controllers.some((controller) => controller.isApplyingOutside(boundary))
+    ) {
+      return ControlWarning.MANUAL_OUTSIDE_FIELD;
+    }
+  }
+  if (controllers.some(({ implement }) => implement.isInManualMode))
+    return ControlWarning.IMPLEMENT_MANUAL;
+  const hasUnknownRate = controllers.some(({ products }) =>
+    products.some(({ reading }) => reading.target === null),
+  );
+  return session !== null && hasUnknownRate ? ControlWarning.RATE_UNKNOWN : null;
+}
+
+const hasSameValues = (first, second) =>
+  first !== undefined &&
+  Object.keys(first).length === Object.keys(second).length &&
+  Object.keys(second).every((key) => first[key] === second[key]);
+
+/** Returns `previous` in place of an equal `next`, so that store selectors see no change. */
+const reuseIfEqual = (previous, next) => (hasSameValues(previous, next) ? previous : next);
+
+function describeSections(overrides, appliedStates, previousSections = []) {
+  let hasChanged = previousSections.length !== overrides.length;
+  const sections = Array.from(overrides, (overrideCode, index) => {
+    const previous = previousSections[index];
+    const isOn = appliedStates?.[index] === 1;
+    const override = OVERRIDE_NAMES[overrideCode];
+    if (previous?.isOn === isOn && previous.override === override) return previous;
+    hasChanged = true;
+    return { isOn, override };
+  });
+  return hasChanged ? sections : previousSections;
+}
+
+/** Returns the control store's values for a step, reusing the unchanged parts of `previous`. */
+export function describeStep(step, previous, { implementList, controllerSet, isConnected }) {
+  const sectionStates = {};
+  for (const implement of implementList) {
+    const controller = step.allControllers.find(
+      (candidate) => candidate.implement.id === implement.id,
+    );
+    sectionStates[implement.id] = describeSections(
+      controllerSet.getState(implement).overrides,
+      isConnected ? controller?.getAppliedStates() : null,
+      previous.sectionStates[implement.id],
+    );
+  }
+  const rates = step.controllers
+    .flatMap((controller) => controller.products)
+    .map(({ reading }, index) => reuseIfEqual(previous.rates[index], { ...reading }));
+  const { session, task, pose } = step;
+  return {
+    offReason: step.displayedOffReason,
+    warning: findWarning(step),
+    needsDgpsConfirmation:
+      session !== null && step.mode === 'auto' && pose?.fix === 'dgps' && !task.isDgpsConfirmed,
+    sectionStates: reuseIfEqual(previous.sectionStates, sectionStates),
+    rates: reuseIfEqual(previous.rates, rates),
+    areaCoveredHa: session?.coverage.getAreaHa() ?? task?.areaCoveredHa ?? 0,
+  };
+}
