@@ -12,6 +12,7 @@ import { createGuidanceService } from './guidance/createGuidanceService';
 import { createImplementRegistryService } from './implementRegistry/createImplementRegistryService';
 import { createImporterService } from './importer/createImporterService';
 import { createLicenseService } from './license/createLicenseService';
+import { createNavigationBroadcastService } from './navigationBroadcast/createNavigationBroadcastService';
 import { createNoticeService } from './notices/createNoticeService';
 import { createOfflineAreaService } from './offlineAreas/createOfflineAreaService';
 import { createPositioningService } from './positioning/createPositioningService';
@@ -29,6 +30,7 @@ const SERVICE_FACTORIES = {
   virtualTerminal: createVirtualTerminalService,
   implementRegistry: createImplementRegistryService,
   positioning: createPositioningService,
+  navigationBroadcast: createNavigationBroadcastService,
   fields: createFieldService,
   prescriptions: createPrescriptionService,
   guidance: createGuidanceService,

@@ -1,0 +1,127 @@
+import { computeSectionOffsets } from '../../domain/implements/computeSectionOffsets';
+import { listInheritedVariables } from './buildElementTree';
+import { Ddi } from './dataDictionary';
+
+const MILLIMETRES_PER_METRE = 1000;
+const MILLISECONDS_PER_SECOND = 1000;
+const FALLBACK_SECTION_WIDTH_MM = 3000;
+const THREE_POINT_CONNECTOR_TYPE = 3;
+/** Drawbar, semi-mounted, hitch hook, clevis, piton, pivot wagon hitch and ball. */
+const TRAILED_CONNECTOR_TYPES = [1, 2, 4, 5, 6, 7, 8];
+/** Without a connector type, only a trailed implement has its reference point this far back. */
+const MIN_DRAWBAR_LENGTH_MM = 2000;
+
+export const SECTION_WIDTH_DDIS = [Ddi.ACTUAL_WIDTH, Ddi.DEFAULT_WIDTH, Ddi.MAXIMUM_WIDTH];
+/** A boom's actual width counts only the sections that are on, so it is the last choice. */
+const BOOM_WIDTH_DDIS = [Ddi.MAXIMUM_WIDTH, Ddi.DEFAULT_WIDTH, Ddi.ACTUAL_WIDTH];
+
+/** Every DDI that `describeDevice` reads. */
+export const DESCRIPTION_DDIS = [
+  ...SECTION_WIDTH_DDIS,
+  Ddi.OFFSET_X,
+  Ddi.OFFSET_Y,
+  Ddi.CONNECTOR_TYPE,
+  Ddi.SETPOINT_LATENCY,
+  Ddi.SECTION_ON_TIME,
+  Ddi.SECTION_OFF_TIME,
+];
+
+const readValue = (element, ddi) => element?.variables.get(ddi)?.value ?? null;
+const readWidthMm = (element, ddis) =>
+  ddis.map((ddi) => readValue(element, ddi)).find((mm) => mm > 0) ?? null;
+const readInheritedValue = (element, ddi) =>
+  listInheritedVariables(element, ddi).find(({ value }) => value !== null)?.value ?? null;
+
+function readSeconds(element, ddi) {
+  const milliseconds = element ? readInheritedValue(element, ddi) : null;
+  return milliseconds === null || milliseconds < 0 ? null : milliseconds / MILLISECONDS_PER_SECOND;
+}
+
+function hasLateralOffsets(sections) {
+  const offsets = sections.map((section) => readValue(section, Ddi.OFFSET_Y));
+  return !offsets.includes(null) && new Set(offsets).size === sections.length;
+}
+
+/** Returns a boom's section elements from left to right, which is the order of condensed states. */
+export function listSectionsFromLeft({ sections }) {
+  if (!hasLateralOffsets(sections)) return sections;
+  return [...sections].sort(
+    (first, second) => readValue(first, Ddi.OFFSET_Y) - readValue(second, Ddi.OFFSET_Y),
+  );
+}
+
+function readOffsetFromHitchM(element, ddi, connector) {
+  const offsetMm = (readInheritedValue(element, ddi) ?? 0) - (readValue(connector, ddi) ?? 0);
+  return offsetMm / MILLIMETRES_PER_METRE;
+}
+
+function describeSections(boom, boomIndex, connector) {
+  const sections = listSectionsFromLeft(boom);
+  const boomWidthMm = readWidthMm(boom.element, BOOM_WIDTH_DDIS);
+  const fallbackWidthMm = boomWidthMm ? boomWidthMm / sections.length : FALLBACK_SECTION_WIDTH_MM;
+  const widthsM = sections.map(
+    (section) =>
+      (readWidthMm(section, SECTION_WIDTH_DDIS) ?? fallbackWidthMm) / MILLIMETRES_PER_METRE,
+  );
+  const offsetsM = hasLateralOffsets(sections)
+    ? sections.map((section) => readOffsetFromHitchM(section, Ddi.OFFSET_Y, connector))
+    : computeSectionOffsets(widthsM, readOffsetFromHitchM(boom.element, Ddi.OFFSET_Y, connector));
+  return sections.map((section, index) => ({
+    boomIndex,
+    widthM: widthsM[index],
+    offsetM: offsetsM[index],
+    offsetXM: readOffsetFromHitchM(section, Ddi.OFFSET_X, connector),
+  }));
+}
+
+function inferMounting(connector, workingPoints) {
+  const connectorType = readValue(connector, Ddi.CONNECTOR_TYPE);
+  if (TRAILED_CONNECTOR_TYPES.includes(connectorType)) return 'trailed';
+  if (!connectorType && readValue(connector, Ddi.OFFSET_X) >= MIN_DRAWBAR_LENGTH_MM)
+    return 'trailed';
+  const isAheadOfHitch = workingPoints.every(({ offsetXM }) => offsetXM > 0);
+  return connectorType === THREE_POINT_CONNECTOR_TYPE && isAheadOfHitch ? 'front' : 'rear';
+}
+
+function hasReportedWidths({ element, sections }) {
+  return (
+    readWidthMm(element, BOOM_WIDTH_DDIS) !== null ||
+    sections.every((section) => readWidthMm(section, SECTION_WIDTH_DDIS) !== null)
+  );
+}
+
+/**
+ * Describes an analyzed device from the values that it has reported so far, in metres from its
+ * hitch and in seconds. The result is plain data: the implement's profile.
+ */
+export function describeDevice({ label, booms, products, connector }) {
+  const sections = booms.flatMap((boom, index) => describeSections(boom, index, connector));
+  const describedProducts = products.map(({ element, quantity, name, boomIndexes, actual }) => ({
+    name,
+    unit: quantity.unit,
+    boomIndexes,
+    elementNumber: element.elementNumber,
+    setpointDdi: quantity.setpointDdi,
+    actualDdi: actual?.ddi ?? null,
+    latencyS: readSeconds(element, Ddi.SETPOINT_LATENCY),
+    offsetXM:
+      sections.find(({ boomIndex }) => boomIndexes.includes(boomIndex))?.offsetXM ??
+      readOffsetFromHitchM(element, Ddi.OFFSET_X, connector),
+  }));
+  const connectorOffsetMm = readValue(connector, Ddi.OFFSET_X);
+  return {
+    label,
+    mounting: inferMounting(connector, [...sections, ...describedProducts]),
+    // The reference point of a trailed implement is the centre of its axle.
+    hitchToAxleM: connectorOffsetMm > 0 ? connectorOffsetMm / MILLIMETRES_PER_METRE : null,
+    isWidthEstimated: !booms.every(hasReportedWidths),
+    onDelayS: readSeconds(booms[0]?.sections[0], Ddi.SECTION_ON_TIME),
+    offDelayS: readSeconds(booms[0]?.sections[0], Ddi.SECTION_OFF_TIME),
+    booms: booms.map(({ element, controlMethod }) => ({
+      label: element.designator,
+      controlMethod: controlMethod?.name ?? null,
+    })),
+    sections,
+    products: describedProducts,
+  };
+}
