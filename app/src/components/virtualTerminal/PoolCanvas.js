@@ -1,0 +1,58 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createBudgets } from './drawing/budgets';
+import { CanvasContext } from './drawing/canvasContext';
+import { useColourTable, usePool } from './drawing/poolHooks';
+import { createRootFrame, PoolObject } from './drawing/PoolObject';
+import { RENDERERS } from './objects/renderers';
+
+/**
+ * Draws one object of the working set `name` at (`x`, `y`) on `width` x `height` pool pixels,
+ * each `scale` points wide. `children` lie beneath it. `parentId` is the window mask or key group
+ * that events name; by default they name the active mask.
+ */
+export function PoolCanvas({
+  name,
+  objectId,
+  x,
+  y,
+  width,
+  height,
+  scale,
+  isInteractive = false,
+  hasTransparentKeys = false,
+  parentId,
+  children,
+  ...viewProps
+}) {
+  const pool = usePool(name);
+  const colours = useColourTable(pool);
+  const [budgets] = useState(createBudgets);
+  const canvas = useMemo(
+    () => ({
+      name,
+      pool,
+      colours,
+      scale,
+      zoom: 1,
+      isInteractive,
+      hasTransparentKeys,
+      parentId,
+      budgets,
+      renderers: RENDERERS,
+    }),
+    [name, pool, colours, scale, isInteractive, hasTransparentKeys, parentId, budgets],
+  );
+  const frame = useMemo(() => createRootFrame(width, height), [width, height]);
+  const size = { width: width * scale, height: height * scale };
+  return (
+    <View style={[size, !isInteractive && styles.inert]} {...viewProps}>
+      {children}
+      <CanvasContext value={canvas}>
+        <PoolObject key={name} id={objectId} x={x} y={y} parent={frame} />
+      </CanvasContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

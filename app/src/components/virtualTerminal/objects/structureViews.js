@@ -1,0 +1,103 @@
+import { useEffect, useMemo, useState } from 'react';
+import { getAnimationFrameIndex } from '../../../isobus/virtualTerminal/presentation/animations';
+import { WindowOption } from '../../../isobus/virtualTerminal/presentation/windowMasks';
+import { useServices, useServiceState } from '../../../stores/servicesContext';
+import { CanvasContext, useCanvas } from '../drawing/canvasContext';
+import { useColourTable, useObject, usePool, useValue } from '../drawing/poolHooks';
+import { ChildObjects, PoolObject } from '../drawing/PoolObject';
+import { FilledBox } from '../drawing/primitives';
+
+const MIN_ANIMATION_INTERVAL_MS = 50;
+const NO_ITEM_INDEX = 255;
+const OBJECT_POINTER_TYPE = 0;
+const WORKING_SET_POINTER_TYPE = 2;
+
+/** Draws a mask, working set or auxiliary object: a background and children. */
+export function PanelView({ object, frame }) {
+  return (
+    <>
+      <FilledBox frame={frame} colourIndex={object.backgroundColour} />
+      <ChildObjects object={object} frame={frame} />
+    </>
+  );
+}
+
+/** Draws a free-form Window Mask. */
+export function WindowMaskView({ object, frame }) {
+  const Content = object.options & WindowOption.TRANSPARENT ? ChildObjects : PanelView;
+  return <Content object={object} frame={frame} />;
+}
+
+export function ContainerView({ object, frame }) {
+  return object.hidden ? null : <ChildObjects object={object} frame={frame} />;
+}
+
+export function PointerView({ object, frame }) {
+  return <PoolObject id={object.value} parent={frame} />;
+}
+
+/** Draws the selected item of an Output List or Input List. */
+export function ListItemView({ object, frame }) {
+  const index = useValue(object.variableId, object.value);
+  return index === NO_ITEM_INDEX ? null : <PoolObject id={object.itemIds[index]} parent={frame} />;
+}
+
+/** Draws an auxiliary object or the working set. The two types for assigned objects stay blank. */
+export function AuxiliaryDesignatorView({ object, frame }) {
+  const { pool } = useCanvas();
+  if (object.pointerType === WORKING_SET_POINTER_TYPE) {
+    return <PoolObject id={pool.workingSetId} parent={frame} />;
+  }
+  return (
+    object.pointerType === OBJECT_POINTER_TYPE && (
+      <PoolObject id={object.auxiliaryObjectId} parent={frame} />
+    )
+  );
+}
+
+function AnimationFrames({ object, frame }) {
+  const [stepCount, setStepCount] = useState(0);
+  const intervalMs = object.enabled ? object.refreshIntervalMs : 0;
+  useEffect(() => {
+    if (intervalMs === 0) return undefined;
+    const interval = setInterval(
+      () => setStepCount((count) => count + 1),
+      Math.max(intervalMs, MIN_ANIMATION_INTERVAL_MS),
+    );
+    return () => clearInterval(interval);
+  }, [intervalMs]);
+  const child = object.children[getAnimationFrameIndex(object, stepCount)];
+  return child ? <PoolObject id={child.id} x={child.x} y={child.y} parent={frame} /> : null;
+}
+
+/** Steps through an Animation's children, starting again when the implement sets its value. */
+export function AnimationView({ object, frame }) {
+  return <AnimationFrames key={object.value} object={object} frame={frame} />;
+}
+
+function ExternalObject({ name, objectId, frame }) {
+  const canvas = useCanvas();
+  const pool = usePool(name);
+  const colours = useColourTable(pool);
+  const externalCanvas = useMemo(
+    () => ({ ...canvas, name, pool, colours }),
+    [canvas, name, pool, colours],
+  );
+  return (
+    <CanvasContext value={externalCanvas}>
+      <PoolObject id={objectId} parent={frame} />
+    </CanvasContext>
+  );
+}
+
+/** Draws another working set's object while that one offers it, and otherwise the default. */
+export function ExternalPointerView({ object, frame }) {
+  const { virtualTerminal } = useServices();
+  const { name } = useCanvas();
+  // The answer depends on the reference object and on which working sets are present.
+  useObject(object.externalReferenceNameId);
+  useServiceState('virtualTerminal', (state) => state.workingSets);
+  const target = virtualTerminal.resolveExternalObject(name, object);
+  if (!target) return <PoolObject id={object.defaultObjectId} parent={frame} />;
+  return <ExternalObject name={target.name} objectId={target.objectId} frame={frame} />;
+}

@@ -1,0 +1,48 @@
+import { PHYSICAL_SOFT_KEY_COUNT } from '../../isobus/virtualTerminal/capabilities';
+import { spacing } from '../../theme/theme';
+
+export const PANE_GAP = spacing.sm;
+/** Stop and the master switch stand side by side in a bar of at least this width. */
+export const MIN_CONTROL_ROW_WIDTH = 170;
+export const KEY_GAP = spacing.xs;
+export const KEY_LANE_COUNT = 2;
+export const KEYS_PER_LANE = PHYSICAL_SOFT_KEY_COUNT / KEY_LANE_COUNT;
+
+/** Returns the side of a soft key when one lane of keys is `laneLength` long. */
+export function computeKeySize(laneLength) {
+  return (laneLength - (KEYS_PER_LANE - 1) * KEY_GAP) / KEYS_PER_LANE;
+}
+
+/** Returns the extent of the mask and both lanes of keys, across the lanes. */
+function computeStageLength(maskSize) {
+  return maskSize + PANE_GAP + KEY_LANE_COUNT * computeKeySize(maskSize) + KEY_GAP;
+}
+
+function fitMask(stageLength, stageBreadth) {
+  const fixedLength = computeStageLength(0);
+  const lengthPerMaskPoint = computeStageLength(1) - fixedLength;
+  return Math.floor(Math.min(stageBreadth, (stageLength - fixedLength) / lengthPerMaskPoint));
+}
+
+/**
+ * Chooses the arrangement with the largest mask. The bar is at the side (at least `minBarWidth`
+ * wide) or on top (`barHeight` high); the keys are to the right of the mask or below it.
+ */
+export function computeTerminalLayout({ width, height, minBarWidth, barHeight }) {
+  const besideBar = width - minBarWidth - PANE_GAP;
+  const belowBar = height - barHeight - PANE_GAP;
+  const best = [
+    { isBarOnTop: false, areKeysBelow: false, maskSize: fitMask(besideBar, height) },
+    { isBarOnTop: true, areKeysBelow: false, maskSize: fitMask(width, belowBar) },
+    { isBarOnTop: true, areKeysBelow: true, maskSize: fitMask(belowBar, width) },
+  ].reduce((largest, candidate) => (candidate.maskSize > largest.maskSize ? candidate : largest));
+  const { isBarOnTop, areKeysBelow, maskSize } = best;
+  const stageLength = computeStageLength(maskSize);
+  const stage = areKeysBelow
+    ? { width: maskSize, height: stageLength }
+    : { width: stageLength, height: maskSize };
+  const bar = isBarOnTop
+    ? { width, height: barHeight }
+    : { width: width - stage.width - PANE_GAP, height };
+  return { ...best, stage, bar };
+}
