@@ -70,7 +70,7 @@ module.exports = defineConfig([
     files: [
       '*.js',
       'app/*.config.js',
-      'app/plugins/**',
+      'app/{config,plugins}/**',
       '{bench,dev,e2e,functions}/**/*.js',
       ...TEST_FILES,
     ],

@@ -1,4 +1,3 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
@@ -22,7 +21,6 @@ export function AppProviders({ services, children }) {
   const systemScheme = useColorScheme();
   const isNight = theme === 'system' ? systemScheme === 'dark' : theme === 'night';
   const [i18n] = useState(() => createI18n(language));
-  const [queryClient] = useState(() => new QueryClient());
   const formatters = useMemo(
     () => createFormatters({ language, unitSystem: units, t: i18n.getFixedT(language) }),
     [i18n, language, units],
@@ -34,17 +32,15 @@ export function AppProviders({ services, children }) {
 
   return (
     <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>
-        <I18nextProvider i18n={i18n}>
-          <FormattersContext value={formatters}>
-            <SafeAreaProvider>
-              <PaperProvider theme={isNight ? nightTheme : dayTheme} settings={PAPER_SETTINGS}>
-                {children}
-              </PaperProvider>
-            </SafeAreaProvider>
-          </FormattersContext>
-        </I18nextProvider>
-      </QueryClientProvider>
+      <I18nextProvider i18n={i18n}>
+        <FormattersContext value={formatters}>
+          <SafeAreaProvider>
+            <PaperProvider theme={isNight ? nightTheme : dayTheme} settings={PAPER_SETTINGS}>
+              {children}
+            </PaperProvider>
+          </SafeAreaProvider>
+        </FormattersContext>
+      </I18nextProvider>
     </ServicesContext>
   );
 }

@@ -58,9 +58,14 @@ const getScreenOptions = ({ route }) => ({
   animation: ROUTES[route.name].parent ? 'default' : 'none',
 });
 
+function chooseInitialRoute({ license, gateway }) {
+  const { canUseApp, canUseRun } = license.store.getState().access;
+  if (canUseRun && gateway.store.getState().lastGateway) return 'Run';
+  return canUseApp ? 'Connect' : 'License';
+}
+
 export function RootNavigator() {
-  const { license } = useServices();
-  const initialRouteName = license.store.getState().access.canUseApp ? 'Connect' : 'License';
+  const initialRouteName = chooseInitialRoute(useServices());
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}

@@ -1,0 +1,35 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+const openFile = (path) => new File(Paths.document, path);
+const openDirectory = (path) => new Directory(Paths.document, path);
+
+/** Files under the app's document directory, by relative path. */
+export const fileStore = {
+  async readFile(path) {
+    const file = openFile(path);
+    return file.exists ? file.bytes() : null;
+  },
+
+  /** The file appears by a move, so an interrupted write never leaves half of it. */
+  async writeFile(path, bytes) {
+    const destination = openFile(path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    const temporaryFile = new File(Paths.cache, 'partial-write');
+    temporaryFile.create({ overwrite: true });
+    temporaryFile.write(bytes);
+    temporaryFile.moveSync(destination, { overwrite: true });
+  },
+
+  async deletePath(path) {
+    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
+    if (exists) (isDirectory ? openDirectory(path) : openFile(path)).delete();
+  },
+
+  async listFiles(path) {
+    const directory = openDirectory(path);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+
+  getFileUri: (path) => Paths.join(Paths.document, path),
+  getFreeBytes: () => Paths.availableDiskSpace,
+};
