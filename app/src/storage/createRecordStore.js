@@ -77,10 +77,9 @@ export function createRecordStore({ keyValueStore, clock, onError }) {
         return decodeOrReport(key, await enqueueAccess(() => textStore.readText(key)), schema);
       },
 
-      async listRecords(collection, idPrefix, schema) {
-        const entries = await enqueueAccess(async () =>
-          textStore.readTexts(await listKeys(collection, idPrefix)),
-        );
+      async readRecords(collection, ids, schema) {
+        const keys = ids.map((id) => getRecordKey(collection, id));
+        const entries = await enqueueAccess(() => textStore.readTexts(keys));
         return entries
           .map(([key, text]) => decodeOrReport(key, text, schema))
           .filter((record) => record !== null);

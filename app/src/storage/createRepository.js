@@ -5,12 +5,14 @@
  */
 export function createRepository({ recordStore, collection, schema }) {
   const listIds = (idPrefix = '') => recordStore.listIds(collection, idPrefix);
+  const getMany = (ids) => recordStore.readRecords(collection, ids, schema);
   const remove = (id) => recordStore.removeRecord(collection, id);
 
   return {
+    getMany,
     listIds,
     remove,
-    list: (idPrefix = '') => recordStore.listRecords(collection, idPrefix, schema),
+    list: async (idPrefix) => getMany(await listIds(idPrefix)),
     get: (id) => recordStore.readRecord(collection, id, schema),
     put: async (record) => recordStore.writeRecord(collection, record.id, schema.parse(record)),
 
