@@ -5,13 +5,9 @@ export const MAX_AREA_NAME_LENGTH = 60;
 
 const countSchema = z.number().int().nonnegative();
 
-export const offlineAreaSchema = z.object({
+const offlineAreaSchema = z.object({
   id: z.string(),
-  name: z
-    .string()
-    .trim()
-    .min(1, 'offlineMaps:editor.nameRequired')
-    .max(MAX_AREA_NAME_LENGTH, 'offlineMaps:editor.nameTooLong'),
+  name: z.string().min(1).max(MAX_AREA_NAME_LENGTH),
   bbox: z.tuple([z.number(), z.number(), z.number(), z.number()]),
   zoomMax: countSchema,
   sizeMb: z.number().nonnegative(),

@@ -1,13 +1,18 @@
 import { createLocalProjection } from '../geometry/localProjection';
-import { createTilePyramid } from './createTilePyramid';
+import { listTiles } from '../geometry/webMercator';
+import { createTilePyramid, MIN_AREA_ZOOM } from './createTilePyramid';
 
 export const BYTES_PER_MB = 1e6;
 export const MAX_AREA_TILE_COUNT = 40_000;
 
+const MAX_AREA_ZOOM = 19;
+const ZOOM_CHOICE_COUNT = 4;
 /** A typical 256 px JPEG of farmland. */
 const ESTIMATED_TILE_BYTES = 20_000;
 /** Takes in the headland, the gateway and the track around a field. */
 const FIELD_MARGIN_M = 150;
+/** One tile at this zoom shows a few fields. */
+const PREVIEW_ZOOM = 15;
 
 /** Returns `{tileCount, sizeMb, isTooLarge}` for an area before it is downloaded. */
 export function estimateArea({ bbox, zoomMax }) {
@@ -58,4 +63,23 @@ export function appendToRanges(ranges, index) {
 /** Returns how many of an area's tiles the source had no imagery for. */
 export function countMissingTiles({ missingRanges }) {
   return missingRanges.reduce((count, [first, last]) => count + last - first + 1, 0);
+}
+
+/** Returns a stored tile at the area's centre to represent it, or null if there is none yet. */
+export function findPreviewTile(area) {
+  const [west, south, east, north] = area.bbox;
+  const center = [(west + east) / 2, (south + north) / 2];
+  const pyramid = createTilePyramid(area);
+  for (let zoom = PREVIEW_ZOOM; zoom >= MIN_AREA_ZOOM; zoom -= 1) {
+    const [tile] = listTiles([...center, ...center], zoom);
+    if (isTileStored(area, pyramid.findIndex(tile))) return tile;
+  }
+  return null;
+}
+
+/** Lists the maximum zooms to offer for a source whose imagery ends at `sourceMaxZoom`. */
+export function listZoomChoices(sourceMaxZoom) {
+  const finestZoom = Math.min(MAX_AREA_ZOOM, sourceMaxZoom);
+  const zooms = Array.from({ length: ZOOM_CHOICE_COUNT }, (_, index) => finestZoom - index);
+  return zooms.filter((zoom) => zoom >= MIN_AREA_ZOOM).reverse();
 }

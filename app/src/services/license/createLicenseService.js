@@ -25,6 +25,7 @@ export function createLicenseService(dependencies) {
     access: NO_ACCESS,
     /** `{reason: 'expiry' | 'offline', dayCount}`, `{reason: 'lapsed'}` or null. */
     warning: null,
+    dismissedWarning: null,
     /** The serial of the gateway that was last refused. */
     unlicensedSerial: null,
     isRejoining: false,
@@ -130,6 +131,7 @@ export function createLicenseService(dependencies) {
     store,
     refreshLicenses,
     removeLicense: registry.removeLicense,
+    dismissWarning: () => store.setState(({ warning }) => ({ dismissedWarning: warning })),
 
     /** Rejects with `license.missing` or `license.expired` when the server refuses. */
     async activateLicense(serial) {

@@ -1,0 +1,42 @@
+import { useEffect, useRef, useState } from 'react';
+import { useServices } from '../../stores/servicesContext';
+
+/**
+ * Joins gateways for the Connect screen. `attempt` is the last `{host, port, origin, error}`, with
+ * a null `error` while it is pending. `onConnected` is called only while the screen is mounted.
+ */
+export function useGatewayConnection(onConnected) {
+  const { gateway, license } = useServices();
+  const [attempt, setAttempt] = useState(null);
+  const onConnectedRef = useRef(null);
+
+  useEffect(() => {
+    onConnectedRef.current = onConnected;
+    return () => {
+      onConnectedRef.current = null;
+    };
+  });
+
+  useEffect(
+    () =>
+      license.store.subscribe((state, previousState) => {
+        const hasRejoinEnded = previousState.isRejoining && !state.isRejoining;
+        const isConnected = gateway.store.getState().status === 'connected';
+        if (hasRejoinEnded && isConnected) onConnectedRef.current?.();
+      }),
+    [gateway, license],
+  );
+
+  async function connect({ host, port }, origin) {
+    setAttempt({ host, port, origin, error: null });
+    try {
+      await license.connectGateway({ host, port });
+      onConnectedRef.current?.();
+    } catch (error) {
+      // A cancelled attempt has been replaced by a newer one.
+      if (error.code !== 'connect.cancelled') setAttempt({ host, port, origin, error });
+    }
+  }
+
+  return { attempt, connect };
+}

@@ -1,0 +1,23 @@
+/** Colours of the sign-in illustration, an evening scene that suits both themes. */
+export const illustrationColors = {
+  sun: '#FFB020',
+  farHill: '#2B57B5',
+  nearHill: '#17427F',
+  skyline: '#0E2C5C',
+  fieldFar: '#3C9A5F',
+  fieldNear: '#12583A',
+  cropRow: '#0B4029',
+  coverage: '#38B6FF',
+  guidance: '#FFC453',
+  signal: '#C9D6F5',
+  body: '#2767E6',
+  bodyShade: '#0B1F44',
+  glass: '#A9D8FF',
+  tire: '#10151F',
+  tread: '#343E52',
+  white: '#FFFFFF',
+  tankShade: '#CBD6E8',
+  tailLight: '#FF5A4D',
+  sectionOn: '#4BE98A',
+  sectionOff: '#8791A3',
+};
