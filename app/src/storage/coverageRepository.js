@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createRepository } from './createRepository';
 
+const BLOCKS_PER_READ = 12;
 const BASE64_PATTERN = /^[A-Za-z0-9+/]+={0,2}$/;
 
 // A schema per value is too slow on Hermes for the thousands of tiles of a large field.
@@ -20,6 +21,13 @@ const coverageBlockSchema = z.object({
   tiles: z.custom((tiles) => Array.isArray(tiles) && tiles.every(isStoredTile)),
 });
 
+function addStoredBlock(coverage, { implementId, productIds, tiles }) {
+  const layer = coverage.getOrCreateLayer(implementId, productIds);
+  for (const [column, row, coveredPixelCount, firstPixelCount, encoded] of tiles) {
+    layer.addTile({ column, row, coveredPixelCount, firstPixelCount, encoded });
+  }
+}
+
 /** Stores coverage as one record per layer and block of tiles, so a save writes only what changed. */
 export function createCoverageRepository({ recordStore }) {
   const blocks = createRepository({
@@ -31,13 +39,10 @@ export function createCoverageRepository({ recordStore }) {
   return {
     /** Adds the stored tiles of the task to `coverage`, without decoding them. */
     async loadCoverage(coverage, slicer) {
-      for (const id of await blocks.listIds(`${coverage.taskId}/`)) {
-        const block = await blocks.get(id);
-        if (block === null) continue;
-        const layer = coverage.getOrCreateLayer(block.implementId, block.productIds);
-        for (const [column, row, coveredPixelCount, firstPixelCount, encoded] of block.tiles) {
-          layer.addTile({ column, row, coveredPixelCount, firstPixelCount, encoded });
-        }
+      const ids = await blocks.listIds(`${coverage.taskId}/`);
+      for (let index = 0; index < ids.length; index += BLOCKS_PER_READ) {
+        const storedBlocks = await blocks.getMany(ids.slice(index, index + BLOCKS_PER_READ));
+        storedBlocks.forEach((block) => addStoredBlock(coverage, block));
         await slicer.yieldIfDue();
       }
     },

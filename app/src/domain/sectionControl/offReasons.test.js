@@ -1,0 +1,56 @@
+import { findOffReason } from './offReasons';
+
+const POSE = { fix: 'rtkFixed', ageMs: 50, speedMps: 3 };
+const WORKING = {
+  linkStatus: 'connected',
+  isStopActive: false,
+  isMasterOn: true,
+  mode: 'auto',
+  hasImplement: true,
+  isTaskRunning: true,
+  isDgpsConfirmed: false,
+  pose: POSE,
+};
+const withPose = (changes) => ({ pose: { ...POSE, ...changes } });
+
+const REASONS_IN_BOTH_MODES = [
+  ['noGateway', { linkStatus: 'disconnected' }],
+  ['linkLost', { linkStatus: 'lost' }],
+  ['stopActive', { isStopActive: true }],
+  ['masterOff', { isMasterOn: false }],
+  ['noImplement', { hasImplement: false }],
+];
+const REASONS_IN_AUTO = [
+  ['noTask', { isTaskRunning: false }],
+  ['noFix', { pose: null }],
+  ['noFix', withPose({ fix: 'none' })],
+  ['staleFix', withPose({ ageMs: 1501 })],
+  ['insufficientFix', withPose({ fix: 'gps' })],
+  ['dgpsUnconfirmed', withPose({ fix: 'dgps' })],
+  ['tooSlow', withPose({ speedMps: 0.5 / 3.6 })],
+  ['reversing', withPose({ speedMps: -1 })],
+];
+
+test.each([...REASONS_IN_BOTH_MODES, ...REASONS_IN_AUTO])(
+  'Auto is off for %s',
+  (reason, changes) => {
+    expect(findOffReason({ ...WORKING, ...changes })).toBe(reason);
+  },
+);
+
+test.each(REASONS_IN_BOTH_MODES)('Manual is off for %s', (reason, changes) => {
+  expect(findOffReason({ ...WORKING, ...changes, mode: 'manual' })).toBe(reason);
+});
+
+test.each(REASONS_IN_AUTO)('Manual is not off for %s', (_, changes) => {
+  expect(findOffReason({ ...WORKING, ...changes, mode: 'manual' })).toBeNull();
+});
+
+test.each([
+  ['RTK float', withPose({ fix: 'rtkFloat' })],
+  ['confirmed DGPS', { ...withPose({ fix: 'dgps' }), isDgpsConfirmed: true }],
+  ['a fix that is 1.5 s old', withPose({ ageMs: 1500 })],
+  ['0.6 km/h', withPose({ speedMps: 0.6 / 3.6 })],
+])('Auto works with %s', (_, changes) => {
+  expect(findOffReason({ ...WORKING, ...changes })).toBeNull();
+});
