@@ -36,13 +36,15 @@ function createField(kind, key, valueType, attributeId = null, options = {}) {
     max: valueType.max,
     referenceTypes: null,
     isDrawn: false,
+    fixedBits: 0,
     ...options,
   };
 }
 
 /**
- * A value. `options` may hold `isReadOnly`, `max`, and for an object id `referenceTypes` (the
- * types it may name) or `isDrawn` (the named object is drawn inside this one).
+ * A value. `options` may hold `isReadOnly`, `max`, `fixedBits` (bits that Change Attribute
+ * keeps), and for an object id `referenceTypes` (the types it may name)
+ * or `isDrawn` (the named object is drawn inside this one).
  */
 export const value = (valueType, key, attributeId, options) =>
   createField(FieldKind.VALUE, key, valueType, attributeId, options);

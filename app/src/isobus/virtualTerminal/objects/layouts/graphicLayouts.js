@@ -25,6 +25,8 @@ import {
 import { ObjectType } from '../objectType';
 import { BYTES, COLOUR_LIST, LOCALE_LIST, POINT_LIST, UINT16, UINT32 } from '../valueTypes';
 
+const RUN_LENGTH_ENCODED_OPTION = 4;
+
 const graphicsContext = (cursorField) => [
   uint16('viewportWidth', 1),
   uint16('viewportHeight', 2),
@@ -89,7 +91,7 @@ export const GRAPHIC_LAYOUTS = {
     uint16('actualWidth', 4, READ_ONLY),
     uint16('actualHeight', 5, READ_ONLY),
     uint8('format', 6, READ_ONLY),
-    uint8('options', 2),
+    uint8('options', 2, { fixedBits: RUN_LENGTH_ENCODED_OPTION }),
     uint8('transparencyColour', 3),
     count('data', UINT32),
     count('macros'),

@@ -1,3 +1,4 @@
+import { ButtonOption } from '../controls';
 import {
   background,
   CHILDREN,
@@ -54,7 +55,7 @@ export const STRUCTURE_LAYOUTS = {
     background(3),
     uint8('borderColour', 4),
     uint8('keyCode', 5),
-    uint8('options', 6),
+    uint8('options', 6, { fixedBits: ButtonOption.LATCHABLE }),
     COUNTED_CHILDREN_AND_MACROS,
   ],
   [ObjectType.WINDOW_MASK]: [
