@@ -32,28 +32,16 @@ export const DataTransferOrigin = { TERMINAL: '2' };
 
 export const MILLIMETRES_PER_METRE = 1000;
 
-export const TOTAL_AREA_DDI = 0x74;
-export const EFFECTIVE_TIME_DDI = 0x77;
-export const ACTUAL_WORK_STATE_DDI = 0x8d;
-
-/** The DDIs of each rate unit. `rawPerTenUnits` is an integer, which keeps conversions exact. */
-export const RATE_QUANTITIES = [
-  { unit: 'l/ha', setpointDdi: 0x01, actualDdi: 0x02, totalDdi: 0x50, rawPerTenUnits: 100000 },
-  { unit: 'kg/ha', setpointDdi: 0x06, actualDdi: 0x07, totalDdi: 0x51, rawPerTenUnits: 1000 },
-  { unit: 'seeds/ha', setpointDdi: 0x0b, actualDdi: 0x0c, totalDdi: 0x52, rawPerTenUnits: 1 },
-];
+const MAX_PROCESS_DATA_VALUE = 0x7fffffff;
 
 /** Converts a raw process data value to the quantity's unit; NaN when it is negative or absent. */
 export function convertRawToRate(raw, quantity) {
-  return raw >= 0 ? (raw * 10) / quantity.rawPerTenUnits : NaN;
+  // Dividing by an integer keeps the result exact, which dividing by 0.1 does not.
+  return raw >= 0 ? (raw * 10) / (quantity.countsPerUnit * 10) : NaN;
 }
+
+/** Rounds `value` to a process data value, which is a signed 32-bit integer. */
+export const roundToRaw = (value) => Math.min(MAX_PROCESS_DATA_VALUE, Math.round(value));
 
 /** Converts a rate in the quantity's unit to a raw process data value. */
-export function convertRateToRaw(rate, quantity) {
-  return Math.round((rate * quantity.rawPerTenUnits) / 10);
-}
-
-/** Formats a DDI as four hexadecimal digits. */
-export function formatDdi(ddi) {
-  return ddi.toString(16).toUpperCase().padStart(4, '0');
-}
+export const convertRateToRaw = (rate, quantity) => roundToRaw(rate * quantity.countsPerUnit);

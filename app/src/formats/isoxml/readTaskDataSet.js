@@ -1,7 +1,8 @@
 import { SQUARE_METRES_PER_HECTARE, computeAreaHa } from '../../domain/geometry/geodesicArea';
+import { Ddi } from '../../isobus/taskController/dataDictionary';
 import { getDirectory } from '../archive/filePaths';
 import { listChildren, readNumber } from '../xml/elements';
-import { TOTAL_AREA_DDI, TaskStatus, TimeType } from './codes';
+import { TaskStatus, TimeType } from './codes';
 import { listReferencedFileNames, loadTaskDocument } from './loadTaskDocument';
 import { readBoundary } from './readGeometry';
 import { readGuidanceLines } from './readGuidanceLines';
@@ -15,6 +16,9 @@ const STATUS_BY_CODE = {
   [TaskStatus.CANCELLED]: 'done',
 };
 
+/** Returns the app's status for the status attribute of a TSK. */
+export const readTaskStatus = (task) => STATUS_BY_CODE[task.attributes.G] ?? 'planned';
+
 const readName = (element, attribute) =>
   element.attributes[attribute]?.trim() || element.attributes.A || element.tag;
 
@@ -27,7 +31,7 @@ function readRecordedWork(task) {
     .filter(Number.isFinite);
   const areasM2 = times
     .flatMap((time) => listChildren(time, 'DLV'))
-    .filter(({ attributes }) => parseInt(attributes.A, 16) === TOTAL_AREA_DDI)
+    .filter(({ attributes }) => parseInt(attributes.A, 16) === Ddi.TOTAL_AREA)
     .map((value) => readNumber(value, 'B') || 0);
   return {
     startedAt: instants.length > 0 ? new Date(Math.min(...instants)).toISOString() : null,
@@ -50,7 +54,7 @@ async function readField(partfield, context) {
 async function readTask(task, context) {
   return {
     name: context.name,
-    status: STATUS_BY_CODE[task.attributes.G] ?? 'planned',
+    status: readTaskStatus(task),
     ...readRecordedWork(task),
     products: await readTaskProducts(task, context),
   };

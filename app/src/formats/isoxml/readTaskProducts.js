@@ -1,5 +1,6 @@
+import { RATE_QUANTITIES } from '../../isobus/taskController/dataDictionary';
 import { findChild, listChildren, readNumber } from '../xml/elements';
-import { GridType, RATE_QUANTITIES, convertRawToRate } from './codes';
+import { GridType, convertRawToRate } from './codes';
 import { readZoneGeometries } from './readGeometry';
 import { readGridLayout, readValueCells, readZoneCodeCells } from './readGrid';
 

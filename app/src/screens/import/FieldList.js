@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '../../components/AppButton';
+import { Card } from '../../components/Card';
+import { InlineNotice } from '../../components/InlineNotice';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { useFormatters } from '../../i18n/useFormatters';
+import { useServices } from '../../stores/servicesContext';
+import { ACTION_CHIPS } from './actionChips';
+import { describeCounts } from './describeCounts';
+import { FieldChoiceDialog } from './FieldChoiceDialog';
+import { ShowMoreButton } from './ShowMoreButton';
+import { usePagedItems } from './usePagedItems';
+
+const FIRST_PAGE_SIZE = 8;
+const CONFLICT_ACTIONS = ['merge', 'create', 'skip'];
+
+function FieldRow({ field, hasDivider, onPress }) {
+  const { t } = useTranslation('import');
+  const { formatArea } = useFormatters();
+  const { fields } = useServices();
+  const { action, name = field.name, fieldId } = field.choice;
+  const outcomeKey = action === 'create' && field.isOutline ? 'createOutline' : action;
+  const contents = [
+    field.boundary
+      ? formatArea(field.areaHa)
+      : t(field.isPlaceholder ? 'fields.taskWithoutField' : 'fields.noBoundary'),
+    describeCounts({ guidanceLines: field.guidanceLines.length, tasks: field.tasks.length }, t),
+  ];
+  return (
+    <ListRow
+      {...ACTION_CHIPS[action]}
+      title={name}
+      subtitle={`${contents.filter(Boolean).join(' · ')}\n${t(`fields.outcomes.${outcomeKey}`, { name: fields.getField(fieldId)?.name })}`}
+      hasDivider={hasDivider}
+      onPress={onPress}
+    />
+  );
+}
+
+function NameConflictNotice({ count }) {
+  const { t } = useTranslation('import');
+  const { importer } = useServices();
+  return (
+    <InlineNotice
+      tone="warning"
+      title={t('fields.conflict.title', { count })}
+      message={t('fields.conflict.message')}
+    >
+      {CONFLICT_ACTIONS.map((action) => (
+        <AppButton
+          key={action}
+          variant="outline"
+          label={t(`fields.conflict.${action}`)}
+          onPress={() => importer.resolveNameConflicts(action)}
+        />
+      ))}
+    </InlineNotice>
+  );
+}
+
+/** The draft's fields and what becomes of each; tapping one shows it on the map and offers the choices. */
+export function FieldList({ fields, onSelect }) {
+  const { t } = useTranslation('import');
+  const [dialog, setDialog] = useState({ key: null, isOpen: false });
+  const { visibleItems, ...paging } = usePagedItems(fields, FIRST_PAGE_SIZE);
+  if (fields.length === 0) return null;
+  const conflictCount = fields.filter(({ namesakeId, boundary }) => namesakeId && boundary).length;
+  const dialogField = fields.find(({ key }) => key === dialog.key);
+
+  return (
+    <Section title={t('fields.title')}>
+      {conflictCount > 0 && <NameConflictNotice count={conflictCount} />}
+      <Card isFlush>
+        {visibleItems.map((field, index) => (
+          <FieldRow
+            key={field.key}
+            field={field}
+            hasDivider={index > 0}
+            onPress={() => {
+              onSelect(field.key);
+              setDialog({ key: field.key, isOpen: true });
+            }}
+          />
+        ))}
+        <ShowMoreButton {...paging} />
+      </Card>
+      {dialogField && (
+        <FieldChoiceDialog
+          field={dialogField}
+          isOpen={dialog.isOpen}
+          onDismiss={() => setDialog({ ...dialog, isOpen: false })}
+        />
+      )}
+    </Section>
+  );
+}

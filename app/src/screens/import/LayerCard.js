@@ -1,0 +1,143 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { SelectField } from '../../components/forms/SelectField';
+import { InlineNotice } from '../../components/InlineNotice';
+import { ListRow } from '../../components/ListRow';
+import { useAction } from '../../components/useAction';
+import { SOURCE_RATE_UNITS, listRateColumns } from '../../formats/shapefile/interpretLayer';
+import { useFormatters } from '../../i18n/useFormatters';
+import { canImportAsBoundaries, getOutlineKey } from '../../services/importer/importDraft';
+import { useServiceState, useServices } from '../../stores/servicesContext';
+import { spacing } from '../../theme/theme';
+import { RateMapFigures } from './RateMapFigures';
+
+const ROLE_ICONS = { prescription: 'texture-box', boundaries: 'vector-polygon', skip: 'cancel' };
+
+function PrescriptionChoices({ draft, layer, entry, onChange }) {
+  const { t } = useTranslation('import');
+  const { formatNumber } = useFormatters();
+  const existingFields = useServiceState('fields', (state) => state.fields);
+  const columnOptions = listRateColumns(layer).map(({ name, range }) => ({
+    value: name,
+    label: name,
+    description: t('layer.range', { min: formatNumber(range.min), max: formatNumber(range.max) }),
+  }));
+  if (columnOptions.length === 0)
+    return <InlineNotice tone="danger" message={t('layer.noRateColumn')} />;
+
+  const fieldOptions = [
+    { value: getOutlineKey(layer), label: t('layer.newField') },
+    ...draft.fields
+      .filter(({ choice, layerKey }) => choice.action !== 'skip' && layerKey !== layer.key)
+      .map(({ key, name, choice }) => ({
+        value: key,
+        label: choice.name ?? name,
+        description: t('layer.importedField'),
+      })),
+    ...existingFields.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <>
+      <SelectField
+        label={t('layer.rateColumn')}
+        placeholder={t('layer.choose')}
+        options={columnOptions}
+        value={layer.rateColumnName}
+        hint={columnOptions.find(({ value }) => value === layer.rateColumnName)?.description}
+        onChange={(rateColumnName) => onChange({ rateColumnName })}
+      />
+      <SelectField
+        label={t('layer.unit')}
+        placeholder={t('layer.choose')}
+        options={SOURCE_RATE_UNITS.map(({ unit }) => ({
+          value: unit,
+          label: unit.replace('seeds', t('common:units.seeds')),
+        }))}
+        value={layer.unit}
+        onChange={(unit) => onChange({ unit })}
+      />
+      {entry && (
+        <>
+          <SelectField
+            label={t('layer.field')}
+            placeholder={t('layer.choose')}
+            options={fieldOptions}
+            value={layer.fieldKey}
+            onChange={(fieldKey) => onChange({ fieldKey })}
+          />
+          {layer.skippedCount > 0 && (
+            <InlineNotice
+              tone="warning"
+              message={t('errors.skippedRates', { count: layer.skippedCount })}
+            />
+          )}
+          <RateMapFigures entry={entry} />
+        </>
+      )}
+    </>
+  );
+}
+
+function NameColumnSelect({ layer, onChange }) {
+  const { t } = useTranslation('import');
+  const columnOptions = layer.columns.map(({ name, readText }) => ({
+    value: name,
+    label: name,
+    description: readText(layer.features[0].row),
+  }));
+  return (
+    <SelectField
+      label={t('layer.nameColumn')}
+      options={[
+        { value: null, label: t('layer.fileName'), description: layer.name },
+        ...columnOptions,
+      ]}
+      value={layer.nameColumnName}
+      onChange={(nameColumnName) => onChange({ nameColumnName })}
+    />
+  );
+}
+
+/** One shapefile: whether it is a prescription or boundaries, and how its columns are read. */
+export function LayerCard({ draft, layer, entry, onSelect }) {
+  const { t } = useTranslation('import');
+  const { importer } = useServices();
+  const [changeLayer] = useAction((changes) => {
+    onSelect();
+    return importer.updateLayer(layer.key, changes);
+  });
+  const roleOptions = Object.entries(ROLE_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: t(`layer.roles.${value}`),
+    disabled: value === 'boundaries' && !canImportAsBoundaries(layer),
+  }));
+
+  return (
+    <Card isFlush>
+      <ListRow
+        icon={ROLE_ICONS[layer.role]}
+        title={layer.name}
+        subtitle={t('layer.polygons', { count: layer.features.length })}
+      />
+      <View style={styles.choices}>
+        <SelectField
+          label={t('layer.role')}
+          options={roleOptions}
+          value={layer.role}
+          onChange={(role) => changeLayer({ role })}
+        />
+        {layer.role === 'prescription' && (
+          <PrescriptionChoices draft={draft} layer={layer} entry={entry} onChange={changeLayer} />
+        )}
+        {layer.role === 'boundaries' && <NameColumnSelect layer={layer} onChange={changeLayer} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
