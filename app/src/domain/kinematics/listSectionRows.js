@@ -14,8 +14,10 @@ export function listSectionRows({ sections, booms }) {
     const { boomIndex, offsetXM } = rowSections[0];
     const leftEdgesM = rowSections.map(({ offsetM, widthM }) => offsetM - widthM / 2);
     const rightEdgesM = rowSections.map(({ offsetM, widthM }) => offsetM + widthM / 2);
+    const boom = booms.find(({ index }) => index === boomIndex);
     return {
-      productIds: booms.find((boom) => boom.index === boomIndex)?.productIds ?? [],
+      productIds: boom?.productIds ?? [],
+      isSwitchable: boom?.controlMethod !== null,
       offsetXM,
       sectionIndexes: rowSections.map((section) => section.index),
       leftEdgesM,

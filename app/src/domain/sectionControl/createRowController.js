@@ -6,6 +6,7 @@ export const SectionOverride = { NONE: 0, OFF: 1, ON: 2 };
 
 /** A section that moved backwards stays off until it moves forwards at least this fast. */
 const RESTART_SPEED_MPS = 0.1;
+const ALL_FLAGS = FootprintFlag.COVERED | FootprintFlag.OUTSIDE;
 
 /** Decides the automatic state of one row of sections. */
 export function createRowController(row, implement) {
@@ -15,6 +16,8 @@ export function createRowController(row, implement) {
   const offFootprints = createRowFootprints(row, implement);
   const backwardStates = new Uint8Array(sectionIndexes.length);
   const isOnDelayLonger = implement.onDelayS > implement.offDelayS;
+  // Sections that cannot be switched work wherever they go, and the map must show that.
+  const rowFlagMask = row.isSwitchable ? ALL_FLAGS : 0;
 
   function selectOffReason(blockingFlags, hasBackwardSection) {
     if (blockingFlags & FootprintFlag.COVERED) return OffReason.COVERED;
@@ -39,7 +42,7 @@ export function createRowController(row, implement) {
       for (let index = 0; index < sectionIndexes.length; index += 1) {
         const sectionIndex = sectionIndexes[index];
         const override = overrides[sectionIndex];
-        const flagMask = override === ON ? FootprintFlag.OUTSIDE : -1;
+        const flagMask = rowFlagMask & (override === ON ? FootprintFlag.OUTSIDE : ALL_FLAGS);
         const onFlag = onFlags[index] & flagMask;
         const offFlag = offFlags[index] & flagMask;
         // The longer delay's footprint reaches an edge first: it starts the section early if it

@@ -1,3 +1,6 @@
+import { MAX_FIX_AGE_MS, STANDSTILL_SPEED_KMH } from '../positioning/createPositionTracker';
+import { KMH_PER_MPS } from '../units/units';
+
 /** Why no section is on, in order of precedence. */
 export const OffReason = {
   NO_GATEWAY: 'noGateway',
@@ -17,8 +20,7 @@ export const OffReason = {
   FORCED_OFF: 'forcedOff',
 };
 
-export const MAX_FIX_AGE_MS = 1500;
-export const MIN_SPEED_MPS = 0.5 / 3.6;
+const MIN_SPEED_MPS = STANDSTILL_SPEED_KMH / KMH_PER_MPS;
 
 const RTK_FIXES = ['rtkFloat', 'rtkFixed'];
 

@@ -1,10 +1,6 @@
+import { MAX_FIX_AGE_MS } from '../../domain/positioning/createPositionTracker';
 import { createBoundaryIndex } from '../../domain/sectionControl/createBoundaryIndex';
-import {
-  MAX_FIX_AGE_MS,
-  OffReason,
-  findOffReason,
-  isPoseCurrent,
-} from '../../domain/sectionControl/offReasons';
+import { OffReason, findOffReason, isPoseCurrent } from '../../domain/sectionControl/offReasons';
 
 /** A stall is not the period to come, so it counts for no more than this. */
 const MAX_PERIOD_MS = 100;

@@ -17,17 +17,12 @@ export function createControllerSet({ implementRegistry }) {
   }
 
   function findOrCreateController(implement, session) {
-    return (
-      controllers.find(
-        (controller) => controller.implement === implement && controller.session === session,
-      ) ??
-      createImplementController({
-        implement,
-        state: getState(implement),
-        session,
-        implementRegistry,
-      })
-    );
+    const previous = controllers.find((controller) => controller.implement.id === implement.id);
+    if (previous?.implement === implement && previous.session === session) return previous;
+    const state = getState(implement);
+    const controller = createImplementController({ implement, state, session, implementRegistry });
+    if (previous) controller.takeOver(previous);
+    return controller;
   }
 
   function changeOverride(implementId, index, selectOverride) {

@@ -33,6 +33,7 @@ export function createImplementController({ implement, state, session, implement
   let implementPose = null;
   let appliedStates = new Uint8Array(commandedStates.length);
   let sweptAreaM2 = 0;
+  let swathEnd = null;
 
   function createRow(row) {
     const controller = createRowController(row, implement);
@@ -64,7 +65,24 @@ export function createImplementController({ implement, state, session, implement
     }
   }
 
-  const endSwaths = () => rows.forEach(({ recorder }) => recorder?.endSwath());
+  /** Returns the last recorded `{frame, appliedStates}`, or null if no swath was open. */
+  function endSwaths() {
+    const lastStep = swathEnd;
+    swathEnd = null;
+    rows.forEach(({ recorder }) => recorder?.endSwath());
+    return lastStep;
+  }
+
+  function recordSwaths(step) {
+    swathEnd = step;
+    for (const { recorder, rowProducts } of rows) {
+      if (recorder === null) continue;
+      rowProducts.forEach((product, index) => {
+        recorder.rates[index] = product.getAppliedRate();
+      });
+      recorder.recordStep(step.frame, step.appliedStates);
+    }
+  }
 
   return {
     implement,
@@ -86,14 +104,20 @@ export function createImplementController({ implement, state, session, implement
     /** Paints what was applied since the last step; returns the area of the first boom's share. */
     recordCoverage() {
       sweptAreaM2 = 0;
-      for (const { recorder, rowProducts } of rows) {
-        if (recorder === null) continue;
-        rowProducts.forEach((product, index) => {
-          recorder.rates[index] = product.getAppliedRate();
-        });
-        recorder.recordStep(frame, appliedStates);
-      }
+      recordSwaths({ frame, appliedStates });
       return sweptAreaM2;
+    },
+
+    /** Continues the work of the controller that this one replaces, without a seam. */
+    takeOver(predecessor) {
+      const lastStep = predecessor.endSwaths();
+      if (predecessor.session !== session || predecessor.state !== state) return;
+      for (const { productId, reading } of products) {
+        const previous = predecessor.products.find((product) => product.productId === productId);
+        const { target = null, actual = null, source = null } = previous?.reading ?? {};
+        Object.assign(reading, { target, actual, source });
+      }
+      if (lastStep) recordSwaths(lastStep);
     },
 
     /** `command` is off, on or auto. For auto, returns the reason that holds if all are off. */

@@ -3,9 +3,9 @@ import { AppError } from '../../domain/AppError';
 const isAssigned = (product) => product.productId !== null;
 const hasSameUnit = (unit) => (product) => product.unit === unit;
 
-/** Tells whether the implement is on the bus and takes section or rate commands. */
-export const isImplementControllable = (implement) =>
-  implement.hasTaskController && implement.state !== 'lost' && implement.state !== 'offline';
+/** Tells whether the implement is connected and has something to control or to map. */
+export const isImplementControllable = ({ state, sections, products }) =>
+  state === 'ready' && sections.length + products.length > 0;
 
 function selectImplements(task, implementList) {
   const taskImplements = implementList.filter(({ id }) => task?.implementIds.includes(id));
