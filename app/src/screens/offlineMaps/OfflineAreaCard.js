@@ -47,7 +47,7 @@ function DownloadProgress({ area, isActive }) {
           <AppText variant="small" color="muted" style={styles.count}>
             {t('area.progress', counts)}
           </AppText>
-          <NumericText variant="small">{formatPercent(progress)}</NumericText>
+          <NumericText text={formatPercent(progress)} size={13} />
         </View>
         <ProgressBar progress={progress} label={t('area.progressLabel', { name: area.name })} />
       </View>

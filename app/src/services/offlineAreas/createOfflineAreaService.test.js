@@ -1,0 +1,132 @@
+import { GOOGLE_TILE_SOURCE, XYZ_TILE_SOURCE } from '@drawbar/testing/memoryTileServer';
+import { createTileHarness, TEST_AREA } from '@drawbar/testing/tileHarness';
+import { listTiles } from '../../domain/geometry/webMercator';
+import { countMissingTiles, estimateArea } from '../../domain/tiles/offlineAreaRules';
+import { RESERVED_DISK_BYTES } from './downloadArea';
+
+const { tileCount: TILE_COUNT } = estimateArea(TEST_AREA);
+const FINEST_TILE_COUNT = listTiles(TEST_AREA.bbox, TEST_AREA.zoomMax).length;
+
+/** Runs `action` when the server receives its tenth tile request. */
+function runDuringDownload({ server }, action) {
+  server.failTile = (requestCount) => {
+    if (requestCount === 10) action();
+  };
+}
+
+test.each([GOOGLE_TILE_SOURCE, XYZ_TILE_SOURCE])(
+  'downloads every tile of a $kind source once',
+  async (tileSource) => {
+    const { downloadArea, fileStore, getArea, server } = await createTileHarness(tileSource);
+    await downloadArea();
+    expect([fileStore.files.size, server.tileUrls.length]).toEqual([TILE_COUNT, TILE_COUNT]);
+    expect(getArea().sizeMb).toBeCloseTo((TILE_COUNT * server.tileBytes.length) / 1e6, 9);
+  },
+);
+
+test('a cancelled download resumes after a restart without fetching stored tiles', async () => {
+  const harness = await createTileHarness();
+  runDuringDownload(harness, () => harness.offlineAreas.cancelDownload(harness.getArea().id));
+  await harness.downloadArea();
+  await harness.clock.advanceAsync(100);
+  await harness.restartApp();
+  const { id, processedTileCount } = harness.getArea();
+  harness.server.failTile = null;
+  harness.server.tileUrls = [];
+
+  harness.offlineAreas.resumeDownload(id);
+  await harness.waitForDownloadEnd();
+
+  expect(processedTileCount).toBe(6);
+  expect(harness.server.tileUrls).toHaveLength(TILE_COUNT - processedTileCount);
+  expect(harness.fileStore.files.size).toBe(TILE_COUNT);
+});
+
+test('a session that expires during the download is renewed once', async () => {
+  const harness = await createTileHarness();
+  runDuringDownload(harness, harness.server.expireSession);
+  await harness.downloadArea();
+  expect([harness.fileStore.files.size, harness.server.sessionCount]).toEqual([TILE_COUNT, 2]);
+});
+
+test('waits out the rate limit', async () => {
+  const { clock, downloadArea, fileStore, server } = await createTileHarness();
+  server.failTile = () => clock.getMonotonicMs() < 5000 && [429, 'rateLimitExceeded'];
+  await downloadArea();
+  expect(fileStore.files.size).toBe(TILE_COUNT);
+});
+
+test.each([
+  [[429, 'quotaExceeded'], 'offlineMaps.quotaExceeded'],
+  [[403, 'forbidden'], 'offlineMaps.refused'],
+  [[503], 'offlineMaps.unreachable'],
+])('the answer %j stops the download with %s and keeps its progress', async (failure, code) => {
+  const { downloadArea, getArea, getDownload, server } = await createTileHarness();
+  server.failTile = (requestCount) => requestCount > 12 && failure;
+  await downloadArea();
+  expect(getDownload().error.code).toBe(code);
+  expect(getArea().processedTileCount).toBe(12);
+});
+
+test("a captive portal's page is not stored as a tile", async () => {
+  const { downloadArea, fileStore, getDownload, server } = await createTileHarness(XYZ_TILE_SOURCE);
+  server.tileBytes = new TextEncoder().encode('<html>Log in</html>');
+  await downloadArea();
+  expect([getDownload().error.code, fileStore.files.size]).toEqual(['offlineMaps.unreachable', 0]);
+});
+
+test('completes when the finest zoom level is missing, and uses the next one', async () => {
+  const { downloadArea, getArea, network, server, tiles } = await createTileHarness();
+  server.maxZoom = 16;
+  await downloadArea();
+  network.setState({ isInternetReachable: false });
+  expect(countMissingTiles(getArea())).toBe(FINEST_TILE_COUNT);
+  expect(tiles.resolveTile(listTiles(TEST_AREA.bbox, 17)[0]).zoom).toBe(16);
+});
+
+test('does not request zoom levels that the source says it lacks', async () => {
+  const { downloadArea, server } = await createTileHarness();
+  server.advertisedMaxZoom = 16;
+  await downloadArea();
+  expect(server.tileUrls).toHaveLength(TILE_COUNT - FINEST_TILE_COUNT);
+});
+
+test('refuses an area that would use the reserved disk space', async () => {
+  const { downloadArea, fileStore } = await createTileHarness();
+  fileStore.freeBytes = RESERVED_DISK_BYTES + 1000;
+  await expect(downloadArea()).rejects.toMatchObject({ code: 'offlineMaps.diskFull' });
+});
+
+test('a failed write stops the download and counts only the stored tiles', async () => {
+  const { downloadArea, fileStore, getArea, getDownload } = await createTileHarness();
+  fileStore.beforeWrite = () => {
+    if (fileStore.files.size === 8) throw new Error('ENOSPC');
+  };
+  await downloadArea();
+  expect(getDownload().error.code).toBe('offlineMaps.diskFull');
+  expect(getArea().processedTileCount).toBe(8);
+});
+
+test('refuses an area with too many tiles', async () => {
+  const { downloadArea } = await createTileHarness();
+  await expect(downloadArea({ bbox: [5, 45, 15, 55] })).rejects.toMatchObject({
+    code: 'offlineMaps.tooLarge',
+  });
+});
+
+test('deleting an area during its download leaves no file and no record', async () => {
+  const harness = await createTileHarness();
+  runDuringDownload(harness, () => harness.offlineAreas.deleteArea(harness.getArea().id));
+  await harness.offlineAreas.createArea(TEST_AREA);
+  await harness.clock.advanceAsync(500);
+  expect(harness.server.tileUrls.length).toBeGreaterThanOrEqual(10);
+  expect([harness.fileStore.files.size, harness.keyValueStore.entries.size]).toEqual([0, 0]);
+});
+
+test('deleting an area keeps the tiles of an overlapping one', async () => {
+  const { downloadArea, fileStore, getArea, offlineAreas } = await createTileHarness();
+  await downloadArea();
+  await downloadArea({ name: 'Overlap' });
+  await offlineAreas.deleteArea(getArea().id);
+  expect(fileStore.files.size).toBe(TILE_COUNT);
+});

@@ -1,0 +1,122 @@
+import { DEMO_GATEWAY_SERIAL, TEST_LOGINS } from '@drawbar/dev/firebase/testLogins';
+import { addDays } from 'date-fns';
+import { activateLicense, setNetworkState, signIn } from '../support/accountSteps';
+
+const FRESH_INSTALLATION = { license: null };
+const DISCONNECTED = { isConnected: false };
+const FAILED_REQUEST_PATTERN = /Failed to load resource|WebSocket connection/;
+
+const daysFromNow = (dayCount) => addDays(new Date(), dayCount);
+const pressButton = (page, name) => page.getByRole('button', { name }).click();
+
+async function searchAgain({ page, simulator }, changeGateway) {
+  await page.getByText(DEMO_GATEWAY_SERIAL).waitFor();
+  changeGateway(simulator.gateway);
+  await pressButton(page, 'Search again');
+}
+
+const licenseScenes = [
+  { name: 'license-sign-in', path: '/', options: FRESH_INSTALLATION },
+  { name: 'license-required', path: '/run', options: FRESH_INSTALLATION },
+  {
+    name: 'license-sign-in-refused',
+    path: '/',
+    options: FRESH_INSTALLATION,
+    prepare: ({ page }) => signIn(page, { ...TEST_LOGINS.active, password: 'wrong-password' }),
+  },
+  {
+    name: 'license-password-reset',
+    path: '/',
+    options: FRESH_INSTALLATION,
+    prepare: ({ page }) => pressButton(page, 'Forgot password?'),
+  },
+  {
+    name: 'license-activation',
+    path: '/',
+    options: FRESH_INSTALLATION,
+    async prepare({ page }) {
+      await signIn(page, TEST_LOGINS.active);
+      await activateLicense(page, 'DB 1');
+    },
+  },
+  { name: 'license-active', path: '/license', options: DISCONNECTED },
+  {
+    name: 'license-offline-warning',
+    path: '/license',
+    options: { license: { issuedAt: daysFromNow(-26) } },
+  },
+  {
+    name: 'license-check-required',
+    path: '/run',
+    options: { license: { issuedAt: daysFromNow(-40) } },
+  },
+  {
+    name: 'license-expired',
+    path: '/license',
+    options: { license: { issuedAt: daysFromNow(-12), expiresAt: daysFromNow(-2) } },
+  },
+  {
+    name: 'license-warning-on-run',
+    path: '/run',
+    isLandscapeOnly: true,
+    options: { license: { expiresAt: daysFromNow(5) } },
+  },
+];
+
+const connectScenes = [
+  { name: 'connect-found', path: '/connect', options: DISCONNECTED },
+  {
+    name: 'connect-connected',
+    path: '/connect',
+    options: DISCONNECTED,
+    async prepare(session) {
+      await pressButton(session.page, `Connect to ${DEMO_GATEWAY_SERIAL}`);
+      await session.page.getByRole('tab', { name: 'More' }).click();
+      await session.page.getByLabel('Connect', { exact: true }).click();
+    },
+  },
+  {
+    name: 'connect-no-wifi',
+    path: '/connect',
+    options: DISCONNECTED,
+    prepare: (session) => setNetworkState(session, { isWifiConnected: false }),
+  },
+  {
+    name: 'connect-not-found',
+    path: '/connect',
+    options: DISCONNECTED,
+    prepare: (session) => searchAgain(session, (gateway) => gateway.setReachable(false)),
+  },
+  {
+    name: 'connect-version-mismatch',
+    path: '/connect',
+    options: DISCONNECTED,
+    async prepare(session) {
+      await searchAgain(session, (gateway) => gateway.setHello({ protocolVersion: 2 }));
+      await pressButton(session.page, `Connect to ${DEMO_GATEWAY_SERIAL}`);
+    },
+  },
+  {
+    name: 'connect-not-licensed',
+    path: '/connect',
+    options: { ...DISCONNECTED, license: { gatewaySerial: 'DB-DEMO-0002' } },
+    prepare: ({ page }) => pressButton(page, `Connect to ${DEMO_GATEWAY_SERIAL}`),
+  },
+];
+
+const otherScenes = [
+  { name: 'settings', path: '/settings' },
+  {
+    name: 'recovery',
+    path: '/settings',
+    prepare: (session) =>
+      session.callServices(({ crashReports }) =>
+        crashReports.reportError({ error: new TypeError('scene'), kind: 'render', isFatal: true }),
+      ),
+  },
+];
+
+export const scenes = [...licenseScenes, ...connectScenes, ...otherScenes].map((scene) => ({
+  expectedConsolePattern: FAILED_REQUEST_PATTERN,
+  ...scene,
+}));
