@@ -1,0 +1,72 @@
+import { AppError } from '../AppError';
+import { computeHeadingDeg } from '../geometry/angles';
+import {
+  computeDistanceM,
+  createLocalProjection,
+  offsetPosition,
+} from '../geometry/localProjection';
+
+export const MIN_AB_DISTANCE_M = 10;
+export const MAX_LINE_NAME_LENGTH = 60;
+export const MIN_LINE_WIDTH_M = 0.5;
+export const MAX_LINE_WIDTH_M = 100;
+const MIN_CURVE_POINT_COUNT = 3;
+const HEADING_LINE_LENGTH_M = 100;
+
+export const toPosition = ([lat, lon]) => ({ lat, lon });
+export const toPoint = ({ lat, lon }) => [lat, lon];
+
+/** Returns the length of a line of `[lat, lon]` points. */
+export function computeLineLengthM(points) {
+  const projection = createLocalProjection(toPosition(points[0]));
+  let lengthM = 0;
+  for (let index = 1; index < points.length; index++) {
+    lengthM += Math.hypot(
+      (points[index][0] - points[index - 1][0]) * projection.metresPerDegreeLat,
+      (points[index][1] - points[index - 1][1]) * projection.metresPerDegreeLon,
+    );
+  }
+  return lengthM;
+}
+
+/** Returns the heading from A to B. */
+export function computeLineHeadingDeg(points) {
+  const projection = createLocalProjection(toPosition(points[0]));
+  const { eastM, northM } = projection.toLocal(toPosition(points[points.length - 1]));
+  return computeHeadingDeg(eastM, northM);
+}
+
+/** Returns A and B of the straight line through `pointA` in the direction `headingDeg`. */
+export function createHeadingPoints(pointA, headingDeg) {
+  return [pointA, toPoint(offsetPosition(toPosition(pointA), headingDeg, HEADING_LINE_LENGTH_M))];
+}
+
+/** Returns an AppError if `points` cannot be a line of `kind`, otherwise null. */
+export function findPointsError(kind, points) {
+  const distanceM = computeDistanceM(toPosition(points[0]), toPosition(points[points.length - 1]));
+  const minPointCount = kind === 'curve' ? MIN_CURVE_POINT_COUNT : 2;
+  if (distanceM >= MIN_AB_DISTANCE_M && points.length >= minPointCount) return null;
+  return new AppError(
+    'guidance.tooShort',
+    `A ${kind} line needs ${minPointCount} points and ${MIN_AB_DISTANCE_M} m from A to B; got ${points.length} and ${distanceM} m`,
+  );
+}
+
+/** Returns an AppError if `name` is empty or too long, otherwise null. */
+export function findLineNameError(name) {
+  if (name.length > 0 && name.length <= MAX_LINE_NAME_LENGTH) return null;
+  return new AppError(
+    'guidance.invalidName',
+    `name.length=${name.length} is outside 1 to ${MAX_LINE_NAME_LENGTH}`,
+    { maxLength: MAX_LINE_NAME_LENGTH },
+  );
+}
+
+/** Returns an AppError if `widthM` is out of range, otherwise null. Null follows the implement. */
+export function findLineWidthError(widthM) {
+  if (widthM === null || (widthM >= MIN_LINE_WIDTH_M && widthM <= MAX_LINE_WIDTH_M)) return null;
+  return new AppError(
+    'guidance.invalidWidth',
+    `widthM=${widthM} is outside ${MIN_LINE_WIDTH_M} to ${MAX_LINE_WIDTH_M}`,
+  );
+}

@@ -1,0 +1,69 @@
+const STRAIGHT_REACH_M = 1500;
+const CURVE_REACH_M = 200;
+const CURVE_STEP_M = 5;
+const TOLERANCE_M = 0.05;
+const MAX_CORRECTION_COUNT = 8;
+
+const computeDistanceM = (from, to) => Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
+
+/** Moves a point sideways onto the pass, or returns null if there is no such pass nearby. */
+function snapToPass(path, passOffsetM, startEastM, startNorthM) {
+  let eastM = startEastM;
+  let northM = startNorthM;
+  for (let count = 0; count < MAX_CORRECTION_COUNT; count++) {
+    const { offsetM, rightEast, rightNorth } = path.measureOffset(eastM, northM);
+    const errorM = offsetM - passOffsetM;
+    eastM -= errorM * rightEast;
+    northM -= errorM * rightNorth;
+    if (Math.abs(errorM) < TOLERANCE_M) return { eastM, northM, rightEast, rightNorth };
+  }
+  return null;
+}
+
+/** Follows the pass from `start`, towards B for a positive `stepM`. */
+function followPass(path, passOffsetM, start, stepM, stepCount) {
+  const points = [];
+  const stepLengthM = Math.abs(stepM);
+  let point = start;
+  while (points.length < stepCount) {
+    const next = snapToPass(
+      path,
+      passOffsetM,
+      point.eastM - stepM * point.rightNorth,
+      point.northM + stepM * point.rightEast,
+    );
+    // The pass ends in the tip of a bend that is too tight for it.
+    if (
+      !next ||
+      computeDistanceM(point, next) < TOLERANCE_M ||
+      computeDistanceM(point, next) > 3 * stepLengthM
+    )
+      break;
+    if (points.length > 2 && computeDistanceM(next, start) < stepLengthM)
+      return { points: [...points, next, start], isClosed: true };
+    points.push(next);
+    point = next;
+  }
+  return { points, isClosed: false };
+}
+
+/**
+ * Returns the `[lat, lon]` points of the pass at `passOffsetM` from the path, around `position`.
+ * It follows the points at which the guidance bar reads that offset, instead of shifting the curve,
+ * so the inside of a bend gets a corner and never a loop.
+ */
+export function tracePass(path, passOffsetM, position) {
+  const { eastM, northM } = path.projection.toLocal(position);
+  const start = snapToPass(path, passOffsetM, eastM, northM);
+  if (!start) return [];
+  const stepM = path.isStraight ? STRAIGHT_REACH_M : CURVE_STEP_M;
+  const stepCount = path.isStraight ? 1 : CURVE_REACH_M / CURVE_STEP_M;
+  const ahead = followPass(path, passOffsetM, start, stepM, stepCount);
+  const behind = ahead.isClosed
+    ? []
+    : followPass(path, passOffsetM, start, -stepM, stepCount).points;
+  return [...behind.reverse(), start, ...ahead.points].map((point) => {
+    const { lat, lon } = path.projection.toGeographic(point);
+    return [lat, lon];
+  });
+}
