@@ -22,17 +22,6 @@ async function createLastGatewayEntries(port) {
   return [...recordStore.keyValueStore.entries];
 }
 
-/** Runs in the page. Metro's reload sockets stay closed, so that an edit does not reload a test. */
-function preparePage(options) {
-  globalThis.drawbarPreviewOptions = options;
-  globalThis.WebSocket = new Proxy(WebSocket, {
-    construct: (Socket, [url]) =>
-      /\/(hot|message)$/.test(url)
-        ? Object.assign(new EventTarget(), { send: () => undefined, close: () => undefined })
-        : new Socket(url),
-  });
-}
-
 /** Binds a page to a simulator of its own; e2e/README.md describes the options. */
 export function createSession(page, previewUrl) {
   const session = {
@@ -59,19 +48,25 @@ export function createSession(page, previewUrl) {
       session.simulator = session.server.simulator;
       const { gatewayPort, tileUrl } = session.server;
       const { privateKey, publicKey } = ensureDevelopmentKeys();
-      await page.addInitScript(preparePage, {
-        gatewayPort,
-        tileSource: { kind: 'google', baseUrl: tileUrl, apiKey: 'development', headers: {} },
-        licensePublicKey: publicKey,
-        hasDemoFarm: true,
-        memoryAuth: usesEmulators ? null : { user: license && SIGNED_IN_USER },
-        ...previewOptions,
-        initialEntries: [
-          ...(license ? await createLicenseEntries({ privateKey, ...license }) : []),
-          ...(license && isConnected ? await createLastGatewayEntries(gatewayPort) : []),
-          ...(previewOptions.initialEntries ?? []),
-        ],
-      });
+      await page.addInitScript({ path: require.resolve('./blockHotReload') });
+      await page.addInitScript(
+        (values) => {
+          globalThis.drawbarPreviewOptions = values;
+        },
+        {
+          gatewayPort,
+          tileSource: { kind: 'google', baseUrl: tileUrl, apiKey: 'development', headers: {} },
+          licensePublicKey: publicKey,
+          hasDemoFarm: true,
+          memoryAuth: usesEmulators ? null : { user: license && SIGNED_IN_USER },
+          ...previewOptions,
+          initialEntries: [
+            ...(license ? await createLicenseEntries({ privateKey, ...license }) : []),
+            ...(license && isConnected ? await createLastGatewayEntries(gatewayPort) : []),
+            ...(previewOptions.initialEntries ?? []),
+          ],
+        },
+      );
       await session.restartApp(routePath);
     },
 

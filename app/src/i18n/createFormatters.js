@@ -67,6 +67,9 @@ export function createFormatters({ language, unitSystem, t }) {
     getUnitLabel,
     formatValue,
     formatQuantity,
+    formatRange: (minimum, maximum, metricUnit) =>
+      (minimum === maximum ? '' : `${formatValue(minimum, metricUnit)}–`) +
+      formatQuantity(maximum, metricUnit),
     formatArea: (areaHa) => formatQuantity(areaHa, 'ha', areaHa < 1 && areaHa > 0 ? 2 : 1),
     formatPercent: (fraction) =>
       t('common:units.percent', { value: formatNumber(fraction * 100, 0) }),

@@ -1,9 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../AppButton';
+import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { SearchBar } from '../forms/SearchBar';
+import { useFuzzySearch } from '../forms/useFuzzySearch';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { AppDialog } from './AppDialog';
+
+/** A longer list gets a search field and shows only its best matches. */
+const MAX_VISIBLE_OPTION_COUNT = 25;
 
 /**
  * Offers `options` (`[{value, label, description?, icon?, tone?, disabled?}]`). With a `value` it
@@ -11,6 +18,9 @@ import { AppDialog } from './AppDialog';
  */
 export function OptionDialog({ options, value, onSelect, onDismiss, ...dialogProps }) {
   const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matches = useFuzzySearch(options, 'label', query);
+  const hiddenCount = matches.length - MAX_VISIBLE_OPTION_COUNT;
   const isChoice = value !== undefined;
   const getChoiceProps = (isSelected) => ({
     role: 'radio',
@@ -28,8 +38,11 @@ export function OptionDialog({ options, value, onSelect, onDismiss, ...dialogPro
       actions={<AppButton variant="text" label={t('actions.cancel')} onPress={onDismiss} />}
       {...dialogProps}
     >
+      {options.length > MAX_VISIBLE_OPTION_COUNT && (
+        <SearchBar label={t('search.label')} value={query} onChangeText={setQuery} />
+      )}
       <Card isFlush>
-        {options.map((option, index) => (
+        {matches.slice(0, MAX_VISIBLE_OPTION_COUNT).map((option, index) => (
           <ListRow
             key={String(option.value)}
             icon={option.icon}
@@ -46,6 +59,11 @@ export function OptionDialog({ options, value, onSelect, onDismiss, ...dialogPro
           />
         ))}
       </Card>
+      {hiddenCount > 0 && (
+        <AppText variant="caption" color="muted">
+          {t('search.more', { hiddenCount })}
+        </AppText>
+      )}
     </AppDialog>
   );
 }

@@ -1,0 +1,33 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/theme';
+import { useLayout } from '../../theme/useLayout';
+import { FLOATING_BUTTON_CLEARANCE } from '../FloatingButton';
+
+const TWO_COLUMN_MIN_WIDTH = 760;
+const FIRST_ROW_COUNT = 6;
+
+/** A virtualized list of cards, in two columns when the window is wide. */
+export function CardList({ items, renderCard, header, empty }) {
+  const columnCount = useLayout().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const cellStyle = [styles.cell, { width: `${100 / columnCount}%` }];
+  return (
+    <FlatList
+      key={columnCount}
+      data={items}
+      numColumns={columnCount}
+      initialNumToRender={FIRST_ROW_COUNT}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && styles.cell}
+      ListEmptyComponent={empty}
+      renderItem={({ item }) => <View style={cellStyle}>{renderCard(item)}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: spacing.lg - 5, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  cell: { padding: 5 },
+});

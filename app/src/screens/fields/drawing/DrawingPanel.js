@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { AppButton } from '../../../components/AppButton';
+import { AppText } from '../../../components/AppText';
+import { InlineNotice } from '../../../components/InlineNotice';
+import { useErrorDescription } from '../../../i18n/useErrorDescription';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { createThemedStyles, spacing } from '../../../theme/theme';
+
+/** The controls beside a drawing: the `error` or the `hint`, then the live area and Save. */
+export function DrawingPanel({ areaHa, error, hint, canSave, isSaving, onSave, children }) {
+  const { t } = useTranslation('fields');
+  const styles = useStyles();
+  const describeError = useErrorDescription();
+  const { formatQuantity } = useFormatters();
+  return (
+    <View style={styles.panel}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+        {error && <InlineNotice tone="danger" message={describeError(error)} />}
+        {!error && hint && <InlineNotice icon="gesture-tap" message={hint} />}
+      </ScrollView>
+      <View style={styles.footer}>
+        <View accessible style={styles.area}>
+          <AppText variant="small" color="muted">
+            {t('detail.area')}
+          </AppText>
+          <AppText variant="title">{formatQuantity(areaHa, 'ha', 2)}</AppText>
+        </View>
+        <AppButton
+          icon="check"
+          label={t('common:actions.save')}
+          disabled={!canSave}
+          isLoading={isSaving}
+          onPress={onSave}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: { flexGrow: 1, flexShrink: 1 },
+  content: { gap: spacing.md, padding: spacing.md },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  area: { flex: 1 },
+}));

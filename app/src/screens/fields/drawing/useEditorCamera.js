@@ -1,0 +1,26 @@
+import { useMemo, useState } from 'react';
+import { offsetPosition } from '../../../domain/geometry/localProjection';
+import { mergeBoundingBoxes } from '../../../domain/geometry/polygons';
+import { useServices, useServiceState } from '../../../stores/servicesContext';
+
+const SURROUNDINGS_RADIUS_M = 300;
+
+function createSurroundingBox(position) {
+  const southWest = offsetPosition(position, 0, -SURROUNDINGS_RADIUS_M, -SURROUNDINGS_RADIUS_M);
+  const northEast = offsetPosition(position, 0, SURROUNDINGS_RADIUS_M, SURROUNDINGS_RADIUS_M);
+  return [southWest.lon, southWest.lat, northEast.lon, northEast.lat];
+}
+
+/** Returns the map props that show the edited field, else the machine's surroundings, else the farm. */
+export function useEditorCamera({ field, otherFields, isDriving }) {
+  const { positioning } = useServices();
+  const [farmBbox] = useState(() =>
+    positioning.getPose() ? null : mergeBoundingBoxes(otherFields.map(({ bbox }) => bbox)),
+  );
+  const hasPosition = useServiceState('positioning', ({ fix }) => Number.isFinite(fix?.lat));
+  const surroundingBbox = useMemo(
+    () => (hasPosition ? createSurroundingBox(positioning.getPose()) : null),
+    [hasPosition, positioning],
+  );
+  return { followMachine: isDriving, fitBbox: field?.bbox ?? farmBbox ?? surroundingBbox };
+}
