@@ -11,6 +11,16 @@ export const settingsSchema = z.object({
   smoothing: z.enum(['low', 'med', 'high']),
   lookAheadS: z.number().min(0).max(MAX_LOOK_AHEAD_S),
   theme: z.enum(['system', 'day', 'night']),
+  /** How the operator last arranged the Run screen. */
+  runView: z
+    .object({
+      layer: z.enum(['coverage', 'passCount', 'appliedRate', 'prescription']),
+      subjectId: z.string().nullable(),
+      zoom: z.number().nullable(),
+      isHeadingUp: z.boolean(),
+      isTerminalShown: z.boolean(),
+    })
+    .optional(),
 });
 
 export const createSettingsRepository = (recordStore) =>

@@ -46,6 +46,7 @@ export function FieldMap({
   center = null,
   followMachine = false,
   followSpanM = DEFAULT_FOLLOW_SPAN_M,
+  followZoom = null,
   isHeadingUp = false,
   isInteractive = true,
   showControls = isInteractive,
@@ -75,6 +76,7 @@ export function FieldMap({
     isFollowing,
     isHeadingUp,
     followSpanM,
+    followZoom,
     onViewportChange,
   });
   const scene = useScene(camera);

@@ -14,10 +14,10 @@ function turnTowards(bearingDeg, targetDeg, elapsedMs) {
 }
 
 /**
- * Creates the function that keeps `camera` on the machine. The first pose also sets the zoom, so
- * that `spanM` of ground fits across the unobstructed part of the map.
+ * Creates the function that keeps `camera` on the machine. The first pose also sets the zoom: `zoom`
+ * if given, else the one at which `spanM` of ground fits across the unobstructed part of the map.
  */
-export function createMachineFollower({ camera, clock, spanM }) {
+export function createMachineFollower({ camera, clock, spanM, zoom }) {
   let previousMs = null;
 
   return function followPose(pose, isHeadingUp) {
@@ -26,8 +26,8 @@ export function createMachineFollower({ camera, clock, spanM }) {
     const nowMs = clock.getMonotonicMs();
     const targetDeg = isHeadingUp ? (pose.headingDeg ?? 0) : 0;
     if (previousMs === null) {
-      const zoom = Math.log2(view.innerWidth / spanM / computePixelsPerMeter(0, pose.lat));
-      camera.moveTo(pose, { bearingDeg: targetDeg, zoom: clampZoom(zoom) });
+      const spanZoom = Math.log2(view.innerWidth / spanM / computePixelsPerMeter(0, pose.lat));
+      camera.moveTo(pose, { bearingDeg: targetDeg, zoom: clampZoom(zoom ?? spanZoom) });
     } else {
       const bearingDeg = turnTowards(view.bearingDeg, targetDeg, nowMs - previousMs);
       camera.moveTo(pose, { bearingDeg });

@@ -74,7 +74,7 @@ function useViewportReports(camera, onViewportChange) {
  */
 export function useMapCamera(options) {
   const { size, insets, fitBbox, center, poseStore, onViewportChange } = options;
-  const { isFollowing, isHeadingUp, followSpanM } = options;
+  const { isFollowing, isHeadingUp, followSpanM, followZoom } = options;
   const { clock } = useServices().device;
   const [camera] = useState(createMapCamera);
   const targetViewRef = useRef(null);
@@ -103,14 +103,12 @@ export function useMapCamera(options) {
   useLayoutEffect(() => handleTargetChange(), [targetKey]);
 
   const followPose = useMemo(
-    () => createMachineFollower({ camera, clock, spanM: followSpanM }),
-    [camera, clock, followSpanM],
+    () => createMachineFollower({ camera, clock, spanM: followSpanM, zoom: followZoom }),
+    [camera, clock, followSpanM, followZoom],
   );
   useEffect(() => {
     if (!isFollowing) return undefined;
-    return poseStore.subscribe(({ snapshot }) => {
-      if (snapshot?.pose) followPose(snapshot.pose, isHeadingUp);
-    });
+    return poseStore.subscribe(({ snapshot }) => followPose(snapshot.pose, isHeadingUp));
   }, [poseStore, followPose, isFollowing, isHeadingUp]);
 
   return { camera, zoomBy, showTarget };

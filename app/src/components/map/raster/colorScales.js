@@ -33,7 +33,7 @@ export function createCoveragePalette(color) {
 export const PASS_COUNT_PALETTE = extendToAllPassCounts(createPalette(mapColors.passCount));
 
 /** Maps rates from `minRate` to `maxRate` to palette indexes; a rate of 0 has its own color. */
-export function createRateScale(minRate, maxRate) {
+export function createRateScale({ minRate, maxRate }) {
   const classCount = mapColors.rateScale.length;
 
   function getColorIndex(rate) {

@@ -1,25 +1,13 @@
 import { computeTileBbox, listTiles } from '../../../domain/geometry/webMercator';
+import { summarizeRateMap } from '../../../domain/rateControl/summarizeRateMap';
 import { createTimeSlicer } from '../../../domain/time/createTimeSlicer';
 import { encodeIndexedPng } from '../../../formats/png/encodeIndexedPng';
 import { createRateScale } from './colorScales';
 import { RATE_TILE_SIZE_PX, rasterizeRateMap } from './rasterizeRateMap';
 
 const MAX_CACHED_IMAGE_COUNT = 256;
-const RATES_PER_SLICE = 16384;
 // Half a display frame, so that the map keeps moving while images are drawn.
 const SLICE_MS = 8;
-
-async function computeRateRange(rateMap, slicer) {
-  const rates = rateMap.grid ? rateMap.grid.rates : rateMap.zones.map((zone) => zone.rate);
-  let minRate = Infinity;
-  let maxRate = -Infinity;
-  for (let index = 0; index < rates.length; index++) {
-    if (rates[index] < minRate) minRate = rates[index];
-    if (rates[index] > maxRate) maxRate = rates[index];
-    if (index % RATES_PER_SLICE === 0) await slicer.yieldIfDue();
-  }
-  return [minRate, maxRate];
-}
 
 /**
  * Draws `rateMap` as map tiles, in slices, and caches them. `onChange` receives the images
@@ -32,7 +20,7 @@ export function createPrescriptionImages({ rateMap, clock, onChange, onError }) 
   let isDrawing = false;
 
   async function drawTile(bbox, slicer) {
-    scale ??= createRateScale(...(await computeRateRange(rateMap, slicer)));
+    scale ??= createRateScale(await summarizeRateMap(rateMap, slicer));
     const { getColorIndex, palette } = scale;
     const pixels = await rasterizeRateMap({ rateMap, bbox, getColorIndex, slicer });
     await slicer.yieldIfDue();

@@ -2,6 +2,7 @@ import { computeBoundingBox, getPolygons } from '../../../domain/geometry/polygo
 
 export const RATE_TILE_SIZE_PX = 256;
 const ZONES_PER_SLICE = 64;
+const SKIPPED_ZONES_PER_SLICE = 16384;
 
 /**
  * Fills one polygon by the even-odd rule, sampling pixel centers. Pixel rows are evenly spaced in
@@ -54,8 +55,9 @@ async function paintZones({ pixels, zones, bbox, getColorIndex, slicer }) {
   const bounds = boundsByZones.get(zones);
   const [west, south, east, north] = bbox;
   let paintedCount = 0;
-  // Painted last to first, so that the first of two overlapping zones shows, as it is applied.
-  for (let index = zones.length - 1; index >= 0; index--) {
+  // Painted in order, so that the later of two overlapping zones shows, as it is applied.
+  for (let index = 0; index < zones.length; index++) {
+    if (index % SKIPPED_ZONES_PER_SLICE === 0) await slicer.yieldIfDue();
     const offset = index * 4;
     if (bounds[offset] > east || bounds[offset + 2] < west) continue;
     if (bounds[offset + 1] > north || bounds[offset + 3] < south) continue;

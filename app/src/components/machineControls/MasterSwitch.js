@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useServices, useServiceState } from '../../stores/servicesContext';
+import { createThemedStyles, MASTER_SWITCH_HEIGHT, radius, spacing } from '../../theme/theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+
+/** The master switch of all sections. It cannot be switched on without a gateway. */
+export function MasterSwitch({ style }) {
+  const { t } = useTranslation('run');
+  const styles = useStyles();
+  const { control } = useServices();
+  const isOn = useServiceState('control', (state) => state.isMasterOn);
+  const isConnected = useServiceState('gateway', (state) => state.status === 'connected');
+  const textProps = { color: 'onFill', maxFontSizeMultiplier: 1.1, numberOfLines: 1 };
+  return (
+    <View style={[styles.backing, style]}>
+      <Touchable
+        aria-checked={isOn}
+        disabled={!isOn && !isConnected}
+        label={t('controls.masterSwitch')}
+        role="switch"
+        style={[styles.switch, isOn && styles.on]}
+        onPress={() => control.setMasterOn(!isOn)}
+      >
+        <Icon color="onFill" name="power" size={28} />
+        <View>
+          <AppText variant="caption" {...textProps}>
+            {t('controls.master')}
+          </AppText>
+          <AppText style={styles.state} variant="headline" {...textProps}>
+            {t(isOn ? 'controls.on' : 'controls.off')}
+          </AppText>
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // Keeps the map from showing through while the switch is dimmed.
+  backing: { minWidth: 104, borderRadius: radius.lg, backgroundColor: colors.surface },
+  switch: {
+    height: MASTER_SWITCH_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.lg,
+    backgroundColor: colors.sectionOff,
+  },
+  on: { backgroundColor: colors.sectionOn },
+  state: { lineHeight: 26 },
+}));

@@ -1,0 +1,76 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices, useServiceState } from '../../stores/servicesContext';
+import { createThemedStyles, MASTER_SWITCH_HEIGHT, radius } from '../../theme/theme';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+
+/** The ISOBUS shortcut button. It acts on touch, not on release, and for as long as it is held. */
+export function StopButton({ style }) {
+  const { t } = useTranslation('run');
+  const styles = useStyles();
+  const { bus } = useServices();
+  const isActive = useServiceState(
+    'bus',
+    (state) => state.isStopActive || state.isRemoteStopActive,
+  );
+  const touchRef = useRef({ isHeld: false, wasTouched: false });
+
+  useEffect(() => {
+    const touch = touchRef.current;
+    return () => {
+      if (touch.isHeld) bus.releaseStop();
+    };
+  }, [bus]);
+
+  function handlePressIn() {
+    Object.assign(touchRef.current, { isHeld: true, wasTouched: true });
+    bus.pressStop();
+  }
+
+  function handlePressOut() {
+    touchRef.current.isHeld = false;
+    bus.releaseStop();
+  }
+
+  // A screen reader activates the button without a touch.
+  function handlePress() {
+    if (!touchRef.current.wasTouched) {
+      bus.pressStop();
+      bus.releaseStop();
+    }
+    touchRef.current.wasTouched = false;
+  }
+
+  const color = isActive ? 'onFill' : 'danger';
+  return (
+    <Touchable
+      label={t('controls.stop')}
+      style={[styles.button, isActive && styles.active, style]}
+      onPress={handlePress}
+      onPressIn={handlePressIn}
+      onPressOut={handlePressOut}
+    >
+      <Icon color={color} name="alert-octagon" size={22} />
+      <AppText color={color} maxFontSizeMultiplier={1.1} numberOfLines={1} variant="label">
+        {t('controls.stop')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    minWidth: 60,
+    height: MASTER_SWITCH_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.lg,
+    borderWidth: 2,
+    borderColor: colors.alarm,
+    backgroundColor: colors.surface,
+  },
+  active: { backgroundColor: colors.alarm },
+}));

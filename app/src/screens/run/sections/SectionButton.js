@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { useServices } from '../../../stores/servicesContext';
+import { radius, useAppTheme } from '../../../theme/theme';
+import { PanelText } from '../RunPanel';
+
+/** `fill` is a theme color; the icon tells the states apart without color. */
+export const SECTION_LOOKS = {
+  on: { fill: 'sectionOn', icon: 'water' },
+  off: { fill: 'sectionOff', icon: 'minus' },
+  forcedOff: { fill: 'alarm', icon: 'hand-back-right-off' },
+  forcedOn: { fill: 'alarm', icon: 'water-plus' },
+};
+const ACCESSIBILITY_ACTIONS = [{ name: 'longpress' }];
+
+/** Returns the key of SECTION_LOOKS for a section's state in the control store. */
+export function getSectionLook(state) {
+  if (state?.override) return state.override === 'on' ? 'forcedOn' : 'forcedOff';
+  return state?.isOn ? 'on' : 'off';
+}
+
+/** One section. A tap forces it off or clears its override; a long press forces it on. */
+export const SectionButton = memo(function SectionButton(props) {
+  const { implementId, implementLabel, index, look, height, isUnderTag, onOperate } = props;
+  const { t } = useTranslation('run');
+  const { colors } = useAppTheme();
+  const { control } = useServices();
+  const { fill, icon } = SECTION_LOOKS[look];
+
+  function toggleForcedOff() {
+    control.toggleSectionForcedOff(implementId, index);
+    onOperate?.();
+  }
+
+  function forceOn() {
+    control.forceSectionOn(implementId, index);
+    onOperate?.();
+  }
+
+  return (
+    <Touchable
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityHint={t('sections.hint')}
+      label={t('sections.label', {
+        implement: implementLabel,
+        number: index + 1,
+        state: t(`sections.states.${look}`),
+      })}
+      style={[
+        styles.button,
+        { height, backgroundColor: colors[fill] },
+        isUnderTag && styles.underTag,
+      ]}
+      onAccessibilityAction={forceOn}
+      onLongPress={forceOn}
+      onPress={toggleForcedOff}
+    >
+      <PanelText allowFontScaling={false} color="onFill" variant="label">
+        {index + 1}
+      </PanelText>
+      <Icon color="onFill" name={icon} size={fill === 'alarm' ? 18 : 14} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radius.sm,
+  },
+  underTag: { paddingTop: 12 },
+});
