@@ -13,7 +13,14 @@ import { addIcon, addLevelBar, addRectangle } from './graphics';
 import { INPUT_HEIGHT, addButton, addKey, addNumberInput, addStringInput } from './inputs';
 import { Colour } from './palette';
 import { Font, addCaption, addQuantity, addText } from './text';
-import { CONTENT_WIDTH, MARGIN, addFooter, addHeader, getAmountUnit } from './workMaskParts';
+import {
+  CONTENT_WIDTH,
+  MARGIN,
+  addFooter,
+  addHeader,
+  getAmountUnit,
+  getRateUnit,
+} from './workMaskParts';
 
 // Each function takes a `context` of `{pool, machine, theme}`.
 
@@ -143,7 +150,7 @@ function addTotalsMask(context, softKeyMaskId) {
     { label: 'Applied', unit: getAmountUnit(unit), read: () => unit.appliedTotal },
     {
       label: 'Average',
-      unit: unit.unit,
+      unit: getRateUnit(unit),
       read: () => unit.appliedTotal / (totals.areaHa || Infinity),
     },
     { label: 'Distance', unit: 'km', decimalCount: 2, read: () => totals.distanceM / 1000 },
@@ -177,7 +184,7 @@ function addSettingsMask(context, softKeyMaskId, settingRows) {
   const rows = [
     { label: 'Product', addInput: addStringInput, model: unit, key: 'name' },
     {
-      label: `Rate ${unit.unit}`,
+      label: `Rate ${getRateUnit(unit)}`,
       addInput: addNumberInput,
       model: unit,
       key: 'setpointRate',
@@ -215,7 +222,7 @@ function addAlarmMask({ pool, machine }, priority, { title, icon, advice, keyIds
     addText(pool, {
       ...centered,
       y: DATA_MASK_SIZE_PX - 32,
-      text: machine.config.label.toUpperCase(),
+      text: machine.config.label,
       font: Font.STRONG,
       colour: textColour,
     }),

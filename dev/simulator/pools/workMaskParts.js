@@ -15,8 +15,11 @@ const FOOTER_Y = 432;
 const BADGE = { width: 96, height: 32 };
 const MAX_INDICATOR_COUNT = 10;
 
-/** Returns the unit of a product's amounts: "l" for "l/ha". */
-export const getAmountUnit = (meteringUnit) => meteringUnit.unit.split('/')[0];
+/** Returns a product's rate unit. Litres are "L", since the VT font's "l" resembles a 1. */
+export const getRateUnit = (meteringUnit) => meteringUnit.unit.replace('l/', 'L/');
+
+/** Returns the unit of a product's amounts: "kg" for "kg/ha". */
+export const getAmountUnit = (meteringUnit) => getRateUnit(meteringUnit).split('/')[0];
 
 function addBadge(pool, text, fill) {
   const children = [
@@ -44,7 +47,7 @@ export function addHeader({ pool, theme, machine }, title) {
     addText(pool, {
       x: MARGIN,
       y: 12,
-      text: title.toUpperCase(),
+      text: title,
       font: Font.STRONG,
       colour: Colour.WHITE,
     }),
@@ -90,7 +93,7 @@ export function addRatePanel({ pool, theme, machine: { applicator } }) {
   const [unit] = applicator.meteringUnits;
   const amountUnit = getAmountUnit(unit);
   return [
-    addCaption(pool, { x: MARGIN, y: 64, text: `RATE ${unit.unit}` }),
+    addCaption(pool, { x: MARGIN, y: 64, text: `RATE ${getRateUnit(unit)}` }),
     addNumber(pool, {
       x: MARGIN - 2,
       y: 82,
@@ -103,7 +106,7 @@ export function addRatePanel({ pool, theme, machine: { applicator } }) {
       x: 108,
       y: 152,
       digitCount: 4,
-      unit: unit.unit,
+      unit: getRateUnit(unit),
       read: () => unit.setpointRate,
     }),
     addCaption(pool, { x: MARGIN, y: 189, text: theme.tankName.toUpperCase() }),
