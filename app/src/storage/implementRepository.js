@@ -45,6 +45,7 @@ const profileSchema = z.object({
       elementNumber: z.int(),
       setpointDdi: z.int(),
       actualDdi: z.int().nullable(),
+      defaultRate: z.number().nullable(),
       latencyS: z.number().nullable(),
       offsetXM: z.number(),
     }),

@@ -85,7 +85,7 @@ export function resolveImplement({ id, profile: reportedProfile, edits, lookAhea
     ...product,
     id: getProductId(id, product),
     offsetXM: shiftX(product.offsetXM),
-    defaultRate: edits.defaultRates?.[getProductId(id, product)] ?? null,
+    defaultRate: edits.defaultRates?.[getProductId(id, product)] ?? product.defaultRate,
   }));
   const mounting = edits.mounting ?? profile.mounting;
   const onDelay = resolveDelay(edits.onDelayS, profile.onDelayS, lookAheadS);

@@ -22,9 +22,16 @@ export const Ddi = Object.freeze({
 
 /** The rate quantities. `countsPerUnit` converts a rate in `unit` to its process data value. */
 export const RATE_QUANTITIES = [
-  { unit: 'l/ha', setpointDdi: 1, actualDdi: 2, totalDdi: 80, countsPerUnit: 10000 },
-  { unit: 'kg/ha', setpointDdi: 6, actualDdi: 7, totalDdi: 81, countsPerUnit: 100 },
-  { unit: 'seeds/ha', setpointDdi: 11, actualDdi: 12, totalDdi: 82, countsPerUnit: 0.1 },
+  { unit: 'l/ha', setpointDdi: 1, actualDdi: 2, defaultDdi: 3, totalDdi: 80, countsPerUnit: 10000 },
+  { unit: 'kg/ha', setpointDdi: 6, actualDdi: 7, defaultDdi: 8, totalDdi: 81, countsPerUnit: 100 },
+  {
+    unit: 'seeds/ha',
+    setpointDdi: 11,
+    actualDdi: 12,
+    defaultDdi: 13,
+    totalDdi: 82,
+    countsPerUnit: 0.1,
+  },
 ];
 
 export const ElementType = Object.freeze({

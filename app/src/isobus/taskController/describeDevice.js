@@ -1,6 +1,6 @@
 import { computeSectionOffsets } from '../../domain/implements/computeSectionOffsets';
 import { listInheritedVariables } from './buildElementTree';
-import { Ddi } from './dataDictionary';
+import { Ddi, RATE_QUANTITIES } from './dataDictionary';
 
 const MILLIMETRES_PER_METRE = 1000;
 const MILLISECONDS_PER_SECOND = 1000;
@@ -24,6 +24,7 @@ export const DESCRIPTION_DDIS = [
   Ddi.SETPOINT_LATENCY,
   Ddi.SECTION_ON_TIME,
   Ddi.SECTION_OFF_TIME,
+  ...RATE_QUANTITIES.map(({ defaultDdi }) => defaultDdi),
 ];
 
 const readValue = (element, ddi) => element?.variables.get(ddi)?.value ?? null;
@@ -35,6 +36,11 @@ const readInheritedValue = (element, ddi) =>
 function readSeconds(element, ddi) {
   const milliseconds = element ? readInheritedValue(element, ddi) : null;
   return milliseconds === null || milliseconds < 0 ? null : milliseconds / MILLISECONDS_PER_SECOND;
+}
+
+function readDefaultRate(element, { defaultDdi, countsPerUnit }) {
+  const value = readValue(element, defaultDdi);
+  return value > 0 ? value / countsPerUnit : null;
 }
 
 function hasLateralOffsets(sections) {
@@ -103,6 +109,7 @@ export function describeDevice({ label, booms, products, connector }) {
     elementNumber: element.elementNumber,
     setpointDdi: quantity.setpointDdi,
     actualDdi: actual?.ddi ?? null,
+    defaultRate: readDefaultRate(element, quantity),
     latencyS: readSeconds(element, Ddi.SETPOINT_LATENCY),
     offsetXM:
       sections.find(({ boomIndex }) => boomIndexes.includes(boomIndex))?.offsetXM ??

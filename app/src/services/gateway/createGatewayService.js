@@ -12,7 +12,7 @@ const FIRST_RECONNECT_DELAY_MS = 250;
 const MAX_RECONNECT_DELAY_MS = 2000;
 
 /**
- * Creates the gateway connection. Events: `can`, `gnss`, `canSent`, `malformedFrame`, `linkUp`,
+ * Creates the gateway connection. Events: `can`, `gnss`, `malformedFrame`, `linkUp`,
  * `linkDown` (the socket may still send) and then `linkClosed` (it no longer does).
  */
 export function createGatewayService(dependencies) {
@@ -27,6 +27,7 @@ export function createGatewayService(dependencies) {
   }));
   let link = null;
   let scan = null;
+  let observeFrame = null;
   let pendingConnection = null;
   let reconnectTimer = null;
   let reconnectDelayMs = FIRST_RECONNECT_DELAY_MS;
@@ -75,7 +76,10 @@ export function createGatewayService(dependencies) {
       createWebSocket,
       appVersion: config.appVersion,
       ...address,
-      onFrame: (frame) => events.emit(frame.type, frame),
+      onFrame(frame) {
+        observeFrame?.(frame, false);
+        events.emit(frame.type, frame);
+      },
       onMalformedFrame: () => events.emit('malformedFrame'),
       onFailure: (error) => handleLinkFailure(address, error),
       onHello(frame) {
@@ -165,7 +169,11 @@ export function createGatewayService(dependencies) {
     cancelDiscovery,
     /** Sends a CAN frame, or drops it when no socket is open. */
     sendCanFrame(frame) {
-      if (link?.sendText(encodeFrame(frame))) events.emit('canSent', frame);
+      if (link?.sendText(encodeFrame(frame))) observeFrame?.(frame, true);
+    },
+    /** Calls `observer(frame, isOutgoing)` in wire order: a frame before the response it causes. */
+    setFrameObserver(observer) {
+      observeFrame = observer;
     },
     async load() {
       store.setState({ lastGateway: await repository.getLastGateway() });
