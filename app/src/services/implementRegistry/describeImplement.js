@@ -58,7 +58,8 @@ export function describeImplement({ record, workingSet, client, isLinkUp, lookAh
     hasTaskController: taskController !== null,
     isInManualMode: state === 'ready' && Boolean(client?.session?.isInManualMode()),
     objectPoolHash: virtualTerminal?.objectPoolHash ?? null,
+    // Only an implement that has once been ready has a record, which edits need.
+    isStored: virtualTerminal !== null || taskController !== null,
     profile,
-    edits,
   };
 }
