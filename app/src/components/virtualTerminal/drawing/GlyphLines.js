@@ -35,7 +35,6 @@ export function GlyphLines({ lines, font, colour }) {
         fill={colour}
         fontFamily={selectFontFamily(font)}
         fontSize={fontSize}
-        fontVariantLigatures="none"
       >
         {line.characters.join('').replace(/ /g, NO_BREAK_SPACE)}
       </Text>

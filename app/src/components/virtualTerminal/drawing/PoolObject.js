@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { createElement, memo, useMemo } from 'react';
 import { MAX_NESTING_DEPTH } from '../../../isobus/virtualTerminal/capabilities';
 import { intersectBoxes } from '../../../isobus/virtualTerminal/presentation/boxes';
 import { measureObject } from '../../../isobus/virtualTerminal/presentation/objectSizes';
@@ -33,11 +33,9 @@ export const PoolObject = memo(function PoolObject({ id, x = 0, y = 0, parent })
     () => createFrame(parent, `${name}:${id}`, { x, y, width, height }),
     [parent, name, id, x, y, width, height],
   );
-  const Renderer = object && renderers[object.type];
+  if (!object || !renderers[object.type] || !frame || !isAffordable) return null;
   // The key ends a held press and restarts an animation when a pointer changes its target.
-  return Renderer && frame && isAffordable ? (
-    <Renderer key={id} object={object} frame={frame} />
-  ) : null;
+  return createElement(renderers[object.type], { key: id, object, frame });
 });
 
 /** Draws the children of `object` in order, each on top of the one before. */
