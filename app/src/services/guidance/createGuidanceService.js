@@ -15,6 +15,7 @@ import {
 } from '../../storage/guidanceLineRepository';
 import { createLineDraft } from './createLineDraft';
 import { createPassCache } from './createPassCache';
+import { selectCurrentFix } from './selectCurrentFix';
 
 const WIDTH_WITHOUT_IMPLEMENT_M = 12;
 const NO_PASSES = [];
@@ -47,17 +48,13 @@ export function createGuidanceService({
     visiblePasses: NO_PASSES,
     draft: null,
   }));
+  const getFix = () => selectCurrentFix(positioning.store.getState());
   const { recordFix, ...draftActions } = createLineDraft({ store, getFix });
   /** The active line prepared for measuring: `{points, path, spacing, getVisiblePasses}`. */
   let course = null;
 
   const getLine = (id) => store.getState().lines.find((line) => line.id === id) ?? null;
   const listOtherLines = (id) => store.getState().lines.filter((line) => line.id !== id);
-
-  function getFix() {
-    const { fix, isStale } = positioning.store.getState();
-    return fix && fix.fix !== 'none' && !isStale ? fix : null;
-  }
 
   function updateReading() {
     const fix = getFix();
