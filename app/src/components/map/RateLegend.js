@@ -7,7 +7,7 @@ import { createThemedStyles, radius, shadows, spacing } from '../../theme/theme'
 import { AppText } from '../AppText';
 
 /** The color scale of a rate layer; `minRate` and `maxRate` are in the metric `unit`. */
-export function RateLegend({ minRate, maxRate, unit, title, style }) {
+export function RateLegend({ minRate, maxRate, unit, title, isInline, style }) {
   const { t } = useTranslation('map');
   const { formatValue, getUnitLabel } = useFormatters();
   const styles = useStyles();
@@ -17,25 +17,32 @@ export function RateLegend({ minRate, maxRate, unit, title, style }) {
   const colors = maxRate > minRate ? [...scale] : [scale[Math.floor(scale.length / 2)]];
   if (minRate === 0) colors.unshift(mapColors.zeroRate);
   const textProps = { variant: 'small', maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
+  const scaleBar = (
+    <View style={[styles.scale, isInline && styles.inlineScale]}>
+      {colors.map((backgroundColor) => (
+        <View key={backgroundColor} style={[styles.step, { backgroundColor }]} />
+      ))}
+    </View>
+  );
+  const unitText = (
+    <AppText {...textProps} color="muted">
+      {unitLabel}
+    </AppText>
+  );
   return (
     <View
       accessible
       aria-label={t('rateLegend', { min, max, unit: unitLabel })}
       role="img"
-      style={[styles.legend, style]}
+      style={[styles.legend, isInline && styles.inline, style]}
     >
       {title ? <AppText {...textProps}>{title}</AppText> : null}
-      <View style={styles.scale}>
-        {colors.map((backgroundColor) => (
-          <View key={backgroundColor} style={[styles.step, { backgroundColor }]} />
-        ))}
-      </View>
+      {!isInline && scaleBar}
       <View style={styles.labels}>
         <AppText {...textProps}>{min}</AppText>
-        <AppText {...textProps} color="muted">
-          {unitLabel}
-        </AppText>
+        {isInline ? scaleBar : unitText}
         <AppText {...textProps}>{max}</AppText>
+        {isInline && unitText}
       </View>
     </View>
   );
@@ -51,6 +58,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...shadows.floating,
   },
   scale: { height: 8, flexDirection: 'row', borderRadius: 4, overflow: 'hidden' },
+  inline: { minWidth: 0, paddingVertical: 6 },
+  inlineScale: { width: 54 },
   step: { flex: 1 },
-  labels: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  labels: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
 }));

@@ -14,13 +14,11 @@ import { SetupChip, SetupChoice } from './SetupChip';
 
 function ProductSetup({ product, prescriptions, onChange }) {
   const { t } = useTranslation('run');
-  const { formatValue, formatQuantity } = useFormatters();
+  const { formatRange, formatQuantity } = useFormatters();
   const [isEditingRate, setIsEditingRate] = useState(false);
   const name = product.name ?? t('rates.product');
-  const formatRange = ({ minRate, maxRate, productUnit }) =>
-    minRate === maxRate
-      ? formatQuantity(maxRate, productUnit)
-      : `${formatValue(minRate, productUnit)}–${formatQuantity(maxRate, productUnit)}`;
+  const describeRange = ({ minRate, maxRate, productUnit }) =>
+    formatRange(minRate, maxRate, productUnit);
   const selected = prescriptions.find(({ id }) => id === product.prescriptionId);
   const options = [
     { value: null, label: t('start.noPrescription') },
@@ -29,8 +27,8 @@ function ProductSetup({ product, prescriptions, onChange }) {
       label: prescription.name,
       description:
         prescription.productUnit === product.unit
-          ? formatRange(prescription)
-          : t('start.otherUnit', { range: formatRange(prescription) }),
+          ? describeRange(prescription)
+          : t('start.otherUnit', { range: describeRange(prescription) }),
       disabled: prescription.productUnit !== product.unit,
     })),
   ];
@@ -45,7 +43,7 @@ function ProductSetup({ product, prescriptions, onChange }) {
   return (
     <View style={styles.product}>
       <SetupChoice
-        caption={selected ? `${name} · ${formatRange(selected)}` : name}
+        caption={selected ? `${name} · ${describeRange(selected)}` : name}
         label={t('start.prescriptionOf', { product: name })}
         options={options}
         placeholder={t('start.noPrescription')}

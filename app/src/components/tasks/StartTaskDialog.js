@@ -8,6 +8,7 @@ import { useServices, useServiceState } from '../../stores/servicesContext';
 import { spacing } from '../../theme/theme';
 import { AppButton } from '../AppButton';
 import { AppDialog } from '../dialogs/AppDialog';
+import { useTaskTexts } from '../farm/useTaskTexts';
 import { InlineNotice } from '../InlineNotice';
 import { useAction } from '../useAction';
 import { ImplementSetup } from './ImplementSetup';
@@ -81,6 +82,7 @@ function SetupDialog({ fieldId, task, choices, onDismiss, onStarted }) {
 function TaskChoices({ fieldId: givenFieldId, taskId: givenTaskId, ...dialogProps }) {
   const { t } = useTranslation('run');
   const { formatDate, formatArea } = useFormatters();
+  const { getTaskTitle } = useTaskTexts();
   const { tasks } = useServices();
   const fields = useServiceState('fields', (state) => state.fields);
   // The candidates stay as they were on opening; starting a task must not rearrange the dialog.
@@ -98,7 +100,7 @@ function TaskChoices({ fieldId: givenFieldId, taskId: givenTaskId, ...dialogProp
 
   const taskOptions = listUnfinishedTasks(knownTasks, fieldId).map((task) => ({
     value: task.id,
-    label: task.name ?? t('start.taskOf', { date: formatDate(task.createdAt) }),
+    label: `${getTaskTitle(task)} · ${formatDate(task.createdAt)}`,
     description: t(task.startedAt ? 'start.covered' : 'start.planned', {
       area: formatArea(task.areaCoveredHa),
     }),

@@ -9,7 +9,7 @@ import { LayerSheet } from './map/LayerSheet';
 import { MapButtons } from './map/MapButtons';
 import { MapLegend } from './map/MapLegend';
 import { RunMap } from './map/RunMap';
-import { resolveMapLayer, useLayerSubjects } from './map/useMapLayer';
+import { resolveMapLayer, useLayerSubjects } from './map/layerSubjects';
 import { RateSheet } from './rates/RateSheet';
 import { RunNotices } from './RunNotices';
 import { SectionMagnifier } from './sections/SectionMagnifier';
@@ -19,6 +19,8 @@ import { TaskSheet } from './task/TaskSheet';
 import { useRunLayout } from './useRunLayout';
 import { useRunView } from './useRunView';
 
+/** From this width the guidance bar has room to stand centered over the tractor. */
+const CENTERED_GUIDANCE_MIN_WIDTH = 700;
 const UNMEASURED = { y: 0, width: 0, height: 0 };
 
 /**
@@ -26,7 +28,7 @@ const UNMEASURED = { y: 0, width: 0, height: 0 };
  * above the section bars. `sheet` (`{kind, productId?}` or null) is the open sheet.
  */
 export function MapPane({ work, sideColumn, footer, sheet, onChangeSheet }) {
-  const { gap, margin, padding, topRowHeight, sideWidth } = useRunLayout();
+  const { gap, margin, padding, topRowHeight, sideWidth, badgeWidth } = useRunLayout();
   const [view, changeView] = useRunView();
   const mapRef = useRef(null);
   const [paneHeight, setPaneHeight] = useState(0);
@@ -83,6 +85,9 @@ export function MapPane({ work, sideColumn, footer, sheet, onChangeSheet }) {
           <View style={[styles.row, { gap, height: topRowHeight }]}>
             <GnssBadge />
             <GuidanceBar fieldId={work.field?.id} />
+            {freeLayout.width >= CENTERED_GUIDANCE_MIN_WIDTH && (
+              <View style={[styles.side, { width: badgeWidth }]} />
+            )}
           </View>
           <View
             style={styles.column}

@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { MasterControls } from '../../components/machineControls/MasterControls';
 import { VirtualTerminalPanel } from '../../components/virtualTerminal/VirtualTerminalPanel';
-import { useServices } from '../../stores/servicesContext';
+import { usePositionFallback } from '../../stores/usePositionFallback';
 import { createThemedStyles } from '../../theme/theme';
 import { MapPane } from './MapPane';
 import { ModeSwitch } from './ModeSwitch';
@@ -46,13 +46,12 @@ function TerminalPane({ onPressProduct }) {
 /** The driving screen. Each panel subscribes to its own values, so this renders only on taps. */
 export function RunScreen() {
   const styles = useStyles();
-  const { positioning } = useServices();
   const { isTablet } = useRunLayout();
   const [view] = useRunView();
   const work = useRunWork();
   const [sheet, setSheet] = useState(null);
   const openRateSheet = useCallback((productId) => setSheet({ kind: 'rate', productId }), []);
-  useEffect(() => positioning.requestPosition(), [positioning]);
+  usePositionFallback();
 
   const isTerminalShown = isTablet && view.isTerminalShown;
   const taskCard = <TaskCard work={work} onOpenTask={() => setSheet({ kind: 'task' })} />;

@@ -9,7 +9,7 @@ const PHONE_METRICS = {
   margin: 8,
   topRowHeight: 72,
   badgeWidth: 128,
-  guidanceMaxWidth: 340,
+
   sideWidth: 188,
   sectionHeight: 48,
   visibleSectionRowCount: 2.4,
@@ -23,7 +23,7 @@ const TABLET_METRICS = {
   margin: 12,
   topRowHeight: 96,
   badgeWidth: 164,
-  guidanceMaxWidth: 460,
+
   sideWidth: 280,
   sectionHeight: 58,
   visibleSectionRowCount: 4.4,

@@ -6,7 +6,7 @@ import { createCoverageImages } from '../raster/createCoverageImages';
 import { useCoverageColors, useTaskCoverage } from '../useTaskCoverage';
 import { RasterLayer } from './RasterLayer';
 
-const COVERAGE_OPACITY = 0.62;
+const COVERAGE_OPACITY = 0.55;
 const SCALE_OPACITY = 0.85;
 
 function createPaint({ mode, color, productId, minRate, maxRate }) {

@@ -1,8 +1,13 @@
 import { memo, useEffect, useRef, useState } from 'react';
 
+import { PixelRatio } from 'react-native';
+
 import { useServices } from '../../../stores/servicesContext';
 import { useMapPlane, useMapRegion } from '../mapContext';
 import { getEdgeProps, TileImage } from './TileImage';
+
+// Two antialiased edges add up to less than one pixel, and this much overlap makes up for it.
+const SEAM_OVERLAP_PX = 0.2 / PixelRatio.get();
 
 /**
  * Shows the images that `createImages({clock, onChange, onError})` produces for the visible region.
@@ -37,6 +42,7 @@ export const RasterLayer = memo(function RasterLayer({ createImages, opacity, te
       key={image.key}
       {...getEdgeProps(image.bbox)}
       opacity={opacity}
+      overlapPx={SEAM_OVERLAP_PX}
       testID={testID}
       uri={image.uri}
     />

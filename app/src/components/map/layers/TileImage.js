@@ -7,7 +7,7 @@ import { useMapPlane } from '../mapContext';
 
 /**
  * Stretches an image over a geographic bounding box. It is placed by a transform, because layout
- * rounds to whole pixels and would open seams. `overlapPx` hides the seams of opaque tiles.
+ * rounds to whole pixels and would open seams. `overlapPx` hides those of antialiasing.
  */
 export const TileImage = memo(function TileImage({
   west,

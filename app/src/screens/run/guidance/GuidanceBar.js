@@ -52,7 +52,7 @@ function CrossTrackError({ size }) {
 export function GuidanceBar({ fieldId }) {
   const { t } = useTranslation('run');
   const navigation = useNavigation();
-  const { steeringSize, guidanceMaxWidth, isTablet } = useRunLayout();
+  const { steeringSize, isTablet } = useRunLayout();
   const hasLine = useServiceState('guidance', (state) => Boolean(state.activeLineId));
 
   if (!hasLine) {
@@ -70,7 +70,7 @@ export function GuidanceBar({ fieldId }) {
     );
   }
   return (
-    <RunPanel style={[styles.bar, { maxWidth: guidanceMaxWidth }]} testID="guidance-bar">
+    <RunPanel style={styles.bar} testID="guidance-bar">
       <LiveLightbar height={isTablet ? 12 : 9} />
       <View style={styles.values}>
         <View style={styles.side}>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';

@@ -7,6 +7,7 @@ import { radius, spacing } from '../../../theme/theme';
 import { PanelText, RunPanel } from '../RunPanel';
 import { useRunLayout } from '../useRunLayout';
 
+const ATTRIBUTION_CLEARANCE = 15;
 const PASS_COUNT_LABELS = ['1', '2', '3+'];
 
 /** Explains the colors of the map layer. Coverage needs none: each section bar shows its color. */
@@ -18,6 +19,7 @@ export function MapLegend({ mapLayer: { layer, subject } }) {
     const title = [t(`layers.${layer}`), subject.name].filter(Boolean).join(' · ');
     return (
       <RateLegend
+        isInline={!isTablet}
         maxRate={subject.maxRate}
         minRate={subject.minRate}
         style={styles.legend}
@@ -40,11 +42,12 @@ export function MapLegend({ mapLayer: { layer, subject } }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { position: 'absolute', left: 0, top: 0, maxWidth: 260 },
+  legend: { position: 'absolute', left: 0, top: ATTRIBUTION_CLEARANCE, maxWidth: 260 },
   passCounts: {
     flexDirection: 'row',
     gap: spacing.sm,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 6,
     borderRadius: radius.md,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },

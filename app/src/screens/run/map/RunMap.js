@@ -10,9 +10,9 @@ import { useRunView } from '../useRunView';
 import { RunMapLayers } from './RunMapLayers';
 
 const MIN_SPAN_M = 50;
-const SPAN_PER_WORKING_WIDTH = 3.5;
+const SPAN_PER_WORKING_WIDTH = 4.5;
 /** The tractor sits below the middle by half this share of the free area, to show more ahead. */
-const LOOK_AHEAD_FRACTION = { phone: 0.04, tablet: 0.3 };
+const LOOK_AHEAD_FRACTION = { phone: 0.1, tablet: 0.3 };
 
 /** Returns the zoom that the operator last chose, and `noteZoom`, whose value is saved on leaving. */
 function useRememberedZoom() {
@@ -55,9 +55,10 @@ export function RunMap(props) {
       ref={ref}
       followMachine
       attributionStyle={{
-        left: insets.left + buttonClearance,
+        top: insets.top - 2,
+        left: insets.left,
         right: insets.right + buttonClearance,
-        bottom: insets.bottom,
+        bottom: 'auto',
       }}
       fitBbox={work.field?.bbox ?? mergeBoundingBoxes(fields.map(({ bbox }) => bbox))}
       followSpanM={Math.max(MIN_SPAN_M, workingWidthM * SPAN_PER_WORKING_WIDTH)}

@@ -9,8 +9,8 @@ import {
   PrescriptionLayer,
 } from '../../../components/map/FieldMap';
 import { useServiceState } from '../../../stores/servicesContext';
+import { useRateMap } from '../../../stores/useRateMap';
 import { mapColors } from '../../../theme/mapColors';
-import { useRateMap } from './useMapLayer';
 
 const COVERAGE_OPACITY_OVER_PRESCRIPTION = 0.45;
 

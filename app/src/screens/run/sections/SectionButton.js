@@ -11,7 +11,7 @@ import { PanelText } from '../RunPanel';
 /** `fill` is a theme color; the icon tells the states apart without color. */
 export const SECTION_LOOKS = {
   on: { fill: 'sectionOn', icon: 'water' },
-  off: { fill: 'sectionOff', icon: 'minus' },
+  off: { fill: 'sectionOff', icon: null },
   forcedOff: { fill: 'alarm', icon: 'hand-back-right-off' },
   forcedOn: { fill: 'alarm', icon: 'water-plus' },
 };
@@ -62,7 +62,7 @@ export const SectionButton = memo(function SectionButton(props) {
       <PanelText allowFontScaling={false} color="onFill" variant="label">
         {index + 1}
       </PanelText>
-      <Icon color="onFill" name={icon} size={fill === 'alarm' ? 18 : 14} />
+      {icon && <Icon color="onFill" name={icon} size={fill === 'alarm' ? 18 : 14} />}
     </Touchable>
   );
 });

@@ -1,7 +1,5 @@
-import { useEffect, useState } from 'react';
-
 import { listActiveProducts } from '../../../services/tasks/taskSetup';
-import { useServices, useServiceState } from '../../../stores/servicesContext';
+import { useServiceState } from '../../../stores/servicesContext';
 
 /** A flat rate is drawn in the middle of a scale this wide on each side. */
 const FLAT_RATE_MARGIN = 0.25;
@@ -53,21 +51,4 @@ export function resolveMapLayer(view, subjectsByLayer) {
   const layer = subjectsByLayer[view.layer].length > 0 ? view.layer : 'coverage';
   const subjects = subjectsByLayer[layer];
   return { layer, subject: subjects.find(({ id }) => id === view.subjectId) ?? subjects[0] };
-}
-
-/** Loads a prescription's rate map; null until it is loaded, or without a `prescriptionId`. */
-export function useRateMap(prescriptionId) {
-  const { prescriptions, notices } = useServices();
-  const [loaded, setLoaded] = useState(null);
-  useEffect(() => {
-    if (!prescriptionId) return undefined;
-    let isCurrent = true;
-    prescriptions
-      .loadRateMap(prescriptionId)
-      .then((rateMap) => isCurrent && setLoaded({ prescriptionId, rateMap }), notices.showError);
-    return () => {
-      isCurrent = false;
-    };
-  }, [prescriptions, notices, prescriptionId]);
-  return loaded && loaded.prescriptionId === prescriptionId ? loaded.rateMap : null;
 }
