@@ -4,12 +4,16 @@ const ESM_PACKAGES = [
   '@noble',
   '@openspacelabs',
   'but-unzip',
+  'concaveman',
   'firebase',
   'flatbush',
   'flatqueue',
   'parsedbf',
+  'quickselect',
+  'rbush',
   'robust-predicates',
   'shpjs',
+  'tinyqueue',
 ];
 const NATIVE_PACKAGES = ['@expo', '@react-native', '@react-navigation', 'expo', 'react-native'];
 const NATIVE_TEST_DIRECTORIES = ['adapters', 'components', 'screens'].map(

@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 
 export const WGS84_PRJ =
   'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137.0,298.257223563]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]';
@@ -155,3 +155,9 @@ export function createShapefile(basePath, features, options = {}) {
   ]);
   return { ...Object.fromEntries(contents), ...(prj && { [`${basePath}.prj`]: prj }) };
 }
+
+/** A slicer that never yields, for tests that do not examine slicing. */
+export const IMMEDIATE_SLICER = { isDue: () => false, yieldIfDue: async () => undefined };
+
+/** Returns a zip's files as `{path: bytes}`. */
+export const extractZip = (bytes) => unzipSync(bytes);

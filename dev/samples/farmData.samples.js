@@ -1,21 +1,13 @@
-import { readFileSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { inspectFarmData } from '../inspectFile/inspectFarmData';
+import { listFarmDataSets } from './listFarmDataSets';
 
 const AREA_TOLERANCE = 0.001;
 /** The expected areas are rounded to four decimals. */
 const AREA_ROUNDING_HA = 0.00005;
 const OUTSIDE_POSITION = { lat: 0, lon: 0 };
 
-function listSets(format) {
-  const directory = join(process.env.SAMPLES_DIRECTORY, format);
-  return readdirSync(directory).map((name) => ({
-    name,
-    path: join(directory, name),
-    expected: JSON.parse(readFileSync(join(directory, name, 'expected.json'), 'utf8')),
-  }));
-}
+const listSets = (format) =>
+  listFarmDataSets(process.env.SAMPLES_DIRECTORY).filter((set) => set.format === format);
 
 function expectArea(areaHa, expectedHa) {
   if (expectedHa === null) expect(areaHa).toBeNull();

@@ -12,9 +12,9 @@ function isMacMetadata({ path }) {
   return getFileName(path).startsWith('._') || /(^|\/)__MACOSX\//i.test(path);
 }
 
-/** Whether `file` is the main file of an ISO-XML set. */
+/** Whether `file` is the main file of an ISO-XML set; a repeated download is `TASKDATA (1).XML`. */
 export function isTaskDataFile({ path }) {
-  return getFileName(path).toUpperCase() === 'TASKDATA.XML';
+  return /^TASKDATA( ?\(\d+\)|[ -]\d+)?\.XML$/i.test(getFileName(path));
 }
 
 function checkSize(code, sizeBytes, limitMb) {

@@ -1,4 +1,5 @@
 import { AppError } from '../../domain/AppError';
+import { isTaskDataFile } from '../archive/expandArchives';
 import { createFileFinder } from '../archive/filePaths';
 import { createIssueLog } from '../createIssueLog';
 import { listChildren, readNumber, visitElements } from '../xml/elements';
@@ -51,9 +52,10 @@ function keepResolvableReferences(parent, findFile) {
  */
 export async function reopenTaskDataSet(files, taskIndexes, { hasBinaryFiles, slicer }) {
   const findFile = createFileFinder(files);
-  if (!findFile('TASKDATA.XML'))
+  const mainFile = files.find(isTaskDataFile);
+  if (!mainFile)
     throw new AppError('export.originalMissing', 'The imported TASKDATA.XML is not in storage');
-  const { root } = await loadTaskDocument(findFile('TASKDATA.XML'), findFile, {
+  const { root } = await loadTaskDocument(mainFile, findFile, {
     slicer,
     issueLog: createIssueLog(),
   });

@@ -1,0 +1,109 @@
+import {
+  IMMEDIATE_SLICER,
+  createBoxRing,
+  createPickedFiles,
+  createPolygon,
+  createShapefile,
+  createTaskData,
+  createZip,
+} from '@drawbar/testing/farmDataFixtures';
+import { randomBytes } from 'node:crypto';
+
+import { readFarmData } from './readFarmData';
+
+const RING = createBoxRing(11, 48, 11.01, 48.01);
+const TASK_DATA = createTaskData(`<PFD A="PFD1" C="Nord" D="0">${createPolygon(1, RING)}</PFD>`);
+const SHAPEFILE = createShapefile('rx', [{ rings: [RING], rate: 120 }]);
+
+const readFiles = (contents, slicer = IMMEDIATE_SLICER) =>
+  readFarmData(createPickedFiles(contents), { slicer });
+const listFieldNames = ({ taskDataSets }) =>
+  taskDataSets.flatMap(({ fields }) => fields.map(({ name }) => name));
+const listCodes = ({ issues }) => issues.map(({ path, code }) => `${path} ${code}`);
+
+test.each([
+  ['at the top level', { 'TASKDATA.XML': TASK_DATA }],
+  ['in nested directories', { 'usb/a b/TASKDATA/TaskData.xml': TASK_DATA }],
+  ['in a zip', { 'set.ZIP': createZip({ 'x/TASKDATA/TASKDATA.XML': TASK_DATA }) }],
+  [
+    'in a zip with Windows separators',
+    { 'set.zip': createZip({ 'TASKDATA\\TASKDATA.XML': TASK_DATA }) },
+  ],
+  [
+    'in a zip inside a zip',
+    { 'mail.zip': createZip({ 'set.zip': createZip({ 'TASKDATA.XML': TASK_DATA }) }) },
+  ],
+  ['that was renamed by a download', { 'TASKDATA (1).XML': TASK_DATA }],
+])('finds a set %s', async (_, contents) => {
+  expect(listFieldNames(await readFiles(contents))).toEqual(['Nord']);
+});
+
+test('reads a set once when its zip lies beside it', async () => {
+  const contents = {
+    'TASKDATA.XML': TASK_DATA,
+    'copy.zip': createZip({ 'TASKDATA.XML': TASK_DATA }),
+  };
+  expect(listFieldNames(await readFiles(contents))).toEqual(['Nord']);
+});
+
+test('ignores macOS metadata', async () => {
+  const metadata = { '._TASKDATA.XML': 'x', '._rx.shp': 'x', '__MACOSX/rx.dbf': 'x' };
+  const farmData = await readFiles({
+    'mac.zip': createZip({ 'TASKDATA.XML': TASK_DATA, ...SHAPEFILE, ...metadata }),
+  });
+  expect(farmData).toMatchObject({ taskDataSets: [{}], layers: [{}], issues: [] });
+});
+
+test('refuses more than 50 MB without reading it', async () => {
+  const file = { path: 'large.zip', sizeBytes: 50 * 2 ** 20 + 1, readBytes: jest.fn() };
+  await expect(readFarmData([file], { slicer: IMMEDIATE_SLICER })).rejects.toMatchObject({
+    code: 'import.tooLarge',
+  });
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+function createZipDeclaringSize(content, sizeBytes) {
+  const zip = Buffer.from(createZip({ 'TASKDATA.XML': content }));
+  zip.writeUInt32LE(sizeBytes, zip.lastIndexOf('PK\x01\x02') + 24);
+  return new Uint8Array(zip);
+}
+
+test('refuses a zip that expands past the limit', async () => {
+  // Deflate cannot shrink data more than about a thousand times.
+  const incompressibleBytes = new Uint8Array(randomBytes(300_000));
+  await expect(
+    readFiles({ 'set.zip': createZipDeclaringSize(incompressibleBytes, 251 * 2 ** 20) }),
+  ).rejects.toMatchObject({
+    code: 'import.expandsTooLarge',
+    details: { sizeMb: 251, limitMb: 250 },
+  });
+});
+
+test('stops inflating an entry that is larger than it declares', async () => {
+  const farmData = await readFiles({ 'set.zip': createZipDeclaringSize(' '.repeat(100_000), 10) });
+  expect(listCodes(farmData)).toEqual(['set.zip/TASKDATA.XML import.unreadableZip']);
+});
+
+test('lists a damaged zip and reads the other files', async () => {
+  const farmData = await readFiles({ 'cut.zip': createZip(SHAPEFILE).slice(0, 200), ...SHAPEFILE });
+  expect(listCodes(farmData)).toEqual(['cut.zip import.unreadableZip']);
+  expect(farmData.layers).toHaveLength(1);
+});
+
+test.each([
+  ['a file of another kind', { 'notes.pdf': '%PDF' }, 'notes.pdf import.nothingFound'],
+  [
+    'a set without fields or tasks',
+    { 'TASKDATA.XML': createTaskData('') },
+    'TASKDATA.XML import.emptyTaskData',
+  ],
+  ['a .dbf without its .shp', { 'rx.dbf': SHAPEFILE['rx.dbf'] }, 'rx.dbf import.missingShapes'],
+])('names the cause for %s', async (_, contents, expected) => {
+  expect(listCodes(await readFiles(contents))).toEqual([expected]);
+});
+
+test('a cancellation while inflating rejects instead of being listed as a damaged file', async () => {
+  const cancellation = new Error('cancelled');
+  const slicer = { isDue: () => true, yieldIfDue: () => Promise.reject(cancellation) };
+  await expect(readFiles({ 'rx.zip': createZip(SHAPEFILE) }, slicer)).rejects.toBe(cancellation);
+});

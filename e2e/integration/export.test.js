@@ -1,0 +1,169 @@
+import { extractZip } from '@drawbar/testing/farmDataFixtures';
+import { exportFile, importFiles, loadServices } from '@drawbar/testing/transferSteps';
+
+import {
+  FIELD_NAME,
+  finishImportedTask,
+  finishOwnTask,
+  listPackageWarnings,
+  loadInIsoxmlPackage,
+} from '../support/exportScenarios';
+
+const exportTask = (rig, options) => exportFile(rig.services, [rig.taskId], options);
+const readMainFile = ({ bytes }) =>
+  Buffer.from(extractZip(bytes)['TASKDATA/TASKDATA.XML']).toString();
+const getTaskAttributes = async (file) =>
+  (await loadInIsoxmlPackage(file)).rootElement.attributes.Task[0].attributes;
+
+describe('a task that was created in the app', () => {
+  let rig;
+  beforeAll(async () => {
+    rig = await finishOwnTask();
+  });
+
+  test('is a zip of TASKDATA with upper-case names', async () => {
+    const { bytes } = await exportTask(rig);
+    expect(Object.keys(extractZip(bytes))).toEqual([
+      'TASKDATA/TASKDATA.XML',
+      'TASKDATA/TLG00001.XML',
+      'TASKDATA/TLG00001.BIN',
+    ]);
+  });
+
+  test.each([3, 4])(
+    'loads in the isoxml package as version %i, with resolvable references',
+    async (versionMajor) => {
+      const manager = await loadInIsoxmlPackage(await exportTask(rig, { versionMajor }));
+      expect(listPackageWarnings(manager)).toEqual([]);
+      expect(manager.rootElement.attributes).toMatchObject({
+        VersionMajor: String(versionMajor),
+        Partfield: [{ attributes: { PartfieldDesignator: FIELD_NAME } }],
+        Device: [{}, {}],
+      });
+    },
+  );
+
+  test('has the totals of area and product', async () => {
+    const { Time } = await getTaskAttributes(await exportTask(rig));
+    const totals = Object.fromEntries(
+      Time[0].attributes.DataLogValue.map(({ attributes }) => [
+        attributes.ProcessDataDDI,
+        attributes.ProcessDataValue,
+      ]),
+    );
+    const { areaCoveredHa, totals: expectedTotals } = rig.getTask();
+    expect(totals['0074']).toBe(Math.round(areaCoveredHa * 10000));
+    expect([totals['0051'], totals['0050']].sort()).toEqual(
+      expectedTotals.map(({ applied }) => Math.round(applied)).sort(),
+    );
+  });
+
+  test('has a time log with the local date, the positions and the rates', async () => {
+    const { TimeLog } = await getTaskAttributes(await exportTask(rig));
+    const records = TimeLog[0].parseBinaryFile().timeLogs;
+    const samples = await rig.services.tasks.readTimeLog(rig.taskId);
+    const offsetMs = new Date(samples[0].epochMs).getTimezoneOffset() * 60_000;
+
+    expect(records.map(({ time }) => time.getTime() + offsetMs)).toEqual(
+      samples.map(({ epochMs }) => epochMs),
+    );
+    expect(records.map(({ position }) => position.PositionNorth)).toEqual(
+      samples.map(({ lat }) => expect.closeTo(lat, 7)),
+    );
+    const setpoints = records.flatMap(({ values }) =>
+      Object.entries(values)
+        .filter(([key]) => key.startsWith('0006'))
+        .map(([, value]) => value),
+    );
+    expect([...new Set(setpoints)]).toEqual([12000, 15000]);
+  });
+
+  test('has at most nine decimals', async () => {
+    expect(readMainFile(await exportTask(rig))).not.toMatch(/<PNT[^>]*\.\d{10}/);
+  });
+
+  test('as TASKDATA.XML alone refers to no other file', async () => {
+    const file = await exportTask(rig, { fileType: 'xml' });
+    expect(file.fileName).toBe('TASKDATA.XML');
+    expect(Buffer.from(file.bytes).toString()).not.toMatch(/<(TLG|GRD|XFR|AFE)/);
+    expect((await getTaskAttributes(file)).Time).toHaveLength(1);
+  });
+
+  test.each([3, 4])('imports back unchanged from version %i', async (versionMajor) => {
+    const office = await loadServices();
+    await importFiles(office, { 'export.zip': (await exportTask(rig, { versionMajor })).bytes });
+    const [task] = office.tasks.store.getState().tasks;
+    const { startedAt, endedAt, areaCoveredHa } = rig.getTask();
+
+    expect(office.fields.store.getState().fields).toMatchObject([
+      { name: FIELD_NAME, areaHa: expect.closeTo(rig.field.areaHa, 4) },
+    ]);
+    expect(task).toMatchObject({
+      status: 'done',
+      startedAt,
+      endedAt,
+      areaCoveredHa: expect.closeTo(areaCoveredHa, 3),
+    });
+    expect(task.products).toMatchObject([
+      { unit: 'kg/ha', defaultRate: 90 },
+      { unit: 'l/ha', defaultRate: 200 },
+    ]);
+    const { getRate } = await office.prescriptions.loadRateLookup(task.products[0].prescriptionId);
+    expect(
+      [0, 50, 200].map((northM) => rig.locate(0, northM)).map(({ lat, lon }) => getRate(lat, lon)),
+    ).toEqual([120, 150, null]);
+  });
+});
+
+describe('an imported task', () => {
+  let rig;
+  let file;
+  beforeAll(async () => {
+    rig = await finishImportedTask(3);
+    file = await exportTask(rig, { versionMajor: 4 });
+  });
+
+  test('goes back in its own version, from the terminal', () => {
+    expect(readMainFile(file)).toMatch(
+      /VersionMajor="3".*ManagementSoftwareManufacturer="Farm Office".*DataTransferOrigin="2".*TaskControllerManufacturer="Drawbar"/,
+    );
+  });
+
+  test('keeps its ids and master data, and changes only its status', () => {
+    const text = readMainFile(file);
+    expect(text).toContain('<FRM A="FRM1" B="Hof" I="CTR1"/>');
+    expect(text).toContain('<PFD A="PFD7" C="Test field" D="0" E="CTR1" F="FRM1">');
+    expect(text).toContain('<TSK A="TSK3" B="Spring" C="CTR1" E="PFD7" G="4" H="0">');
+  });
+
+  test('gets its device under a negative id and its log under an unused name', async () => {
+    expect(readMainFile(file)).toContain('<DVC A="DVC-1"');
+    expect(Object.keys(extractZip(file.bytes)).slice(1)).toEqual([
+      'TASKDATA/GRD00001.BIN',
+      'TASKDATA/TLG00002.XML',
+      'TASKDATA/TLG00002.BIN',
+    ]);
+    expect(
+      (await getTaskAttributes(file)).TimeLog[0].parseBinaryFile().timeLogs.length,
+    ).toBeGreaterThan(5);
+  });
+
+  test('was applied at the rate of its grid, on the only metering unit', async () => {
+    const samples = await rig.services.tasks.readTimeLog(rig.taskId);
+    expect(Object.values(samples[5].rates)).toMatchObject([{ target: 140 }]);
+  });
+
+  test('returns an earlier log byte for byte', async () => {
+    const { bytes } = await exportFile(
+      rig.services,
+      rig.services.tasks.store.getState().tasks.map(({ id }) => id),
+    );
+    expect(extractZip(bytes)['TASKDATA/TLG00001.BIN']).toEqual(new Uint8Array(7));
+  });
+
+  test('as TASKDATA.XML alone leaves out its grid', async () => {
+    expect(Buffer.from((await exportTask(rig, { fileType: 'xml' })).bytes).toString()).not.toMatch(
+      /<(TLG|GRD)/,
+    );
+  });
+});

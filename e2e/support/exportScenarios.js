@@ -1,0 +1,81 @@
+import { createPolygon, createTaskData, encodeInt32Cells } from '@drawbar/testing/farmDataFixtures';
+import { importFiles } from '@drawbar/testing/transferSteps';
+import { ISOXMLManager } from 'isoxml';
+
+import { createFieldRig, createSprayer, createSpreader, listBoxCorners } from './createFieldRig';
+
+export const FIELD_NAME = '<Müller & "Söhne">';
+
+/** Loads an exported zip or TASKDATA.XML in the `isoxml` package, as farm software would. */
+export async function loadInIsoxmlPackage({ mimeType, bytes }) {
+  const manager = new ISOXMLManager();
+  const isZip = mimeType === 'application/zip';
+  await manager.parseISOXMLFile(isZip ? bytes : Buffer.from(bytes).toString(), mimeType);
+  return manager;
+}
+
+/** The package expects lower-case extensions, whereas farm software expects upper-case names. */
+export const listPackageWarnings = (manager) =>
+  manager.getWarnings().filter((warning) => !warning.startsWith('Letter case'));
+
+async function driveOnePass(rig) {
+  await rig.advance(3000);
+  await rig.driveTrack([
+    [0, 0],
+    [0, 50],
+  ]);
+  await rig.settle(rig.services.tasks.finishTask(rig.taskId));
+}
+
+/** Finishes a task that was created in the app: two implements, a field with a hole, two zones. */
+export async function finishOwnTask() {
+  const rings = [listBoxCorners(-100, -100, 100, 300), listBoxCorners(40, 100, 60, 120)];
+  const rig = await createFieldRig({ implementList: [createSpreader(), createSprayer()], rings });
+  const { fields, prescriptions } = rig.services;
+  rig.field = await fields.updateField(rig.field.id, { name: FIELD_NAME });
+  const zones = [
+    { polygon: rig.createPolygon(listBoxCorners(-50, -50, 50, 20)), rate: 120 },
+    { polygon: rig.createPolygon(listBoxCorners(-50, 20, 50, 90)), rate: 150 },
+  ];
+  const prescription = {
+    fieldId: rig.field.id,
+    name: 'Nitrogen',
+    productUnit: 'kg/ha',
+    source: 'manual',
+    rateMap: { zones },
+  };
+  const { id: prescriptionId } = await prescriptions.createPrescription(prescription);
+  await rig.startWork({
+    changeProduct: ({ unit }) =>
+      unit === 'kg/ha' ? { prescriptionId, defaultRate: 90 } : { defaultRate: 200 },
+  });
+  await driveOnePass(rig);
+  return rig;
+}
+
+function createOfficeSet(boundary, versionMajor) {
+  const body = `<CTR A="CTR1" B="Müller"/><FRM A="FRM1" B="Hof" I="CTR1"/><PDT A="PDT1" B="Urea"/>
+<PFD A="PFD7" C="Test field" D="0" E="CTR1" F="FRM1">${createPolygon(1, boundary.coordinates[0])}</PFD>
+<TSK A="TSK3" B="Spring" C="CTR1" E="PFD7" G="1" H="0">
+<TZN A="0"><PDV A="0006" B="9000" C="PDT1"/></TZN>
+<GRD A="52.29" B="9.69" C="0.02" D="0.02" E="1" F="1" G="GRD00001" I="2" J="0"/></TSK>
+<TSK A="TSK-1" B="Earlier" E="PFD7" G="4"><TLG A="TLG00001" C="1"/></TSK>`;
+  return {
+    'TASKDATA.XML': createTaskData(body, versionMajor),
+    'GRD00001.bin': encodeInt32Cells([14000]),
+    'TLG00001.xml': '<TIM A="" D="4"/>',
+    'TLG00001.bin': new Uint8Array(7),
+  };
+}
+
+/** Imports a set of `versionMajor` from farm software, and finishes its planned task. */
+export async function finishImportedTask(versionMajor) {
+  const rig = await createFieldRig({ implementList: [createSpreader()] });
+  const { tasks, control } = rig.services;
+  await importFiles(rig.services, createOfficeSet(rig.field.boundary, versionMajor));
+  rig.taskId = tasks.store.getState().tasks.find(({ name }) => name === 'Spring').id;
+  await rig.settle(tasks.startTask(rig.taskId));
+  control.setMasterOn(true);
+  await driveOnePass(rig);
+  return rig;
+}
