@@ -178,6 +178,16 @@ test('losing one implement of the task stops the other', async () => {
   expect(rig.getTask().status).toBe('paused');
 });
 
+test('resuming without the lost implement warns that it is missing', async () => {
+  const rig = await startSpraying({ implementList: [createSprayer(), createSpreader()] });
+  rig.simulator.detachImplement('spreader');
+  await rig.advance(7500);
+
+  await rig.settle(rig.services.control.resume());
+
+  expect(rig.getControlState()).toMatchObject({ isMasterOn: true, warning: 'implementMissing' });
+});
+
 test('an implement outside the task stays off, and losing it interrupts nothing', async () => {
   const rig = await createFieldRig({ implementList: [createSprayer(), createSpreader()] });
   await rig.startWork({ implementIds: [rig.getImplement('sprayer').id] });

@@ -180,6 +180,34 @@ test('a U-turn tighter than the boom sprays little twice', async () => {
   expect(overlapM2 / appliedM2).toBeLessThan(0.015);
 });
 
+describe('when creeping below 0.5 km/h', () => {
+  async function creepBetweenTwoRuns(isReversing) {
+    const rig = await startRig({ implementList: [createSpreader()], accelerationMps2: 1 });
+    const { tractor } = rig.simulator;
+    tractor.setSpeed(8);
+    await rig.advance(8000);
+    tractor.setSpeed(0);
+    await rig.advance(2300);
+    tractor.setReverse(isReversing);
+    tractor.setSpeed(0.4);
+    await rig.advance(36000);
+    tractor.setReverse(false);
+    tractor.setSpeed(8);
+    await rig.advance(20000);
+    return rig;
+  }
+
+  test('forwards, the ground passed with closed sections stays uncovered', async () => {
+    expectMappedAreaToMatch(await creepBetweenTwoRuns(false));
+  });
+
+  test('backwards, the covered ground is not treated again', async () => {
+    const rig = await creepBetweenTwoRuns(true);
+
+    expect(measureWork(rig).overlapM2).toBeLessThan(24 * MAX_SWITCHING_ERROR_M);
+  });
+});
+
 describe('when reversing', () => {
   async function reverseOverFreshGround(mode) {
     const rig = await startRig({ implementList: [createSpreader()] });
@@ -323,6 +351,34 @@ test('the next morning the task resumes where its coverage ends', async () => {
   ]);
 
   expectSwitchesAt(listSectionSwitches(rig, 0), [0, edgeM, edgeM, 80]);
+});
+
+test('an implement that reports no states is mapped from the delayed commands', async () => {
+  const rig = await startRig({ rings: SHORT_FIELD });
+  jest.spyOn(rig.services.implementRegistry, 'getActualSectionStates').mockReturnValue(null);
+
+  await rig.driveTrack(CROSSING_TRACK);
+
+  const [layer] = (await rig.openCoverage()).layers;
+  const isCoveredAt = (northM) => layer.isCovered(rig.locate(0, northM));
+  expect([-0.3, 0.3, 39.7, 40.3].map(isCoveredAt)).toEqual([false, true, true, false]);
+});
+
+test('an implement with only a VT is mapped at the width that the operator enters', async () => {
+  const rig = await createFieldRig({
+    implementList: [createSpreader({ hasVirtualTerminal: true, hasTaskController: false })],
+  });
+  await rig.settle(
+    rig.services.implementRegistry.updateImplement(rig.getImplement().id, { sectionWidthsM: [10] }),
+  );
+  await rig.startWork();
+
+  await rig.driveTrack([
+    [0, 0],
+    [0, 100],
+  ]);
+
+  expect(rig.getControlState().areaCoveredHa).toBeCloseTo(0.1, 2);
 });
 
 test('coverage follows the reported states when the implement is in manual', async () => {

@@ -24,6 +24,12 @@ export function createSwathRecorder({ coverage, layer, row, onAreaSwept }) {
   let advanceM = 0;
   let advanceSlope = 0;
 
+  function setPaintedLine(nextLine) {
+    paintedLine = nextLine;
+    advanceM = 0;
+    advanceSlope = 0;
+  }
+
   function setCorner(index, { x, y, rightX, rightY }, offsetM) {
     corners[index * 2] = x + rightX * offsetM;
     corners[index * 2 + 1] = y + rightY * offsetM;
@@ -54,9 +60,7 @@ export function createSwathRecorder({ coverage, layer, row, onAreaSwept }) {
       }
       paintStrip(leftM, rightEdgesM[index]);
     }
-    paintedLine = line;
-    advanceM = 0;
-    advanceSlope = 0;
+    setPaintedLine(line);
   }
 
   const getMaxAdvanceM = () =>
@@ -79,6 +83,8 @@ export function createSwathRecorder({ coverage, layer, row, onAreaSwept }) {
     /** `appliedStates` is indexed by the implement's section indexes. */
     recordStep(frame, appliedStates) {
       moveLine(frame);
+      // Below the standstill speed no direction is known, so creeping backwards shows only here.
+      if (frame.pose.forwardMps === 0 && getMaxAdvanceM() < -PAINT_STEP_M) setPaintedLine(line);
       let hasSwitched = false;
       for (let index = 0; index < sectionCount && !hasSwitched; index += 1) {
         hasSwitched = paintedStates[index] !== appliedStates[sectionIndexes[index]];
@@ -94,9 +100,7 @@ export function createSwathRecorder({ coverage, layer, row, onAreaSwept }) {
     endSwath() {
       if (paintedLine === null) return;
       if (getMaxAdvanceM() >= MIN_ADVANCE_M) paintPendingStrips();
-      paintedLine = null;
-      advanceM = 0;
-      advanceSlope = 0;
+      setPaintedLine(null);
     },
 
     /** Returns how far position noise has left the row's centre behind its own paint. */

@@ -80,7 +80,7 @@ export function createControlStep(dependencies, controllerSet, nominalPeriodMs) 
       isRecording && pose.trackId === previousTrackId && elapsedMs <= MAX_FIX_AGE_MS;
     previousTrackId = pose?.trackId;
     if (!isContinuous) controllerSet.endSwaths();
-    if (!isRecording || pose.speedMps === 0) return 0;
+    if (!isRecording) return 0;
     const areasM2 = controllers.map((controller) => controller.recordCoverage());
     return areasM2[controllers.findIndex(({ implement }) => implement.sections.length > 0)] ?? 0;
   }

@@ -4,6 +4,7 @@ import { SectionOverride } from '../../domain/sectionControl/createRowController
 export const ControlWarning = {
   MANUAL_OUTSIDE_FIELD: 'manualOutsideField',
   MANUAL_NO_TASK: 'manualNoTask',
+  IMPLEMENT_MISSING: 'implementMissing',
   IMPLEMENT_MANUAL: 'implementManual',
   RATE_UNKNOWN: 'rateUnknown',
 };
@@ -14,7 +15,7 @@ const OVERRIDE_NAMES = {
   [SectionOverride.ON]: 'on',
 };
 
-function findWarning({ mode, offReason, session, boundary, isLocated, controllers }) {
+function findWarning({ mode, offReason, session, task, boundary, isLocated, controllers }) {
   if (mode === 'manual' && offReason === null) {
     if (session === null) return ControlWarning.MANUAL_NO_TASK;
     if (
@@ -25,6 +26,8 @@ function findWarning({ mode, offReason, session, boundary, isLocated, controller
       return ControlWarning.MANUAL_OUTSIDE_FIELD;
     }
   }
+  if (session !== null && controllers.length < task.implementIds.length)
+    return ControlWarning.IMPLEMENT_MISSING;
   if (controllers.some(({ implement }) => implement.isInManualMode))
     return ControlWarning.IMPLEMENT_MANUAL;
   const hasUnknownRate = controllers.some(({ products }) =>

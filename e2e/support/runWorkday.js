@@ -1,0 +1,197 @@
+import { containsPosition } from '@drawbar/app/src/domain/geometry/polygons';
+import fc from 'fast-check';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+
+import { translatePose } from '../../dev/simulator/tractor/planarGeometry';
+import { createFieldRig, createSprayer, createSpreader, listBoxCorners } from './createFieldRig';
+
+const CHECK_INTERVAL_MS = 250;
+const SPEED_KMH = 12;
+const HECTARES_PER_HOUR = 32;
+const MAX_LOST_WORK_MS = 5000;
+const MAX_FIX_AGE_MS = 1500;
+const IMPLEMENT_TIMEOUT_MS = 6000;
+/** How far beyond the boundary the centre of an open section may be. */
+const BOUNDARY_MARGIN_M = 0.5;
+/** Later restarts would hide a leak, so the app runs undisturbed for the rest of the day. */
+const LAST_RESTART_FRACTION = 0.4;
+const IMPLEMENT_IDS = ['sprayer', 'spreader'];
+
+function measureHeapBytes() {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc')();
+  const { heapUsed, arrayBuffers } = process.memoryUsage();
+  return heapUsed + arrayBuffers;
+}
+
+/** Watches the simulated machine and the app, and fills `report`. */
+function createMonitor(rig, sideM, report) {
+  const margins = listBoxCorners(
+    -BOUNDARY_MARGIN_M,
+    -BOUNDARY_MARGIN_M,
+    sideM + BOUNDARY_MARGIN_M,
+    sideM + BOUNDARY_MARGIN_M,
+  );
+  const allowedGround = rig.createPolygon(margins);
+  const recentProgress = [];
+  let durableProgress = [0, 0, 0];
+
+  function isSprayingOutside(id) {
+    const machine = rig.getMachine(id);
+    const { sections, booms } = machine.config;
+    const valves = rig.readValves(id);
+    return sections.some(({ boomIndex, offsetYM }, index) => {
+      const centre = translatePose(machine.getHitchPose(), booms[boomIndex].offsetXM, offsetYM);
+      const position = rig.simulator.tractor.getProjection().toGeographic(centre);
+      return valves[index] === '1' && !containsPosition(allowedGround, position);
+    });
+  }
+
+  /** Work that is 5 s old, with working storage all that time, must survive from then on. */
+  function trackProgress(session) {
+    if (rig.keyValueStore.beforeWrite) recentProgress.length = 0;
+    else recentProgress.push([session.coverage.getAreaHa(), ...session.totals.values()]);
+    if (recentProgress.length > MAX_LOST_WORK_MS / CHECK_INTERVAL_MS)
+      durableProgress = recentProgress.shift();
+    const tileCount = session.coverage.layers.reduce(
+      (sum, layer) => sum + layer.expandedTiles.size,
+      0,
+    );
+    report.maxExpandedTileCount = Math.max(report.maxExpandedTileCount, tileCount);
+  }
+
+  const CHECKS = {
+    working: (id) => isSprayingOutside(id),
+    off: (id) => rig.readCommands(id).includes('1'),
+    unknown: () => false,
+  };
+
+  return {
+    /** Advances by `durationMs`, in which the sections must be as `expectation` says. */
+    async watch(durationMs, expectation, cause) {
+      for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CHECK_INTERVAL_MS) {
+        await rig.advance(CHECK_INTERVAL_MS);
+        const session = rig.services.tasks.getSession();
+        if (session) trackProgress(session);
+        for (const id of IMPLEMENT_IDS.filter(CHECKS[expectation])) {
+          report.wrongCommands.push({ timeMs: rig.clock.getMonotonicMs(), id, expectation, cause });
+        }
+      }
+    },
+
+    async checkReloadedProgress() {
+      recentProgress.length = 0;
+      const { totals, status } = rig.getTask();
+      const progress = [
+        (await rig.openCoverage()).getAreaHa(),
+        ...totals.map(({ applied }) => applied),
+      ];
+      if (
+        status !== 'paused' ||
+        durableProgress.some((value, index) => !((progress[index] ?? 0) >= value - 1e-9))
+      ) {
+        report.losses.push({ status, progress, durableProgress });
+      }
+    },
+  };
+}
+
+function createFaults(rig, { watch, checkReloadedProgress }) {
+  const { simulator } = rig;
+
+  async function awaitOperator(cause, restartWork) {
+    await rig.waitForImplements();
+    await watch(CHECK_INTERVAL_MS, 'unknown');
+    await watch(3000, 'off', cause);
+    await restartWork();
+  }
+  const resume = () => rig.settle(rig.services.control.resume());
+
+  return {
+    async linkDrop(durationMs) {
+      simulator.gateway.setPaused(true);
+      await watch(2000 + durationMs, 'unknown');
+      simulator.gateway.setPaused(false);
+      await awaitOperator('linkDrop', resume);
+    },
+    async gnssDropout(durationMs) {
+      simulator.gnss.setEnabled(false);
+      await watch(MAX_FIX_AGE_MS, 'unknown');
+      await watch(durationMs, 'off', 'gnssDropout');
+      simulator.gnss.setEnabled(true);
+    },
+    async implementRestart(durationMs) {
+      rig.getMachine(IMPLEMENT_IDS[durationMs % 2]).restart();
+      await watch(IMPLEMENT_TIMEOUT_MS, 'unknown');
+      await awaitOperator('implementRestart', resume);
+    },
+    async appRestart(durationMs) {
+      rig.killApp();
+      await rig.advance(durationMs);
+      await rig.launchApp();
+      await checkReloadedProgress();
+      await rig.connect();
+      await awaitOperator('appRestart', async () => {
+        await rig.settle(rig.services.tasks.startTask(rig.taskId));
+        rig.services.control.setMasterOn(true);
+      });
+    },
+    async failedWrites(durationMs) {
+      rig.keyValueStore.beforeWrite = () => {
+        throw new Error('Injected write failure');
+      };
+      await watch(2 * durationMs, 'working', 'failedWrites');
+      rig.keyValueStore.beforeWrite = null;
+    },
+  };
+}
+
+/** Returns rounds of `[fault name, durationMs]`, each with every fault once in a seeded order. */
+function planFaults(names, seed, roundCount) {
+  const round = fc.shuffledSubarray(names, { minLength: names.length });
+  const order = fc.sample(round, { seed, numRuns: roundCount }).flat();
+  const durationsMs = fc.sample(fc.noBias(fc.integer({ min: 500, max: 9000 })), {
+    seed,
+    numRuns: order.length,
+  });
+  return order.map((name, index) => [name, durationsMs[index]]);
+}
+
+/** Works a field with two implements for `hours` while faults are injected, and reports on it. */
+export async function runWorkday({ hours, seed, faultIntervalMs }) {
+  const sideM = Math.max(250, Math.sqrt(hours * HECTARES_PER_HOUR * 1e4));
+  const implementList = [createSprayer(), createSpreader()];
+  const rig = await createFieldRig({ implementList, rings: [listBoxCorners(0, 0, sideM, sideM)] });
+  const report = { wrongCommands: [], losses: [], faultCounts: {}, maxExpandedTileCount: 0 };
+  const monitor = createMonitor(rig, sideM, report);
+  const faults = createFaults(rig, monitor);
+  const durationMs = hours * 3600_000;
+  const plan = planFaults(Object.keys(faults), seed, Math.ceil(durationMs / faultIntervalMs));
+
+  await rig.startWork();
+  rig.simulator.tractor.workField({
+    boundary: rig.field.boundary,
+    widthM: 24,
+    speedKmh: SPEED_KMH,
+    steeringErrorM: 0.1,
+  });
+  const startHeapBytes = measureHeapBytes();
+  for (const [name, faultDurationMs] of plan) {
+    const fraction = rig.clock.getMonotonicMs() / durationMs;
+    if (fraction >= 1) break;
+    if (name === 'appRestart' && fraction > LAST_RESTART_FRACTION) continue;
+    await monitor.watch(faultIntervalMs, 'working', 'none');
+    await faults[name](faultDurationMs);
+    report.faultCounts[name] = (report.faultCounts[name] ?? 0) + 1;
+  }
+  await monitor.watch(MAX_LOST_WORK_MS, 'working', 'none');
+  IMPLEMENT_IDS.forEach((id) => rig.getMachine(id).applicationRecord.clear());
+  report.heapGrowthBytes = measureHeapBytes() - startHeapBytes;
+
+  await rig.settle(rig.services.tasks.finishTask(rig.taskId));
+  const finishedTask = rig.getTask();
+  rig.killApp();
+  await rig.launchApp();
+  return { ...report, rig, finishedTask };
+}
