@@ -12,13 +12,13 @@ const SETTLE_TIME_MS = 1000;
 
 /** Returns whether every client of every attached implement is connected to the app. */
 export function areImplementsConnected(simulator) {
+  const isConnected = (client) => client === null || client.connection === 'connected';
   return simulator
     .getState()
-    .implementList.flatMap(({ virtualTerminal, taskController }) => [
-      virtualTerminal,
-      taskController,
-    ])
-    .every((client) => client === null || client.connection === 'connected');
+    .implementList.every(
+      ({ isPowered, virtualTerminal, taskController }) =>
+        isPowered && isConnected(virtualTerminal) && isConnected(taskController),
+    );
 }
 
 /**

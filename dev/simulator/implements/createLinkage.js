@@ -1,7 +1,22 @@
-import { measureHeadingRad, translatePose, wrapSignedAngle } from '../tractor/planarGeometry';
+import {
+  measureDistanceM,
+  measureHeadingRad,
+  translatePose,
+  wrapSignedAngle,
+} from '../tractor/planarGeometry';
 
 /** A trailer cannot fold further than this against the tractor. */
 const MAX_ARTICULATION_RAD = 1.4;
+
+/** Returns a trailer's heading after its hitch moves in a straight line (the tractrix). */
+function computeTrailerHeadingRad(hitchPose, nextHitch, hitchToAxleM) {
+  const travelHeadingRad = measureHeadingRad(hitchPose, nextHitch);
+  const decay = Math.exp(-measureDistanceM(hitchPose, nextHitch) / hitchToAxleM);
+  return (
+    travelHeadingRad +
+    2 * Math.atan(Math.tan((hitchPose.headingRad - travelHeadingRad) / 2) * decay)
+  );
+}
 
 /** Tracks the hitch pose of an implement; a trailed one pivots so that its axle never slips. */
 export function createLinkage({ mounting, hitchOffsetXM, hitchToAxleM }) {
@@ -19,16 +34,8 @@ export function createLinkage({ mounting, hitchOffsetXM, hitchToAxleM }) {
     follow(tractorPose) {
       const nextPose = translatePose(tractorPose, hitchOffsetXM);
       if (mounting === 'trailed') {
-        // Two half steps halve the integration error.
-        const middle = {
-          eastM: (hitchPose.eastM + nextPose.eastM) / 2,
-          northM: (hitchPose.northM + nextPose.northM) / 2,
-        };
-        const middleHeadingRad = measureHeadingRad(translatePose(hitchPose, -hitchToAxleM), middle);
-        const axle = translatePose({ ...middle, headingRad: middleHeadingRad }, -hitchToAxleM);
-        const articulationRad = wrapSignedAngle(
-          measureHeadingRad(axle, nextPose) - tractorPose.headingRad,
-        );
+        const headingRad = computeTrailerHeadingRad(hitchPose, nextPose, hitchToAxleM);
+        const articulationRad = wrapSignedAngle(headingRad - tractorPose.headingRad);
         nextPose.headingRad += Math.max(
           -MAX_ARTICULATION_RAD,
           Math.min(MAX_ARTICULATION_RAD, articulationRad),

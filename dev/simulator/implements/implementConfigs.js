@@ -73,6 +73,12 @@ function completeConfig(defaults, overrides) {
   if (sections.length > MAX_SECTION_COUNT) {
     throw new RangeError(`sectionCount=${sections.length} exceeds ${MAX_SECTION_COUNT}`);
   }
+  const misplacedProduct = options.products.find(({ boomIndex }) => boomIndex >= booms.length);
+  if (misplacedProduct) {
+    throw new RangeError(
+      `boomIndex=${misplacedProduct.boomIndex} exceeds the list of ${booms.length} booms`,
+    );
+  }
   return {
     hitchOffsetXM: HITCH_OFFSETS_X_M[options.mounting],
     ...options,

@@ -5,11 +5,13 @@ import {
   translatePose,
   wrapSignedAngle,
 } from './planarGeometry';
-import { connectPoses, getEndPose, roundPolyline } from './routeSegments';
+import { joinLegs } from './joinLegs';
+import { roundPolyline } from './routeSegments';
 
 const MIN_TURN_RADIUS_M = 6;
 /** A pass runs this far into the headland, so that a trailed boom finishes before the turn. */
 const PASS_OVERRUN_M = 7;
+const MAX_WAYPOINT_COUNT = 24;
 const HOLE_CLEARANCE_M = 4;
 /** The lap starts this far past the first corner, where the implement is inside the field. */
 const LAP_LEAD_IN_M = 6;
@@ -63,19 +65,37 @@ function planLap(ring, radiusM, overlapM) {
   );
 }
 
-/** Returns the range of `forwardM` that a ring of offsets occupies between two lateral limits. */
-function measureSwathExtent(offsets, leftM, rightM) {
-  const positionsM = offsets.flatMap((start, index) => {
-    const end = getVertex(offsets, index + 1);
-    const crossingsM = [leftM, rightM]
-      .map((limitM) => (limitM - start.rightM) / (end.rightM - start.rightM))
-      .filter((fraction) => fraction >= 0 && fraction <= 1)
-      .map((fraction) => start.forwardM + fraction * (end.forwardM - start.forwardM));
-    const isInSwath = start.rightM >= leftM && start.rightM <= rightM;
-    return isInSwath ? [start.forwardM, ...crossingsM] : crossingsM;
+/** Lists, in order, the `forwardM` at which a ring of offsets crosses the line at `lateralM`. */
+function listCrossingsM(offsets, lateralM) {
+  return offsets
+    .flatMap((start, index) => {
+      const end = getVertex(offsets, index + 1);
+      if (start.rightM > lateralM === end.rightM > lateralM) return [];
+      const fraction = (lateralM - start.rightM) / (end.rightM - start.rightM);
+      return start.forwardM + fraction * (end.forwardM - start.forwardM);
+    })
+    .sort((first, second) => first - second);
+}
+
+/** Lists the stretches of a pass that lie within the lap and whose swath reaches the interior. */
+function listStretches({ lap, interior, passM, widthM }) {
+  const workedPositionsM = [
+    ...[-0.49, 0.49].flatMap((side) => listCrossingsM(interior, passM + side * widthM)),
+    ...interior
+      .filter(({ rightM }) => Math.abs(rightM - passM) < widthM / 2)
+      .map(({ forwardM }) => forwardM),
+  ];
+  return listCrossingsM(lap, passM).flatMap((entryM, index, crossingsM) => {
+    const exitM = crossingsM[index + 1];
+    const positionsM = workedPositionsM.filter(
+      (positionM) => positionM > entryM - widthM && positionM < exitM + widthM,
+    );
+    if (index % 2 === 1 || positionsM.length === 0) return [];
+    return {
+      startM: Math.max(entryM, Math.min(...positionsM) - PASS_OVERRUN_M),
+      endM: Math.min(exitM, Math.max(...positionsM) + PASS_OVERRUN_M),
+    };
   });
-  if (positionsM.length === 0) return null;
-  return { startM: Math.min(...positionsM), endM: Math.max(...positionsM) };
 }
 
 /** Returns `[forwardM, rightM]` waypoints that lead a pass around a hole on the nearer side. */
@@ -85,7 +105,8 @@ function planDetour(holeOffsets, passM, radiusM) {
   const rightM = Math.max(...lateralsM) + HOLE_CLEARANCE_M;
   if (passM <= leftM || passM >= rightM) return [];
   const sideM = passM - leftM < rightM - passM ? leftM : rightM;
-  const { startM, endM } = measureSwathExtent(holeOffsets, leftM, rightM);
+  const positionsM = holeOffsets.map(({ forwardM }) => forwardM);
+  const [startM, endM] = [Math.min(...positionsM), Math.max(...positionsM)];
   const rampM = Math.abs(sideM - passM) / 2 + radiusM;
   return [
     [startM - rampM, passM],
@@ -98,37 +119,54 @@ function planDetour(holeOffsets, passM, radiusM) {
 function planPasses({ outerRing, holes, widthM, radiusM }) {
   const frame = { ...outerRing[0], headingRad: measureHeadingRad(outerRing[0], outerRing[1]) };
   const toOffsets = (ring) => ring.map((point) => measureOffset(frame, point));
-  const interior = toOffsets(insetRing(outerRing, widthM));
-  const lateralsM = interior.map(({ rightM }) => rightM / widthM);
-  const firstIndex = Math.floor(Math.min(...lateralsM) + 0.01);
+  const [lap, interior] = [widthM / 2, widthM].map((insetM) =>
+    toOffsets(insetRing(outerRing, insetM)),
+  );
+  const laterals = interior.map(({ rightM }) => rightM / widthM);
   const passes = [];
-  for (let index = firstIndex; index < Math.max(...lateralsM) - 0.01; index += 1) {
+  for (
+    let index = Math.floor(Math.min(...laterals) + 0.01);
+    index < Math.max(...laterals) - 0.01;
+    index += 1
+  ) {
     const passM = (index + 0.5) * widthM;
-    const { startM, endM } = measureSwathExtent(interior, passM - widthM / 2, passM + widthM / 2);
-    const detours = holes.flatMap((hole) => planDetour(toOffsets(hole), passM, radiusM));
-    const isReversed = passes.length % 2 === 1;
-    const points = [
-      [startM - PASS_OVERRUN_M, passM],
-      ...detours
-        .filter(([forwardM]) => forwardM > startM && forwardM < endM)
-        .sort(([first], [second]) => first - second),
-      [endM + PASS_OVERRUN_M, passM],
-    ].map(([forwardM, rightM]) => translatePose(frame, forwardM, rightM));
-    passes.push(roundPolyline(isReversed ? points.reverse() : points, radiusM));
+    const detours = holes
+      .flatMap((hole) => planDetour(toOffsets(hole), passM, radiusM))
+      .sort(([first], [second]) => first - second);
+    const polylines = listStretches({ lap, interior, passM, widthM })
+      .filter(({ startM, endM }) => endM > startM + 1)
+      .map(({ startM, endM }) =>
+        [
+          [startM, passM],
+          ...detours.filter(([forwardM]) => forwardM > startM && forwardM < endM),
+          [endM, passM],
+        ].map(([forwardM, rightM]) => translatePose(frame, forwardM, rightM)),
+      );
+    const isReversed = index % 2 === 0;
+    passes.push(
+      ...(isReversed ? polylines.reverse().map((points) => points.reverse()) : polylines),
+    );
   }
-  return passes;
+  return passes.map((points) => roundPolyline(points, radiusM));
 }
 
-function planPolygon([boundaryRing, ...holeRings], { widthM, radiusM, hasHeadlandLap }) {
+function planPolygon([boundaryRing, ...holeRings], widthM) {
+  const radiusM = Math.max(MIN_TURN_RADIUS_M, widthM / 2);
   const outerRing = rotateToLongestEdge(orientClockwise(boundaryRing));
   const holes = holeRings.map(orientClockwise);
-  const lapRings = hasHeadlandLap
-    ? [insetRing(outerRing, widthM / 2), ...holes.map((hole) => insetRing(hole, -widthM / 2))]
-    : [];
-  const laps = lapRings
+  const laps = [
+    insetRing(outerRing, widthM / 2),
+    ...holes.map((hole) => insetRing(hole, -widthM / 2)),
+  ]
     .filter((ring) => ring.length >= 3)
     .map((ring) => planLap(ring, radiusM, PASS_OVERRUN_M));
-  return [...laps, ...planPasses({ outerRing, holes, widthM, radiusM })];
+  return { laps, passes: planPasses({ outerRing, holes, widthM, radiusM }) };
+}
+
+function selectWaypoints(laps) {
+  const poses = laps.flat().map(({ startPose }) => startPose);
+  const stride = Math.ceil(poses.length / MAX_WAYPOINT_COUNT);
+  return poses.filter((_, index) => index % stride === 0);
 }
 
 /**
@@ -136,18 +174,14 @@ function planPolygon([boundaryRing, ...holeRings], { widthM, radiusM, hasHeadlan
  * the longest edge, joined by turns. `polygons` are arrays of open rings on the local plane.
  */
 export function planFieldRoute({ polygons, widthM, hasHeadlandLap = true }) {
-  const radiusM = Math.max(MIN_TURN_RADIUS_M, widthM / 2);
-  const turnRadiusM = Math.max(MIN_TURN_RADIUS_M, widthM * 0.4);
-  const [firstLeg, ...otherLegs] = polygons.flatMap((rings) =>
-    planPolygon(rings, { widthM, radiusM, hasHeadlandLap }),
+  const plans = polygons.map((rings) => planPolygon(rings, widthM));
+  const legs = plans.flatMap(({ laps, passes }) =>
+    hasHeadlandLap ? [...laps, ...passes] : passes,
   );
-  if (!firstLeg) throw new RangeError(`The boundary is too narrow for widthM=${widthM}`);
-  return otherLegs.reduce(
-    (route, leg) => [
-      ...route,
-      ...connectPoses(getEndPose(route), leg[0].startPose, turnRadiusM),
-      ...leg,
-    ],
-    firstLeg,
-  );
+  if (legs.length === 0) throw new RangeError(`The boundary is too narrow for widthM=${widthM}`);
+  return joinLegs(legs, {
+    rings: polygons.flat(),
+    radiusM: Math.max(MIN_TURN_RADIUS_M, widthM * 0.4),
+    waypoints: selectWaypoints(plans.flatMap(({ laps }) => laps)),
+  });
 }

@@ -10,6 +10,7 @@ import {
 
 /** A route is an array of segments `{startPose, lengthM, curvaturePerM}`: lines and arcs. */
 const MIN_LENGTH_M = 1e-6;
+const MAX_SAMPLE_TURN_RAD = 0.2;
 const TURN_DIRECTIONS = [1, -1];
 
 /** Returns the pose at the end of a route. */
@@ -88,21 +89,26 @@ function planDubinsPath({ from, to, radiusM, firstDirection, lastDirection }) {
   ]);
 }
 
-/** Returns the shortest arc-line-arc route (a Dubins path) between two poses. */
-export function connectPoses(from, to, radiusM) {
+/** Returns the arc-line-arc routes (Dubins paths) between two poses, the shortest first. */
+export function listConnections(from, to, radiusM) {
   return TURN_DIRECTIONS.flatMap((firstDirection) =>
     TURN_DIRECTIONS.map((lastDirection) =>
       planDubinsPath({ from, to, radiusM, firstDirection, lastDirection }),
     ),
   )
     .filter(Boolean)
-    .sort((first, second) => measureRouteLengthM(first) - measureRouteLengthM(second))[0];
+    .sort(compareRouteLengths);
 }
 
-/** Samples a route for drawing: the ends of each line and several points on each arc. */
-export function sampleRoute(segments) {
+/** Orders routes from the shortest to the longest. */
+export const compareRouteLengths = (first, second) =>
+  measureRouteLengthM(first) - measureRouteLengthM(second);
+
+/** Returns poses along a route, at most `maxSpacingM` apart and closer on arcs. */
+export function sampleRoute(segments, maxSpacingM = Infinity) {
   return segments.flatMap(({ startPose, lengthM, curvaturePerM }) => {
-    const stepCount = Math.ceil(Math.abs(lengthM * curvaturePerM) / 0.3) || 1;
+    const turnRad = Math.abs(lengthM * curvaturePerM);
+    const stepCount = Math.ceil(Math.max(1, turnRad / MAX_SAMPLE_TURN_RAD, lengthM / maxSpacingM));
     return Array.from({ length: stepCount + 1 }, (_, step) =>
       advancePose(startPose, (lengthM * step) / stepCount, curvaturePerM),
     );
