@@ -2,7 +2,7 @@ import EventEmitter from 'eventemitter3';
 
 import { createTransportReceiver } from '../transport/createTransportReceiver';
 import { createTransportSender } from '../transport/createTransportSender';
-import { TRANSPORT_PRIORITY } from '../transport/transportProtocol';
+import { AbortReason, TRANSPORT_PRIORITY } from '../transport/transportProtocol';
 import { createAddressClaimer } from './createAddressClaimer';
 import {
   encodeInteger,
@@ -67,7 +67,8 @@ export function createControlFunction(options) {
   });
 
   function reportAbort(direction, sourceName, { pgn, reason }) {
-    const message = `${direction} PGN ${pgn} was aborted with reason ${reason}`;
+    const reasonName = Object.keys(AbortReason).find((key) => AbortReason[key] === reason);
+    const message = `${direction} PGN ${pgn} was aborted with reason ${reasonName ?? reason}`;
     reportProtocolError({ code: 'transferAborted', sourceName, message });
   }
 

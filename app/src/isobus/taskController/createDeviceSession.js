@@ -38,7 +38,8 @@ export function createDeviceSession(options) {
   let tickTimer = null;
 
   function enableAutomaticControl() {
-    // Off first, so that handing over control cannot open a section.
+    // The states go first, so that the handover cannot apply a stale setpoint, and again after it,
+    // because an implement in manual mode may have discarded them.
     sectionChannel.resendStates();
     for (const variable of sectionControlStates) {
       variable.value = null;
@@ -58,6 +59,8 @@ export function createDeviceSession(options) {
     measurements = createMeasurements({ device, ...sectionChannel, sendCommand });
     enableAutomaticControl();
     measurements.subscribe();
+    // A state that arrived during the description will be reported again, but not as a change.
+    actualSectionStates = sectionChannel.readActualStates();
     onDescribed();
   }
 
@@ -77,8 +80,12 @@ export function createDeviceSession(options) {
     measurements.pollValues();
     if (!isProfileStale) return;
     isProfileStale = false;
-    profile = describeDevice(device);
-    onChange();
+    if (sectionChannel.hasOrderChanged()) {
+      finishDescription();
+    } else {
+      profile = describeDevice(device);
+      onChange();
+    }
   }
 
   function receiveValue(message) {
@@ -137,6 +144,7 @@ export function createDeviceSession(options) {
     receiveRefusal: (message) => markAnswered(variablesByKey.get(getVariableKey(message))),
     getProfile: () => profile,
     isInManualMode: () => sectionControlStates.some(({ value }) => value === ControlState.MANUAL),
+    isRateInManualMode: () => rateChannels.some((channel) => channel.isInManualMode()),
     /** Requests one value, to learn whether the client is still connected. */
     probe: () =>
       allVariables

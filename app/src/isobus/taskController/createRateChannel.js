@@ -17,6 +17,7 @@ export function createRateChannel({ clock, product, sendValue }) {
   function sendSetpoint() {
     // Not at activation: until a rate is known, the implement keeps the one set on its own screen.
     if (!isPrescriptionControlEnabled && controlState?.isSettable) {
+      controlState.value = null;
       sendValue(controlState, ControlState.AUTOMATIC);
     }
     isPrescriptionControlEnabled = true;
@@ -40,6 +41,9 @@ export function createRateChannel({ clock, product, sendValue }) {
       const value = actual?.value ?? null;
       return value === null || value < 0 ? null : value / quantity.countsPerUnit;
     },
+
+    isInManualMode: () =>
+      isPrescriptionControlEnabled && controlState?.value === ControlState.MANUAL,
 
     /** Drops a pending setpoint, and makes the next one enable prescription control again. */
     reset() {

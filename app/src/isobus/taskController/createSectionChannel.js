@@ -19,6 +19,7 @@ function createSection(boom, section, position) {
   const listParentVariables = (ddi) =>
     listInheritedVariables(section.parent, ddi).filter(({ isProperty }) => !isProperty);
   return {
+    element: section,
     setpoint: boom.controlMethod && locate(boom.controlMethod),
     actual:
       locate({ ddi: Ddi.ACTUAL_CONDENSED_WORK_STATE, isCondensed: true }) ??
@@ -95,6 +96,12 @@ export function createSectionChannel({ device, sendValue }) {
         actual ? [actual.variable, ...parentStates] : parentStates,
       ),
     ),
+
+    /** Whether offsets that arrived later put the sections in another order. */
+    hasOrderChanged: () =>
+      device.booms
+        .flatMap(listSectionsFromLeft)
+        .some((element, index) => element !== sections[index].element),
 
     setStates(states) {
       let hasChanged = false;

@@ -36,15 +36,19 @@ function findLimitation({ isWidthEstimated, sectionCount, products, booms }) {
 export function ImplementNotice({ implement }) {
   const { t } = useTranslation('implements');
   const { implementRegistry } = useServices();
-  const { id, state, errorCode, isInManualMode } = implement;
+  const { id, state, errorCode, isInManualMode, isRateInManualMode } = implement;
 
   if (state === 'loading') return <LoadingNotice implementId={id} />;
   if (state === 'lost') return <InlineNotice tone="warning" message={t('notices.lost')} />;
   if (state === 'error')
     return <InlineNotice tone="danger" message={t(errorCode.replace('.', ':errors.'))} />;
-  if (isInManualMode) {
+  if (isInManualMode || isRateInManualMode) {
     return (
-      <InlineNotice tone="warning" icon="hand-back-right-outline" message={t('notices.manual')}>
+      <InlineNotice
+        tone="warning"
+        icon="hand-back-right-outline"
+        message={t(isInManualMode ? 'notices.manual' : 'notices.manualRate')}
+      >
         <AppButton
           variant="outline"
           label={t('card.takeControl')}

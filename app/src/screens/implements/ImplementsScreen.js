@@ -47,9 +47,12 @@ function NoImplements({ isConnected }) {
 }
 
 function CardGrid({ implementList }) {
+  const sortedList = [...implementList].sort((first, second) =>
+    first.label.localeCompare(second.label),
+  );
   return (
     <View style={styles.grid}>
-      {implementList.map((implement) => (
+      {sortedList.map((implement) => (
         <ImplementCard key={implement.id} implement={implement} style={styles.card} />
       ))}
     </View>

@@ -57,6 +57,7 @@ export function describeImplement({ record, workingSet, client, isLinkUp, lookAh
     hasVirtualTerminal: virtualTerminal !== null || workingSet !== undefined,
     hasTaskController: taskController !== null,
     isInManualMode: state === 'ready' && Boolean(client?.session?.isInManualMode()),
+    isRateInManualMode: state === 'ready' && Boolean(client?.session?.isRateInManualMode()),
     objectPoolHash: virtualTerminal?.objectPoolHash ?? null,
     // Only an implement that has once been ready has a record, which edits need.
     isStored: virtualTerminal !== null || taskController !== null,

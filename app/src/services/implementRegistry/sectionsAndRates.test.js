@@ -79,6 +79,20 @@ describe('section setpoints', () => {
     expect(client.listReceived()).toEqual(['2300210101000000']);
   });
 
+  test('follow offsets that arrive after the implement is ready', async () => {
+    const children = [1, 2].map((number) => ({
+      type: 4,
+      number,
+      data: [createProcessData(135), createSetpoint(289)],
+    }));
+    const { clock, registry, client } = await connectDevice({ children });
+    clock.advance(2000);
+    client.sendHex('13008700 b80b0000', '23008700 48f4ffff');
+    clock.advance(1000);
+    registry.setSectionStates(CLIENT_NAME, [1, 0]);
+    expect(client.listReceived().pop()).toBe('2300210101000000');
+  });
+
   test('switch the work state of a parent on with its first section', async () => {
     const { registry, client } = await connectBoom({ data: CONDENSED_STATES }, [
       createSetpoint(289),
@@ -113,6 +127,14 @@ describe('actual section states', () => {
   test('are null until the implement reports them', async () => {
     const { registry } = await connectBoom({ data: CONDENSED_STATES });
     expect(registry.getActualSectionStates(CLIENT_NAME)).toBeNull();
+  });
+
+  test('include a state that arrives before the geometry', async () => {
+    const { client, getActualStates } = await connectBoom({
+      data: [...CONDENSED_STATES, createProcessData(134)],
+    });
+    client.sendHex('2300a100 d5ffffff', '23008600 00000000', '2300a100 d5ffffff');
+    expect(getActualStates()).toEqual([1, 1, 1]);
   });
 
   test('treat the error state as off', async () => {
@@ -245,6 +267,17 @@ describe('rates', () => {
     registry.setRateSetpoint(CLIENT_NAME, PRODUCT_ID, 1);
     expect(setupMessages).not.toContain('23009e0001000000');
     expect(client.listReceived()).toEqual(['23009e0001000000', '2300060064000000']);
+  });
+
+  test('are marked as manual when the implement leaves prescription control', async () => {
+    const { registry, client } = await connectBoom({
+      data: [createSetpoint(6), createSetpoint(158)],
+    });
+    client.sendHex('23009e00 00000000');
+    expect(registry.getImplement(CLIENT_NAME).isRateInManualMode).toBe(false);
+    registry.setRateSetpoint(CLIENT_NAME, PRODUCT_ID, 1);
+    client.sendHex('23009e00 00000000');
+    expect(registry.getImplement(CLIENT_NAME).isRateInManualMode).toBe(true);
   });
 
   test('are sent at 5 Hz at most, ending with the latest', async () => {

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { useMeasuredSize } from '../../../components/virtualTerminal/useMeasuredSize';
 import { measureSections } from '../../../domain/implements/computeSectionOffsets';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAppTheme } from '../../../theme/theme';
@@ -152,16 +152,16 @@ export function GeometryDrawing({ implement, style }) {
   const { t } = useTranslation('implements');
   const { formatQuantity } = useFormatters();
   const { colors } = useAppTheme();
-  const [size, setSize] = useState(null);
+  const [size, handleLayout] = useMeasuredSize();
   return (
     <View
       accessible
       role="img"
       aria-label={t('drawing.label', { width: formatQuantity(implement.workingWidthM, 'm') })}
       style={[{ backgroundColor: colors.surface }, style]}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={handleLayout}
     >
-      {size?.width > 0 && <Plan implement={implement} size={size} />}
+      {size && <Plan implement={implement} size={size} />}
     </View>
   );
 }

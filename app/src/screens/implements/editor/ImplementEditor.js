@@ -35,7 +35,7 @@ export function ImplementEditor({ implement }) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const styles = useStyles();
-  const { isLandscape, isShort, height } = useLayout();
+  const { isLandscape, height } = useLayout();
   const { implementRegistry, notices } = useServices();
   const lookAheadS = useServiceState('settings', (state) => state.lookAheadS);
   const isSavedRef = useRef(false);
@@ -82,11 +82,11 @@ export function ImplementEditor({ implement }) {
   );
 
   return (
-    // On a phone in landscape, a footer and the keyboard would leave no room for the field.
+    // In landscape, a footer and the keyboard would leave no room for the field.
     <Screen
       title={implement.label}
       subtitle={t('editor.subtitle')}
-      {...(isShort ? { accessory: saveButton } : { footer: saveButton })}
+      {...(isLandscape ? { accessory: saveButton } : { footer: saveButton })}
     >
       <FormProvider {...form}>
         <View style={isLandscape ? styles.row : styles.fill}>

@@ -2,6 +2,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -39,19 +40,21 @@ export function OffsetField({ name, axis, label }) {
   return (
     <View style={styles.offset}>
       <NumberField name={name} label={label} style={styles.distance} />
-      <SegmentedControl
-        label={t('editor.direction', { label })}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-        style={styles.direction}
-      />
+      <FieldFrame label={t('editor.directionLabel')}>
+        <SegmentedControl
+          label={t('editor.direction', { label })}
+          options={options}
+          value={field.value}
+          onChange={field.onChange}
+          style={styles.direction}
+        />
+      </FieldFrame>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  offset: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
+  offset: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   distance: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   direction: { width: 156, padding: 1 },
 });

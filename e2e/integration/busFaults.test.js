@@ -1,0 +1,73 @@
+import {
+  createSprayerConfig,
+  createSpreaderConfig,
+} from '@drawbar/dev/simulator/implements/implementConfigs';
+
+import { startSimulatedCab } from '../support/startSimulatedCab';
+
+const createCanText = (pgn, dst, data) => JSON.stringify({ type: 'can', pgn, src: 200, dst, data });
+const startCab = (...implementList) =>
+  startSimulatedCab({
+    implementList: implementList.map((config) => ({ ...config, hasVirtualTerminal: false })),
+  });
+const listImplements = (services) => services.implementRegistry.store.getState().implementList;
+
+test('the geometry that a simulated implement reports is its real one', async () => {
+  const config = createSprayerConfig();
+  const { services } = await startCab(config);
+  const { mounting, hitchToAxleM, offsetXM, widthM, sectionCount, onDelayS, offDelayS } = config;
+  expect(listImplements(services)).toMatchObject([
+    { mounting, hitchToAxleM, offsetXM, workingWidthM: widthM, sectionCount, onDelayS, offDelayS },
+  ]);
+});
+
+test('malformed frames and broken transfers do not disturb a working implement', async () => {
+  const { clock, simulator, services, startWork } = await startCab(createSprayerConfig());
+  await startWork();
+  services.control.setMode('manual');
+  [
+    '{"type":"can",',
+    createCanText(59136, 38, 'not hex'),
+    createCanText(60928, 255, '0200e0af008008a0'),
+    createCanText(60416, 247, '10140003ff00cb00'),
+    createCanText(60160, 247, '0261000000000000'),
+    createCanText(51200, 38, '14d007000000e700'),
+  ].forEach((text) => simulator.gateway.sendRawText(text));
+  await clock.advanceAsync(3000);
+
+  expect(services.diagnostics.store.getState()).toMatchObject({
+    droppedFrameCount: 2,
+    protocolErrors: [
+      { message: expect.stringContaining('TIMEOUT') },
+      { message: expect.stringContaining('BAD_SEQUENCE_NUMBER') },
+    ],
+  });
+  expect(simulator.getImplement('sprayer').getState().sectionStates).not.toContain(0);
+});
+
+test.each([3000, 15_000])(
+  'both implements are ready again after a link loss of %i ms',
+  async (pauseMs) => {
+    const { clock, simulator, services, waitForImplements } = await startCab(
+      createSprayerConfig(),
+      createSpreaderConfig(),
+    );
+    simulator.gateway.setPaused(true);
+    await clock.advanceAsync(pauseMs);
+    simulator.gateway.setPaused(false);
+    await clock.advanceUntil(() => services.gateway.store.getState().status === 'connected');
+    await waitForImplements();
+    expect(listImplements(services).map(({ state }) => state)).toEqual(['ready', 'ready']);
+  },
+);
+
+test('a shared recording, replayed by the fake gateway, brings the implement back', async () => {
+  const recorded = await startCab(createSprayerConfig());
+  await recorded.clock.advanceUntilSettled(recorded.services.diagnostics.shareRecording());
+  const [[, { bytes }]] = recorded.adapters.fileSharer.calls;
+
+  const { clock, simulator, services } = await startCab();
+  simulator.player.start(new TextDecoder().decode(bytes));
+  await clock.advanceUntil(() => !simulator.player.getState().isPlaying);
+  expect(listImplements(services)).toEqual(listImplements(recorded.services));
+});
