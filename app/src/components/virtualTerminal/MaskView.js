@@ -1,16 +1,18 @@
 import { View } from 'react-native';
-import { DATA_MASK_SIZE_PX } from '../../isobus/virtualTerminal/capabilities';
+
 import { createThemedStyles } from '../../theme/theme';
 import { PointingSurface } from './PointingSurface';
 import { PoolCanvas } from './PoolCanvas';
+import { useDesignedMaskSize } from './useDesignSize';
 
 const FRAME_WIDTH = 1;
 
 /** Draws a data mask or alarm mask in a square of `size` points. */
 export function MaskView({ name, maskId, size, isInteractive = true }) {
   const styles = useStyles();
-  const scale = (size - 2 * FRAME_WIDTH) / DATA_MASK_SIZE_PX;
-  const geometry = { name, width: DATA_MASK_SIZE_PX, height: DATA_MASK_SIZE_PX, scale };
+  const sizePx = useDesignedMaskSize(name, maskId);
+  const scale = (size - 2 * FRAME_WIDTH) / sizePx;
+  const geometry = { name, width: sizePx, height: sizePx, scale };
   return (
     <View testID="mask" style={styles.frame}>
       <PoolCanvas
@@ -31,7 +33,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     borderWidth: FRAME_WIDTH,
     borderColor: colors.borderStrong,
-    borderRadius: 6,
+    borderRadius: 4,
     overflow: 'hidden',
   },
 }));

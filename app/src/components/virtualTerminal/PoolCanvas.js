@@ -6,6 +6,8 @@ import { useColourTable, usePool } from './drawing/poolHooks';
 import { createRootFrame, PoolObject } from './drawing/PoolObject';
 import { RENDERERS } from './objects/renderers';
 
+const PLAIN_KEY_STYLE = { isTransparent: false, insetX: 0, insetY: 0 };
+
 /**
  * Draws one object of the working set `name` at (`x`, `y`) on `width` x `height` pool pixels,
  * each `scale` points wide. `children` lie beneath it. `parentId` is the window mask or key group
@@ -20,7 +22,7 @@ export function PoolCanvas({
   height,
   scale,
   isInteractive = false,
-  hasTransparentKeys = false,
+  keyStyle = PLAIN_KEY_STYLE,
   parentId,
   children,
   ...viewProps
@@ -34,14 +36,14 @@ export function PoolCanvas({
       pool,
       colours,
       scale,
-      zoom: 1,
+
       isInteractive,
-      hasTransparentKeys,
+      keyStyle,
       parentId,
       budgets,
       renderers: RENDERERS,
     }),
-    [name, pool, colours, scale, isInteractive, hasTransparentKeys, parentId, budgets],
+    [name, pool, colours, scale, isInteractive, keyStyle, parentId, budgets],
   );
   const frame = useMemo(() => createRootFrame(width, height), [width, height]);
   const size = { width: width * scale, height: height * scale };

@@ -1,19 +1,33 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
-import { SOFT_KEY_HEIGHT_PX, SOFT_KEY_WIDTH_PX } from '../../isobus/virtualTerminal/capabilities';
+import { FULL_KEY_SIZE } from '../../isobus/virtualTerminal/presentation/designSizes';
 import { createThemedStyles, radius } from '../../theme/theme';
 import { PoolCanvas } from './PoolCanvas';
 
 const FRAME_WIDTH = 1;
+const MARGIN_PX = 3;
 
-/** Draws a Key, or a pointer to one, in a square of `size` points. */
-export function SoftKey({ size, ...canvasProps }) {
+/** Draws a Key, or a pointer to one, in a square of `size` points with its `designSize` centred. */
+export function SoftKey({
+  size,
+  designSize = FULL_KEY_SIZE,
+  isTransparent = false,
+  ...canvasProps
+}) {
   const styles = useStyles();
+  const { width, height } = designSize;
+  const sidePx = Math.min(FULL_KEY_SIZE.width, Math.max(width, height) + 2 * MARGIN_PX);
+  const keyStyle = useMemo(
+    () => ({ isTransparent, insetX: (sidePx - width) / 2, insetY: (sidePx - height) / 2 }),
+    [isTransparent, sidePx, width, height],
+  );
   return (
     <View style={styles.key}>
       <PoolCanvas
-        width={SOFT_KEY_WIDTH_PX}
-        height={SOFT_KEY_HEIGHT_PX}
-        scale={(size - 2 * FRAME_WIDTH) / SOFT_KEY_WIDTH_PX}
+        width={sidePx}
+        height={sidePx}
+        scale={(size - 2 * FRAME_WIDTH) / sidePx}
+        keyStyle={keyStyle}
         {...canvasProps}
       />
     </View>

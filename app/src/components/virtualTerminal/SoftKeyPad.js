@@ -13,6 +13,7 @@ import { useColourTable, usePool, usePoolObject, usePoolQuery } from './drawing/
 import { PageButton } from './PageButton';
 import { SoftKey } from './SoftKey';
 import { computeKeySize, KEY_GAP, KEY_LANE_COUNT, KEYS_PER_LANE } from './terminalLayout';
+import { useDesignedKeySize } from './useDesignSize';
 
 /** Lists the id in each position; a null pointer keeps its position, unless it is at the end. */
 function listKeyIds(getObject, softKeyMaskId) {
@@ -49,6 +50,7 @@ function KeyPages({
   const styles = useStyles();
   const pool = usePool(name);
   const keyIds = usePoolQuery(pool, listKeyIds, softKeyMaskId);
+  const designSize = useDesignedKeySize(name, softKeyMaskId);
   const backgroundIndex = usePoolObject(pool, softKeyMaskId)?.backgroundColour;
   const backgroundColor = useColourTable(pool).styles[backgroundIndex];
   const [chosenPageIndex, setChosenPageIndex] = useState(0);
@@ -60,7 +62,14 @@ function KeyPages({
     const id = keyIds[pageIndex * PHYSICAL_SOFT_KEY_COUNT + index] ?? null;
     if (id !== null) {
       return (
-        <SoftKey key={index} name={name} objectId={id} size={size} isInteractive={isInteractive} />
+        <SoftKey
+          key={index}
+          name={name}
+          objectId={id}
+          size={size}
+          designSize={designSize}
+          isInteractive={isInteractive}
+        />
       );
     }
     if (offersAcknowledge && index === PHYSICAL_SOFT_KEY_COUNT - 1)

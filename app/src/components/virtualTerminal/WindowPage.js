@@ -27,7 +27,7 @@ const WHITE_INDEX = 1;
 
 function KeyGroupContent({ name, object }) {
   const styles = useStyles();
-  const hasTransparentKeys = (object.options & WindowOption.TRANSPARENT) !== 0;
+  const isTransparent = (object.options & WindowOption.TRANSPARENT) !== 0;
   return (
     <View style={styles.keys}>
       {object.itemIds.map((id, index) => (
@@ -37,7 +37,7 @@ function KeyGroupContent({ name, object }) {
           objectId={id}
           parentId={object.id}
           size={KEY_SIZE}
-          hasTransparentKeys={hasTransparentKeys}
+          isTransparent={isTransparent}
           isInteractive
         />
       ))}

@@ -1,10 +1,9 @@
 import { useId, useLayoutEffect } from 'react';
-import { DATA_MASK_SIZE_PX } from '../../../isobus/virtualTerminal/capabilities';
 
 /** Objects that one canvas mounts. A few containers that repeat each other can ask for millions. */
 export const MAX_MOUNTED_OBJECT_COUNT = 3000;
-/** Total area of one canvas's Svg views, each of which is a bitmap of its size on Android. */
-const MAX_SURFACE_AREA_PX = 24 * DATA_MASK_SIZE_PX ** 2;
+/** Device pixels of one canvas's Svg views. On Android each is a bitmap of 4 bytes a pixel. */
+const MAX_SURFACE_AREA_PX = 32 * 1024 ** 2;
 
 function createBudget(limit) {
   const costsByOwner = new Map();

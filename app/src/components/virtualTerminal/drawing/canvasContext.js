@@ -1,8 +1,8 @@
 import { createContext, useContext } from 'react';
 
 /**
- * What every object on a canvas shares: the working set's `name` and `pool`, its `colours`, the
- * `scale` in points per pool pixel, `isInteractive`, `parentId` for events, `budgets`, `renderers`.
+ * What every object on a canvas shares: the working set's `name`, `pool` and `colours`, the `scale`
+ * in points per pool pixel, `isInteractive`, `parentId`, `keyStyle`, `budgets` and `renderers`.
  */
 export const CanvasContext = createContext(null);
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { intersectBoxes } from '../../../isobus/virtualTerminal/presentation/boxes';
 import { createBoxStyle } from './boxStyles';
@@ -44,9 +44,11 @@ export function ClippedBox({ frame, box, style, children }) {
 
 /** An Svg in the object's coordinates. It covers only the visible part of `box` or the object. */
 export function VectorSurface({ frame, box, children, ...viewProps }) {
-  const { scale, budgets, zoom } = useCanvas();
+  const { scale, budgets } = useCanvas();
   const visibleBox = box ? intersectBoxes(moveToCanvas(box, frame), frame.clip) : frame.clip;
-  const area = visibleBox ? visibleBox.width * visibleBox.height * zoom ** 2 : 0;
+  const area = visibleBox
+    ? visibleBox.width * visibleBox.height * (scale * PixelRatio.get()) ** 2
+    : 0;
   const isAffordable = useBudgetClaim(budgets.surfaceArea, area);
   if (!visibleBox || !isAffordable) return null;
   const style = createBoxStyle(visibleBox, scale);

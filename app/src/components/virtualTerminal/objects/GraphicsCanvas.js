@@ -104,7 +104,7 @@ export function GraphicsCanvas({ context, frame, left, top, zoom }) {
     () => ({
       ...canvas,
       scale: canvas.scale * zoom,
-      zoom: canvas.zoom * zoom,
+
       isInteractive: false,
     }),
     [canvas, zoom],

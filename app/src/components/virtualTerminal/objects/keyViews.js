@@ -35,11 +35,15 @@ function KeyTarget({ object, frame, ...viewProps }) {
 }
 
 export function KeyView({ object, frame }) {
-  const { isInteractive, hasTransparentKeys } = useCanvas();
+  const { isInteractive, keyStyle } = useCanvas();
+  const contentFrame = useMemo(
+    () => ({ ...frame, x: frame.x + keyStyle.insetX, y: frame.y + keyStyle.insetY }),
+    [frame, keyStyle],
+  );
   return (
     <>
-      {!hasTransparentKeys && <FilledBox frame={frame} colourIndex={object.backgroundColour} />}
-      <ChildObjects object={object} frame={frame} />
+      {!keyStyle.isTransparent && <FilledBox frame={frame} colourIndex={object.backgroundColour} />}
+      <ChildObjects object={object} frame={contentFrame} />
       {isInteractive && <KeyTarget object={object} frame={frame} />}
     </>
   );

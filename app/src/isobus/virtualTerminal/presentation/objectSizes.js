@@ -40,11 +40,12 @@ export function resolvePointers(getObject, objectId) {
   return object;
 }
 
-function measureChild(getObject, { id, x, y }) {
+/** Returns the box of a `{id, x, y}` child within its parent, or null if it draws nothing. */
+export function measureChild(getObject, { id, x, y }) {
   const object = resolvePointers(getObject, id);
-  if (!object) return [];
+  if (!object) return null;
   const size = measureObject(object) ?? { width: object.width, height: object.height };
-  return size.width > 0 && size.height > 0 ? { x, y, ...size } : [];
+  return size.width > 0 && size.height > 0 ? { x, y, ...size } : null;
 }
 
 /** Returns the box that an object fills; for a working set, the box around its designator. */
@@ -52,5 +53,5 @@ export function measureContent(getObject, objectId) {
   const object = getObject(objectId);
   const children =
     object?.type === ObjectType.WORKING_SET ? object.children : [{ id: objectId, x: 0, y: 0 }];
-  return uniteBoxes(children.flatMap((child) => measureChild(getObject, child)));
+  return uniteBoxes(children.flatMap((child) => measureChild(getObject, child) ?? []));
 }

@@ -1,0 +1,71 @@
+import { ActivationCode } from '@drawbar/app/src/isobus/virtualTerminal/functionCode';
+import { expect, test } from '../support/fixtures';
+
+const CONNECTION_TIMEOUT_MS = 30_000;
+
+async function selectImplement(page, label) {
+  await page
+    .getByRole('tab', { name: `${label}, Ready` })
+    .click({ timeout: CONNECTION_TIMEOUT_MS });
+}
+
+const listKeyCodes = (implement, activationCode) =>
+  implement
+    .listVirtualTerminalEvents()
+    .filter((event) => event.type === 'softKey' && event.activationCode === activationCode)
+    .map((event) => event.keyCode);
+
+test('Acceptance check 3: each entry of the selector shows that implement’s mask and soft keys', async ({
+  session,
+}) => {
+  const { page } = session;
+  await session.openApp('/run');
+  await page.getByRole('tab', { name: 'VT' }).click();
+
+  for (const [label, otherLabel] of [
+    ['Spreader', 'Sprayer'],
+    ['Sprayer', 'Spreader'],
+  ]) {
+    await selectImplement(page, label);
+    const findTitle = (text) => page.getByTestId('mask').getByRole('img', { name: text });
+    await expect(findTitle(label)).toBeVisible();
+    await expect(findTitle(otherLabel)).toHaveCount(0);
+
+    await page.getByTestId('soft-keys').getByRole('button').first().click();
+    const implement = session.simulator.getImplement(label.toLowerCase());
+    await expect.poll(() => listKeyCodes(implement, ActivationCode.RELEASED)).toHaveLength(1);
+  }
+});
+
+test('an alarm covers another screen, leaves Stop usable, and ends with Acknowledge', async ({
+  session,
+}) => {
+  const { page } = session;
+  await session.openApp('/terminal');
+  await selectImplement(page, 'Sprayer');
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  const sprayer = session.simulator.getImplement('sprayer');
+  const overlay = page.getByRole('alertdialog');
+
+  sprayer.raiseAlarm('high');
+  await expect(overlay.getByText('Urgent alarm')).toBeVisible();
+  await overlay.getByRole('button', { name: 'Stop' }).click();
+  expect(await session.callServices(({ bus }) => bus.store.getState().isStopActive)).toBe(true);
+
+  await overlay.getByRole('button', { name: 'Acknowledge' }).click();
+  await expect(overlay).toBeHidden();
+  await expect.poll(() => listKeyCodes(sprayer, ActivationCode.PRESSED)).toEqual([0]);
+});
+
+test('a held soft key repeats until the finger slides off it', async ({ session }) => {
+  const { page } = session;
+  await session.openApp('/terminal');
+  await selectImplement(page, 'Sprayer');
+  const sprayer = session.simulator.getImplement('sprayer');
+
+  await page.getByTestId('soft-keys').getByRole('button').nth(1).hover();
+  await page.mouse.down();
+  await expect.poll(() => listKeyCodes(sprayer, ActivationCode.HELD).length).toBeGreaterThan(1);
+  await page.mouse.move(300, 200);
+  await expect.poll(() => listKeyCodes(sprayer, ActivationCode.ABORTED)).toHaveLength(1);
+});
