@@ -1,3 +1,4 @@
+/* global afterAll */
 const { randomUUID } = require('node:crypto');
 const { connectAdminSdk } = require('@drawbar/dev/firebase/connectAdminSdk');
 const {

@@ -8,7 +8,7 @@ import { TileError } from '../tiles/requestImagery';
 export const RESERVED_DISK_BYTES = 200 * BYTES_PER_MB;
 
 const BATCH_TILE_COUNT = 6;
-const SLICE_MS = 8;
+const SLICE_MS = 4;
 const CHECKPOINT_INTERVAL_MS = 1000;
 
 /** The rate limit is per minute, so its delays add up to more than one. */
