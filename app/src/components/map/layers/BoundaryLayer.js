@@ -9,47 +9,79 @@ import { CoordinateLine } from './PolylineLayer';
 import { intersectsBbox } from './projectPaths';
 
 const OUTLINE_WIDTH = 3;
-const MIN_LABELED_WIDTH_PX = 56;
+const MIN_LABELED_WIDTH_PX = 40;
+const LABEL_HEIGHT_PX = 26;
+const LABEL_PADDING_PX = 20;
+const LABEL_CHARACTER_WIDTH_PX = 7;
 
-function FieldBoundaries({ fields, selectedId, showLabels }) {
+const MUTED_PAINT = { fill: 'none', stroke: mapColors.secondaryLine, strokeWidth: 1.5 };
+const FIELD_PAINT = { fill: mapColors.boundaryFill, stroke: mapColors.boundary, strokeWidth: 2 };
+const SELECTED_PAINT = {
+  fill: mapColors.selectedFill,
+  stroke: mapColors.selected,
+  strokeWidth: OUTLINE_WIDTH,
+};
+
+/** Labels the selected and then the largest fields, leaving out any label that would touch another. */
+function placeLabels(fields, selectedId, plane) {
+  const labels = [];
+  const rankField = ({ id, areaHa }) => (id === selectedId ? Number.MAX_VALUE : (areaHa ?? 0));
+  for (const { id, name, bbox } of [...fields].sort(
+    (first, second) => rankField(second) - rankField(first),
+  )) {
+    const [west, south, east, north] = bbox;
+    if (plane.toPixelX(east) - plane.toPixelX(west) < MIN_LABELED_WIDTH_PX) continue;
+    const position = { lat: (south + north) / 2, lon: (west + east) / 2 };
+    const [x, y] = [plane.toPixelX(position.lon), plane.toPixelY(position.lat)];
+    const halfWidth = (name.length * LABEL_CHARACTER_WIDTH_PX + LABEL_PADDING_PX) / 2;
+    const box = [x - halfWidth, y - LABEL_HEIGHT_PX / 2, x + halfWidth, y + LABEL_HEIGHT_PX / 2];
+    if (!labels.some((label) => intersectsBbox(label.box, box)))
+      labels.push({ id, label: name, position, box });
+  }
+  return labels;
+}
+
+function FieldBoundaries({ fields, selectedId, showLabels, isMuted }) {
   const { plane } = useMapPlane();
   const region = useMapRegion();
   const visibleFields = fields.filter((field) => intersectsBbox(field.bbox, region.bbox));
+  const paint = isMuted ? MUTED_PAINT : FIELD_PAINT;
   const shapes = visibleFields.map(({ id, boundary }) => ({
     geometry: boundary,
-    fill: id === selectedId ? mapColors.selectedFill : mapColors.boundaryFill,
-    stroke: id === selectedId ? mapColors.selected : mapColors.boundary,
-    strokeWidth: id === selectedId ? OUTLINE_WIDTH : OUTLINE_WIDTH - 1,
+    ...(id === selectedId ? SELECTED_PAINT : paint),
   }));
-  const labels = visibleFields
-    .filter(({ bbox }) => plane.toPixelX(bbox[2]) - plane.toPixelX(bbox[0]) >= MIN_LABELED_WIDTH_PX)
-    .map(({ id, name, bbox: [west, south, east, north] }) => ({
-      id,
-      label: name,
-      position: { lat: (south + north) / 2, lon: (west + east) / 2 },
-    }));
   return (
     <>
       <PolygonShapes shapes={shapes} />
-      {showLabels && <MarkerLayer markers={labels} />}
+      {showLabels && !isMuted && (
+        <MarkerLayer markers={placeLabels(visibleFields, selectedId, plane)} />
+      )}
     </>
   );
 }
 
 /**
  * Outlines one GeoJSON `boundary`, tinted if `isFilled`, or draws many `fields` with their names
- * and highlights the one with `selectedId`.
+ * and highlights the one with `selectedId`. `isMuted` leaves only their thin outlines.
  */
 export const BoundaryLayer = memo(function BoundaryLayer({
   boundary,
   fields,
   selectedId,
   showLabels = true,
+  isMuted = false,
   isFilled = false,
   color = mapColors.boundary,
 }) {
   if (fields) {
-    return <FieldBoundaries fields={fields} selectedId={selectedId} showLabels={showLabels} />;
+    return (
+      <FieldBoundaries
+        fields={fields}
+        selectedId={selectedId}
+        showLabels={showLabels}
+        isMuted={isMuted}
+      />
+    );
   }
   if (!boundary) return null;
   if (isFilled) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { PassLayer } from '../../../components/guidance/PassLayer';
 import {
   BoundaryLayer,
   CoverageLayer,
   MachineLayer,
   MarkerLayer,
-  PolylineLayer,
   PrescriptionLayer,
 } from '../../../components/map/FieldMap';
 import { useServiceState } from '../../../stores/servicesContext';
@@ -13,18 +13,6 @@ import { useRateMap } from '../../../stores/useRateMap';
 import { mapColors } from '../../../theme/mapColors';
 
 const COVERAGE_OPACITY_OVER_PRESCRIPTION = 0.45;
-
-function GuidancePasses() {
-  const passes = useServiceState('guidance', (state) => state.visiblePasses);
-  return passes.map(({ passNumber, points, isCurrent }, index) => (
-    <PolylineLayer
-      key={`${passNumber}/${index}`}
-      color={isCurrent ? mapColors.line : mapColors.secondaryLine}
-      points={points}
-      width={isCurrent ? 3 : 1.5}
-    />
-  ));
-}
 
 function InterruptionMarker() {
   const { t } = useTranslation('run');
@@ -58,7 +46,7 @@ export function RunMapLayers({ work: { field, task }, mapLayer, selectedPosition
       <PrescriptionLayer rateMap={rateMap} />
       {task && <CoverageLayer taskId={task.id} {...getCoverageProps(mapLayer)} />}
       {field ? <BoundaryLayer boundary={field.boundary} /> : <AllFieldBoundaries />}
-      <GuidancePasses />
+      <PassLayer />
       <MachineLayer />
       <InterruptionMarker />
       {selectedPosition && (

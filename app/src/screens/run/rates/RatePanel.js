@@ -15,33 +15,115 @@ const COMPACT_MAX_WIDTH = 150;
 const ROOMY_MIN_SIZE = { width: 230, height: 104 };
 const THOUSANDS_MIN_RATE = 10000;
 const CHARACTER_WIDTH_EM = 0.66;
+const LINE_HEIGHT_EM = 1.2;
 const MAX_VALUE_SIZE = 48;
 
 /** Returns the texts of one product's reading. Seed rates are shown in thousands. */
-function describeRate(rate, { formatValue, formatPercent }) {
+function describeRate(rate, { formatValue, formatPercent, getUnitLabel }, t) {
   if (!rate) return null;
   const { name, unit, target, actual, deviation, isAlarm, source } = rate;
-  const isInThousands = (target ?? actual) >= THOUSANDS_MIN_RATE;
-  const formatRate = (value) =>
-    formatValue(value !== null && isInThousands ? value / 1000 : value, unit);
+  const divisor = (target ?? actual) >= THOUSANDS_MIN_RATE ? 1000 : 1;
+  const formatRate = (value) => formatValue(value === null ? null : value / divisor, unit);
   return {
-    name,
-    unit,
+    name: name ?? t('rates.product'),
+    unit: divisor === 1 ? getUnitLabel(unit) : `×${divisor}/${getUnitLabel('ha')}`,
     isAlarm,
-    isInThousands,
-    source,
+    source: source ?? 'unknown',
     target: formatRate(target),
     actual: formatRate(actual),
     deviation: deviation === null ? '' : formatSigned(deviation, formatPercent),
   };
 }
 
-function computeValueSize({ width, height, isCompact, target, actual }) {
-  // Sized for four characters unless one is longer, so that the size does not change with the value.
-  const characterCount = Math.max(isCompact ? 3.4 : 4, target.length - 0.6, actual.length - 0.6);
-  const columnWidth = (width - (isCompact ? 14 : 24)) / 2;
-  const sizeForWidth = columnWidth / (characterCount * CHARACTER_WIDTH_EM);
-  return Math.floor(Math.min(MAX_VALUE_SIZE, sizeForWidth, (height - 44) / 1.2));
+/** Fits the longer value, or `minCharacterCount`, so that the size rarely changes with the rate. */
+function fitValueSize({ target, actual }, { width, height, minCharacterCount }) {
+  const measureText = (text) => text.length - (/[.,]/.test(text) ? 0.6 : 0);
+  const characterCount = Math.max(minCharacterCount, measureText(target), measureText(actual));
+  const sizeForWidth = width / (characterCount * CHARACTER_WIDTH_EM);
+  return Math.floor(Math.min(MAX_VALUE_SIZE, sizeForWidth, height / LINE_HEIGHT_EM));
+}
+
+const getTextColors = ({ isAlarm }) =>
+  isAlarm ? { color: 'onFill', mutedColor: 'onFill' } : { color: 'text', mutedColor: 'muted' };
+
+function Deviation({ rate, variant }) {
+  const styles = useStyles();
+  const { color } = getTextColors(rate);
+  return (
+    <View style={styles.deviation}>
+      {rate.isAlarm && <Icon color={color} name="alert" size={variant === 'label' ? 18 : 13} />}
+      <PanelText color={color} style={styles.bold} testID="rate-deviation" variant={variant}>
+        {rate.deviation}
+      </PanelText>
+    </View>
+  );
+}
+
+function FullContent({ rate, width, height }) {
+  const { t } = useTranslation('run');
+  const styles = useStyles();
+  const { color, mutedColor } = getTextColors(rate);
+  const isRoomy = width >= ROOMY_MIN_SIZE.width && height >= ROOMY_MIN_SIZE.height;
+  const variant = isRoomy ? 'label' : 'small';
+  const size = fitValueSize(rate, {
+    width: width / 2 - spacing.md,
+    height: height - 44,
+    minCharacterCount: 4,
+  });
+  const captionProps = { color: mutedColor, style: !isRoomy && styles.caption };
+  return (
+    <View style={isRoomy ? styles.roomy : styles.full}>
+      <View style={styles.line}>
+        <PanelText color={color} style={[styles.bold, styles.name]} variant={variant}>
+          {rate.name}
+        </PanelText>
+        <PanelText {...captionProps} style={[captionProps.style, styles.unit]}>
+          {rate.unit}
+        </PanelText>
+        <Deviation rate={rate} variant={variant} />
+      </View>
+      <View style={styles.pair}>
+        <NumericText color={color} size={size} testID="rate-target" text={rate.target} />
+        <NumericText color={color} size={size} testID="rate-actual" text={rate.actual} />
+      </View>
+      <View style={styles.pair}>
+        <PanelText {...captionProps}>{t(`rates.target.${rate.source}`)}</PanelText>
+        <PanelText {...captionProps}>{t('rates.actual')}</PanelText>
+      </View>
+    </View>
+  );
+}
+
+/** Half a column wide, the values stay larger one above the other. */
+function CompactContent({ rate, width, height }) {
+  const { t } = useTranslation('run');
+  const styles = useStyles();
+  const { color, mutedColor } = getTextColors(rate);
+  const size = fitValueSize(rate, {
+    width: width - 52,
+    height: (height - 36) / 2,
+    minCharacterCount: 3,
+  });
+  const captionProps = { color: mutedColor, allowFontScaling: false, style: styles.smallCaption };
+  return (
+    <View style={styles.compact}>
+      <PanelText allowFontScaling={false} color={color} style={styles.bold}>
+        {rate.name}
+      </PanelText>
+      <View style={styles.pair}>
+        <PanelText {...captionProps}>{t(`rates.targetShort.${rate.source}`)}</PanelText>
+        <NumericText color={color} size={size} testID="rate-target" text={rate.target} />
+      </View>
+      <View style={styles.pair}>
+        <PanelText {...captionProps}>{t('rates.actual')}</PanelText>
+        <NumericText color={color} size={size} testID="rate-actual" text={rate.actual} />
+      </View>
+      <View style={styles.pair}>
+        <PanelText {...captionProps}>{rate.unit}</PanelText>
+        <Deviation rate={rate} variant="small" />
+      </View>
+    </View>
+  );
 }
 
 /** Target, actual rate and deviation of one product; red once the deviation has lasted. */
@@ -55,91 +137,46 @@ export const RatePanel = memo(function RatePanel({ productId, width, height, onP
       describeRate(
         rates.find((item) => item.productId === productId),
         formatters,
+        t,
       ),
     ),
   );
   if (!rate) return null;
 
-  const { target, actual, deviation, isAlarm, source } = rate;
-  const name = rate.name ?? t('rates.product');
-  const unitLabel = formatters.getUnitLabel(rate.unit);
-  const unit = rate.isInThousands ? t('rates.thousands', { unit: unitLabel }) : unitLabel;
   const isCompact = width < COMPACT_MAX_WIDTH;
-  const isRoomy = width >= ROOMY_MIN_SIZE.width && height >= ROOMY_MIN_SIZE.height;
-  const size = computeValueSize({ width, height, isCompact, target, actual });
-  const color = isAlarm ? 'onFill' : 'text';
-  const captionProps = { color: isAlarm ? 'onFill' : 'muted', style: !isRoomy && styles.caption };
-  const titleProps = { color, variant: isRoomy ? 'label' : 'small' };
-  const unitText = (
-    <PanelText {...captionProps} style={[captionProps.style, styles.unit]}>
-      {unit}
-    </PanelText>
-  );
-  const deviationText = (
-    <View style={styles.deviation}>
-      {isAlarm && <Icon color={color} name="alert" size={isCompact ? 12 : 16} />}
-      <PanelText {...titleProps} style={styles.bold} testID="rate-deviation">
-        {deviation}
-      </PanelText>
-    </View>
-  );
-  const summary = t('rates.summary', { name, target, actual, unit });
-
+  const Content = isCompact ? CompactContent : FullContent;
+  const summary = t('rates.summary', rate);
   return (
     <RunPanel
-      label={isAlarm ? `${summary} ${t('rates.alarm', { deviation })}` : summary}
       accessibilityHint={t('rates.changeHint')}
+      label={rate.isAlarm ? `${summary} ${t('rates.alarm', rate)}` : summary}
       style={[
         styles.panel,
         { width, height },
-        isCompact && styles.compact,
-        isRoomy && styles.roomy,
-        isAlarm && styles.alarm,
+        isCompact && styles.compactPanel,
+        rate.isAlarm && styles.alarm,
       ]}
-      testID={isAlarm ? 'rate-panel-alarm' : 'rate-panel'}
+      testID={rate.isAlarm ? 'rate-panel-alarm' : 'rate-panel'}
       onPress={() => onPress(productId)}
     >
-      <View style={styles.line}>
-        <PanelText {...titleProps} style={[styles.bold, styles.name]}>
-          {name}
-        </PanelText>
-        {!isCompact && unitText}
-        {!isCompact && deviationText}
-      </View>
-      <View style={styles.values}>
-        <View style={styles.targetColumn}>
-          <NumericText color={color} size={size} testID="rate-target" text={target} />
-          <PanelText {...captionProps}>
-            {t(`rates.${isCompact ? 'targetShort' : 'target'}.${source ?? 'unknown'}`)}
-          </PanelText>
-        </View>
-        <View style={styles.actualColumn}>
-          <NumericText color={color} size={size} testID="rate-actual" text={actual} />
-          <PanelText {...captionProps}>{t('rates.actual')}</PanelText>
-        </View>
-      </View>
-      {isCompact && (
-        <View style={styles.line}>
-          {unitText}
-          {deviationText}
-        </View>
-      )}
+      <Content height={height} rate={rate} width={width} />
     </RunPanel>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  panel: { justifyContent: 'center', paddingHorizontal: spacing.md },
-  compact: { paddingHorizontal: 6, borderRadius: radius.md },
-  roomy: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+  panel: { justifyContent: 'center' },
+  compactPanel: { borderRadius: radius.md },
   alarm: { backgroundColor: colors.alarm },
+  full: { paddingHorizontal: spacing.md },
+  roomy: { gap: 2, paddingHorizontal: spacing.lg },
+  compact: { paddingHorizontal: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  pair: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   bold: { fontFamily: fonts.semibold },
   name: { flexShrink: 1 },
-  unit: { flexShrink: 0, maxWidth: 80 },
-  deviation: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 2 },
-  values: { flexDirection: 'row', justifyContent: 'space-between' },
-  targetColumn: { flexShrink: 1 },
-  actualColumn: { alignItems: 'flex-end' },
+  unit: { flexShrink: 0 },
+  deviation: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'center', gap: 1 },
   caption: { fontSize: 11, lineHeight: 14 },
+  smallCaption: { flexShrink: 1, fontSize: 10, lineHeight: 14, letterSpacing: -0.2 },
 }));

@@ -27,6 +27,7 @@ const STATUS_LOOKS = {
   manualOutsideField: ['alert', 'danger'],
   manualNoTask: ['alert', 'warning'],
   implementManual: ['alert', 'warning'],
+  implementMissing: ['power-plug-off-outline', 'warning'],
   rateUnknown: ['alert', 'warning'],
   auto: ['check-circle', 'success'],
   manual: ['hand-back-right', 'info'],
