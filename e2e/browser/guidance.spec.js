@@ -6,7 +6,7 @@ test('a curve recorded while driving is still the active line after a restart', 
 }) => {
   const { page } = session;
   await session.openApp('/guidance');
-  await openLineEditor(page, 'Curve, A to B');
+  await openLineEditor(page, 'AB curve');
   await clickButton(page, 'Mark A');
   await expect(page.getByRole('button', { name: 'Mark B' })).toBeDisabled();
   await driveDistance(session.simulator, 12, 5);
@@ -23,7 +23,7 @@ test('a curve recorded while driving is still the active line after a restart', 
 test('two taps on the map make a straight line without a gateway', async ({ session }) => {
   const { page } = session;
   await session.openApp('/guidance', { isConnected: false });
-  await openLineEditor(page, 'Straight line, A to B');
+  await openLineEditor(page, 'Straight AB line');
   const map = page.getByTestId('field-map').last();
   await map.click({ position: { x: 150, y: 220 } });
   await expect(page.getByRole('button', { name: 'Mark B' })).toBeVisible();

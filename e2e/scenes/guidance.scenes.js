@@ -37,13 +37,13 @@ export const scenes = [
     await clickButton(page, 'Actions for Yard hedge');
     await clickButton(page, 'Pass width');
   }),
-  createScene('editor-no-position', ({ page }) => openLineEditor(page, 'Straight line, A to B'), {
+  createScene('editor-no-position', ({ page }) => openLineEditor(page, 'Straight AB line'), {
     isConnected: false,
   }),
-  createScene('editor-point-b', ({ page }) => markPointA(page, 'Straight line, A to B')),
+  createScene('editor-point-b', ({ page }) => markPointA(page, 'Straight AB line')),
   createScene('editor-heading', ({ page }) => markPointA(page, 'A plus heading')),
   createScene('editor-recording', async ({ page, simulator }) => {
-    await markPointA(page, 'Curve, A to B');
+    await markPointA(page, 'AB curve');
     await driveDistance(simulator, 40, 2);
   }),
 ];

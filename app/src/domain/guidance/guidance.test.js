@@ -1,10 +1,14 @@
+import { createSimulatedClock } from '@drawbar/testing/simulatedClock';
 import fc from 'fast-check';
 
 import { createLocalProjection } from '../geometry/localProjection';
+import { computeBoundingBox } from '../geometry/polygons';
+import { createTimeSlicer } from '../time/createTimeSlicer';
 import { computeGuidanceReading } from './computeGuidanceReading';
 import { createGuidancePath } from './createGuidancePath';
 import { createSegmentIndex } from './createSegmentIndex';
 import { toPoint, toPosition } from './guidanceLines';
+import { traceFieldPasses } from './traceFieldPasses';
 import { tracePass } from './tracePass';
 
 const projection = createLocalProjection({ lat: 48.11, lon: -1.68 });
@@ -144,5 +148,48 @@ describe('passes', () => {
     test('a pass wider than the ring does not exist', () => {
       expect(traceLocal(ring, 48, 5, 1)).toEqual([]);
     });
+  });
+});
+
+describe('passes over a field', () => {
+  const createRing = (west, south, east, north) =>
+    [
+      [west, south],
+      [east, south],
+      [east, north],
+      [west, north],
+      [west, south],
+    ].map((corner) => toPoint(locate(...corner)).reverse());
+  const boundary = {
+    type: 'Polygon',
+    coordinates: [createRing(-10, -50, 50, 150), createRing(20, 40, 30, 60)],
+  };
+  const trace = (widthM) =>
+    traceFieldPasses(
+      NORTHWARD_LINE,
+      { widthM, nudgeM: 0 },
+      { boundary, bbox: computeBoundingBox(boundary) },
+      createTimeSlicer(createSimulatedClock()),
+    );
+
+  test('end at the boundary and leave out a hole', async () => {
+    const toNorthM = (point) => Math.round(projection.toLocal(toPosition(point)).northM);
+    const extents = (await trace(24)).map(({ passNumber, points }) => [
+      passNumber,
+      toNorthM(points[0]),
+      toNorthM(points[points.length - 1]),
+    ]);
+    expect(extents).toEqual([
+      [0, -50, 150],
+      [1, -50, 40],
+      [1, 60, 150],
+      [2, -50, 150],
+    ]);
+  });
+
+  test('are limited to 60, which include the line itself', async () => {
+    const passNumbers = new Set((await trace(0.7)).map(({ passNumber }) => passNumber));
+    expect(passNumbers.size).toBe(60);
+    expect(passNumbers).toContain(0);
   });
 });

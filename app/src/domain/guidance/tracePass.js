@@ -1,6 +1,7 @@
-const STRAIGHT_REACH_M = 1500;
-const CURVE_REACH_M = 200;
-const CURVE_STEP_M = 5;
+import { toPoint } from './guidanceLines';
+
+const STRAIGHT_EXTENT = { reachM: 1500, stepCount: 1 };
+const CURVE_EXTENT = { reachM: 200, stepCount: 40 };
 const TOLERANCE_M = 0.05;
 const MAX_CORRECTION_COUNT = 8;
 
@@ -48,22 +49,29 @@ function followPass(path, passOffsetM, start, stepM, stepCount) {
 }
 
 /**
- * Returns the `[lat, lon]` points of the pass at `passOffsetM` from the path, around `position`.
- * It follows the points at which the guidance bar reads that offset, instead of shifting the curve,
- * so the inside of a bend gets a corner and never a loop.
+ * Returns the projected points of the pass at `passOffsetM` from the path, for `reachM` to either
+ * side of `centre`. It follows the points at which the guidance bar reads that offset, instead of
+ * shifting the curve, so the inside of a bend gets a corner and never a loop.
  */
-export function tracePass(path, passOffsetM, position) {
-  const { eastM, northM } = path.projection.toLocal(position);
-  const start = snapToPass(path, passOffsetM, eastM, northM);
+export function traceLocalPass(path, passOffsetM, centre, { reachM, stepCount }) {
+  const start = snapToPass(path, passOffsetM, centre.eastM, centre.northM);
   if (!start) return [];
-  const stepM = path.isStraight ? STRAIGHT_REACH_M : CURVE_STEP_M;
-  const stepCount = path.isStraight ? 1 : CURVE_REACH_M / CURVE_STEP_M;
+  const stepM = reachM / stepCount;
   const ahead = followPass(path, passOffsetM, start, stepM, stepCount);
   const behind = ahead.isClosed
     ? []
     : followPass(path, passOffsetM, start, -stepM, stepCount).points;
-  return [...behind.reverse(), start, ...ahead.points].map((point) => {
-    const { lat, lon } = path.projection.toGeographic(point);
-    return [lat, lon];
-  });
+  return [...behind.reverse(), start, ...ahead.points];
+}
+
+/** Returns the `[lat, lon]` points of the pass at `passOffsetM`, as far as a driver at `position` sees it. */
+export function tracePass(path, passOffsetM, position) {
+  const { projection, isStraight } = path;
+  const points = traceLocalPass(
+    path,
+    passOffsetM,
+    projection.toLocal(position),
+    isStraight ? STRAIGHT_EXTENT : CURVE_EXTENT,
+  );
+  return points.map((point) => toPoint(projection.toGeographic(point)));
 }

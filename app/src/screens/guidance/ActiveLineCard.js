@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { NudgeControls } from '../../components/guidance/NudgeControls';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { countLights, Lightbar } from '../../components/machineControls/Lightbar';
@@ -14,6 +13,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { createThemedStyles, spacing } from '../../theme/theme';
 import { LineMenu } from './LineMenu';
+import { NudgeControls } from './NudgeControls';
 import { useLineTexts } from './useLineTexts';
 
 const CENTIMETRES_PER_METRE = 100;

@@ -15,9 +15,11 @@ import { Screen } from '../../components/Screen';
 import { useAction } from '../../components/useAction';
 import { toPoint } from '../../domain/guidance/guidanceLines';
 import { selectCurrentFix } from '../../services/guidance/selectCurrentFix';
+import { useField } from '../../stores/farmSelectors';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { usePositionFallback } from '../../stores/usePositionFallback';
 import { mapColors } from '../../theme/mapColors';
+import { FieldPassLayer } from './FieldPassLayer';
 import { LINE_KINDS } from './lineKinds';
 import { MarkingStep } from './MarkingStep';
 import { ReferenceLineLayer } from './ReferenceLineLayer';
@@ -39,7 +41,7 @@ function PendingSegmentLayer({ point }) {
   return fix && <PolylineLayer points={[point, toPoint(fix)]} color={mapColors.referenceLine} />;
 }
 
-function DraftMap({ field, draft, onPress }) {
+function DraftMap({ field, draft, widthM, onPress }) {
   const { kind, points, isComplete } = draft;
   // A phone on the kitchen table has a position too, but the field is what its user needs to see.
   const hasTractor = useServiceState('positioning', (state) => state.source === 'gateway');
@@ -51,11 +53,12 @@ function DraftMap({ field, draft, onPress }) {
       onPress={kind === 'curve' ? undefined : onPress}
     >
       <BoundaryLayer boundary={field.boundary} />
+      {isComplete && <FieldPassLayer field={field} line={{ points, widthM }} />}
       {points.length > 0 && !isComplete && (
         <PendingSegmentLayer point={points[points.length - 1]} />
       )}
       <MachineLayer />
-      <ReferenceLineLayer points={points} hasPointB={isComplete} />
+      <ReferenceLineLayer points={points} hasPointB={isComplete && kind !== 'heading'} />
     </FieldMap>
   );
 }
@@ -96,7 +99,9 @@ function LineEditor({ field, kind }) {
   return (
     <Screen title={t(`kinds.${kind}.title`)} subtitle={field.name}>
       {draft && (
-        <MapSplitLayout map={<DraftMap field={field} draft={draft} onPress={markPoint} />}>
+        <MapSplitLayout
+          map={<DraftMap field={field} draft={draft} widthM={details.widthM} onPress={markPoint} />}
+        >
           {draft.isComplete ? (
             <ReviewStep
               draft={draft}
@@ -117,7 +122,7 @@ function LineEditor({ field, kind }) {
 export function GuidanceEditorScreen({ route }) {
   const { t } = useTranslation('guidance');
   const { fieldId, kind } = route.params ?? {};
-  const field = useServiceState('fields', (state) => state.fields.find(({ id }) => id === fieldId));
+  const field = useField(fieldId);
   if (!field)
     return <MissingRecordScreen destination="Guidance" message={t('editor.missingField')} />;
   return <LineEditor field={field} kind={LINE_KINDS.includes(kind) ? kind : 'straight'} />;

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { OptionDialog } from '../../components/dialogs/OptionDialog';
 import { EmptyState } from '../../components/EmptyState';
-import { PassLayer } from '../../components/guidance/PassLayer';
 import {
   BoundaryLayer,
   FieldMap,
@@ -15,17 +14,19 @@ import {
 import { MapSplitLayout } from '../../components/MapSplitLayout';
 import { Screen } from '../../components/Screen';
 import { useFormatters } from '../../i18n/useFormatters';
+import { useFieldLines } from '../../stores/farmSelectors';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { mapColors } from '../../theme/mapColors';
 import { shadows, spacing } from '../../theme/theme';
 import { useLayout } from '../../theme/useLayout';
 import { FieldButton } from './FieldButton';
+import { FieldPassLayer } from './FieldPassLayer';
 import { KIND_ICONS, LINE_KINDS } from './lineKinds';
 import { LinePanel } from './LinePanel';
 import { ReferenceLineLayer } from './ReferenceLineLayer';
 
 const PORTRAIT_MAP_SHARE = 0.42;
-const MAP_INSETS = { top: 60 };
+const MAP_INSETS = { top: 56, bottom: spacing.lg };
 
 /** Prefers the field of the open task, then the one around the tractor, then the active line's. */
 function findLikelyFieldId({ tasks, positioning, fields, guidance }) {
@@ -62,7 +63,7 @@ function LineMap({ field, lines, activeLine }) {
   return (
     <FieldMap key={field.id} fitBbox={field.bbox} insets={MAP_INSETS}>
       <BoundaryLayer boundary={field.boundary} />
-      {activeLine && <PassLayer />}
+      {activeLine && <FieldPassLayer field={field} line={activeLine} />}
       {lines
         .filter((line) => line !== activeLine)
         .map((line) => (
@@ -83,9 +84,7 @@ function FieldLines({ field, fields, onSelectField, onCreate }) {
   const { t } = useTranslation('guidance');
   const { height } = useLayout();
   const { formatArea } = useFormatters();
-  const lines = useServiceState('guidance', (state) => state.lines).filter(
-    ({ fieldId }) => fieldId === field.id,
-  );
+  const lines = useFieldLines(field.id);
   const activeLineId = useServiceState('guidance', (state) => state.activeLineId);
   const activeLine = lines.find(({ id }) => id === activeLineId);
   const [openDialog, setOpenDialog] = useState(null);

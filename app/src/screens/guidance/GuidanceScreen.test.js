@@ -64,7 +64,7 @@ describe('Guidance', () => {
   test('a field without lines offers the ways to create one', async () => {
     const field = await createField();
     const { navigation } = renderGuidance();
-    await pressButtons('Curve, A to B');
+    await pressButtons('AB curve');
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'GuidanceEditor',
       params: { fieldId: field.id, kind: 'curve' },

@@ -4,6 +4,7 @@ import { computeLineHeadingDeg, computeLineLengthM } from '../../domain/guidance
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServiceState } from '../../stores/servicesContext';
 
+const NO_BREAK_SPACE = '\u00A0';
 const TENTHS_PER_TURN = 3600;
 
 /** Returns the functions that describe a line to the operator. */
@@ -15,7 +16,8 @@ export function useLineTexts() {
   // Rounding first turns 359.96° into 0.0°.
   const formatHeading = (headingDeg) =>
     `${formatNumber((Math.round(headingDeg * 10) % TENTHS_PER_TURN) / 10, 1)}°`;
-  const formatWidth = (widthM) => formatQuantity(widthM ?? defaultWidthM, 'm');
+  const formatWidth = (widthM) =>
+    formatQuantity(widthM ?? defaultWidthM, 'm').replace(' ', NO_BREAK_SPACE);
   const formatLength = (points) => formatQuantity(computeLineLengthM(points), 'm', 0);
 
   /** A curve is described by its length, a straight line by its heading. */

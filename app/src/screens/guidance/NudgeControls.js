@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { createThemedStyles, radius, spacing } from '../../theme/theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
-import { useAction } from '../useAction';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { useAction } from '../../components/useAction';
 
 const NUDGE_STEP_CM = { metric: 5, imperial: 5.08 };
 const CENTIMETRES_PER_METRE = 100;
