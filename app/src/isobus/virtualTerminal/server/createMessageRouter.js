@@ -8,6 +8,8 @@ import { TECHNICAL_DATA_QUERIES } from './technicalData';
 
 const MAX_BACKLOG_LENGTH = 4096;
 const TRANSFER_REFUSAL_INTERVAL_MS = 1000;
+/** A transfer does not show its function code until it ends, so its size has to tell. */
+const LONGEST_VERSION_COMMAND_BYTES = 33;
 const PROGRESS_STEP_COUNT = 100;
 
 const COMMANDS = {
@@ -129,7 +131,8 @@ export function createMessageRouter(terminal) {
       if (pgn !== Pgn.ECU_TO_VT) return;
       const workingSet = findActiveSession(sourceName);
       if (workingSet) {
-        showUploadProgress(workingSet, receivedBytes, totalBytes);
+        if (totalBytes > LONGEST_VERSION_COMMAND_BYTES)
+          showUploadProgress(workingSet, receivedBytes, totalBytes);
         return;
       }
       // Refusing now spares an unknown client an upload that can take minutes.
