@@ -34,6 +34,7 @@ async function captureScene(session, scene, { sizes, variants }) {
     for (const size of sizes.filter((name) => name !== 'portrait' || !scene.isLandscapeOnly)) {
       await page.setViewportSize(VIEWPORTS[size]);
       await page.waitForTimeout(SETTLE_TIME_MS);
+      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${scene.name}.${size}.${variant}.png`),
       });

@@ -1,5 +1,5 @@
 import { createGatewayRepository } from '@drawbar/app/src/storage/gatewayRepository';
-import { LOOPBACK_HOST } from '@drawbar/dev/firebase/emulatorSettings';
+import { getFunctionsEmulatorUrl, LOOPBACK_HOST } from '@drawbar/dev/firebase/emulatorSettings';
 import { ensureDevelopmentKeys } from '@drawbar/dev/firebase/ensureDevelopmentKeys';
 import { DEMO_GATEWAY_SERIAL, TEST_LOGINS } from '@drawbar/dev/firebase/testLogins';
 import { startSimulatorServer } from '@drawbar/dev/simulator/server/startSimulatorServer';
@@ -21,6 +21,9 @@ async function createLastGatewayEntries(port) {
   });
   return [...recordStore.keyValueStore.entries];
 }
+
+/** The app keeps its stored license when a check gives no usable answer. */
+const answerWithEmptyBody = (route) => route.fulfill({ json: {} });
 
 /** Binds a page to a simulator of its own; e2e/README.md describes the options. */
 export function createSession(page, previewUrl) {
@@ -48,7 +51,8 @@ export function createSession(page, previewUrl) {
       session.simulator = session.server.simulator;
       const { gatewayPort, tileUrl } = session.server;
       const { privateKey, publicKey } = ensureDevelopmentKeys();
-      await page.addInitScript({ path: require.resolve('./blockHotReload') });
+      if (!usesEmulators) await page.route(`${getFunctionsEmulatorUrl()}/*`, answerWithEmptyBody);
+      await page.addInitScript({ path: require.resolve('./pageInitScript') });
       await page.addInitScript(
         (values) => {
           globalThis.drawbarPreviewOptions = values;

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, spacing, TOUCH_TARGET_SIZE, useAppTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -40,7 +39,7 @@ export function AppButton({
       style={[styles.button, variantStyle, isLarge && styles.large, style]}
       {...props}
     >
-      {isLoading && <ActivityIndicator size={18} color={colors[content]} />}
+      {isLoading && <ActivityIndicator color={colors[content]} />}
       {icon && !isLoading && <Icon name={icon} size={isLarge ? 24 : 20} color={content} />}
       <AppText
         variant={isLarge ? 'title' : 'label'}

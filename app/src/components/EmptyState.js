@@ -1,17 +1,17 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { spacing } from '../theme/theme';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { spacing, useAppTheme } from '../theme/theme';
 import { useLayout } from '../theme/useLayout';
 import { AppText } from './AppText';
 import { IconChip } from './IconChip';
 
 /** A full-area empty, loading or error state. `children` are the buttons for what to do next. */
 export function EmptyState({ icon, tone, isLoading, title, message, children }) {
+  const { colors } = useAppTheme();
   const { isShort } = useLayout();
   return (
     <ScrollView contentContainerStyle={styles.container}>
       {isLoading ? (
-        <ActivityIndicator size={40} />
+        <ActivityIndicator size="large" color={colors.primaryText} />
       ) : (
         <IconChip icon={icon} tone={tone} size={isShort ? 56 : 84} />
       )}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, shadows, spacing } from '../../theme/theme';
 import { useLayout } from '../../theme/useLayout';
 import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
 import { IconChip } from '../IconChip';
 import { useBackButton } from '../navigation/useBackButton';
 
@@ -45,6 +46,14 @@ function DialogSurface({ title, icon, tone, maxWidth = 460, actions, onDismiss, 
             <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
+            {!actions && (
+              <IconButton
+                icon="close"
+                color="muted"
+                label={t('actions.close')}
+                onPress={onDismiss}
+              />
+            )}
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -92,7 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...shadows.floating,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1, fontSize: 18 },
+  title: { flex: 1, fontSize: 18, paddingLeft: spacing.xs },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppButton } from '../AppButton';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../theme/useLayout';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { SearchBar } from '../forms/SearchBar';
@@ -11,18 +12,12 @@ import { AppDialog } from './AppDialog';
 
 /** A longer list gets a search field and shows only its best matches. */
 const MAX_VISIBLE_OPTION_COUNT = 25;
+/** More options than this would scroll on a phone in landscape, so they take two columns. */
+const MAX_SHORT_COLUMN_LENGTH = 4;
+const TWO_COLUMN_WIDTH = 640;
 
-/**
- * Offers `options` (`[{value, label, description?, icon?, tone?, disabled?}]`). With a `value` it
- * is a single choice; without one it is a menu of actions.
- */
-export function OptionDialog({ options, value, onSelect, onDismiss, ...dialogProps }) {
-  const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const matches = useFuzzySearch(options, 'label', query);
-  const hiddenCount = matches.length - MAX_VISIBLE_OPTION_COUNT;
-  const isChoice = value !== undefined;
-  const getChoiceProps = (isSelected) => ({
+function getChoiceProps(isSelected) {
+  return {
     role: 'radio',
     'aria-checked': isSelected,
     trailing: (
@@ -31,32 +26,49 @@ export function OptionDialog({ options, value, onSelect, onDismiss, ...dialogPro
         color={isSelected ? 'primaryText' : 'muted'}
       />
     ),
-  });
+  };
+}
+
+/**
+ * Offers `options` (`[{value, label, description?, icon?, tone?, disabled?}]`). With a `value` it
+ * is a single choice; without one it is a menu of actions.
+ */
+export function OptionDialog({ options, value, onSelect, onDismiss, ...dialogProps }) {
+  const { t } = useTranslation();
+  const { isShort } = useLayout();
+  const [query, setQuery] = useState('');
+  const matches = useFuzzySearch(options, 'label', query);
+  const hiddenCount = matches.length - MAX_VISIBLE_OPTION_COUNT;
+  const columnCount = isShort && options.length > MAX_SHORT_COLUMN_LENGTH ? 2 : 1;
+
+  function selectOption(option) {
+    onDismiss();
+    onSelect(option.value);
+  }
+
   return (
     <AppDialog
       onDismiss={onDismiss}
-      actions={<AppButton variant="text" label={t('actions.cancel')} onPress={onDismiss} />}
+      maxWidth={columnCount === 2 ? TWO_COLUMN_WIDTH : undefined}
       {...dialogProps}
     >
       {options.length > MAX_VISIBLE_OPTION_COUNT && (
         <SearchBar label={t('search.label')} value={query} onChangeText={setQuery} />
       )}
-      <Card isFlush>
+      <Card isFlush style={styles.options}>
         {matches.slice(0, MAX_VISIBLE_OPTION_COUNT).map((option, index) => (
-          <ListRow
-            key={String(option.value)}
-            icon={option.icon}
-            tone={option.tone}
-            title={option.label}
-            subtitle={option.description}
-            disabled={option.disabled}
-            hasDivider={index > 0}
-            onPress={() => {
-              onDismiss();
-              onSelect(option.value);
-            }}
-            {...(isChoice && getChoiceProps(option.value === value))}
-          />
+          <View key={String(option.value)} style={{ width: `${100 / columnCount}%` }}>
+            <ListRow
+              icon={option.icon}
+              tone={option.tone}
+              title={option.label}
+              subtitle={option.description}
+              disabled={option.disabled}
+              hasDivider={index >= columnCount}
+              onPress={() => selectOption(option)}
+              {...(value !== undefined && getChoiceProps(option.value === value))}
+            />
+          </View>
         ))}
       </Card>
       {hiddenCount > 0 && (
@@ -67,3 +79,5 @@ export function OptionDialog({ options, value, onSelect, onDismiss, ...dialogPro
     </AppDialog>
   );
 }
+
+const styles = StyleSheet.create({ options: { flexDirection: 'row', flexWrap: 'wrap' } });

@@ -83,7 +83,7 @@ export function FieldEditorScreen({ route }) {
       canAddByTap={!isDriving}
       {...camera}
     >
-      <BoundaryLayer fields={otherFields} />
+      <BoundaryLayer fields={otherFields} isMuted />
       <MachineLayer />
     </DrawingMap>
   );
