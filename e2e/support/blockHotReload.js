@@ -1,7 +1,0 @@
-// Runs in the page: Metro's reload sockets stay closed, so that an edit does not reload a test.
-globalThis.WebSocket = new Proxy(WebSocket, {
-  construct(Socket, [url]) {
-    if (!/\/(hot|message)$/.test(url)) return new Socket(url);
-    return Object.assign(new EventTarget(), { send: () => undefined, close: () => undefined });
-  },
-});
