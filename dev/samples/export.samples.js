@@ -18,7 +18,7 @@ import {
 import { listInputFiles } from '../inspectFile/listInputFiles';
 import { listFarmDataSets } from './listFarmDataSets';
 
-const { SAMPLES_DIRECTORY } = process.env;
+const SAMPLES_DIRECTORY = process.env.SAMPLES_DIRECTORY;
 const MAIN_PATH = 'TASKDATA/TASKDATA.XML';
 const VERSIONS = [3, 4];
 

@@ -54,8 +54,8 @@ async function readContents(path) {
     slicer,
     issueLog: createIssueLog(),
   })) {
-    const isMetadata = file.path.endsWith('.json');
-    if (!isMetadata) contents[file.path.replace(/^.*\.zip\//, '')] = await file.readBytes(slicer);
+    if (!/\.(json|zip)$/.test(file.path))
+      contents[file.path.replace(/^.*\.zip\//, '')] = await file.readBytes(slicer);
   }
   return contents;
 }

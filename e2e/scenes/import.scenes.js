@@ -21,7 +21,7 @@ async function previewFiles(page, files) {
 
 async function previewShapefile({ page }) {
   await previewFiles(page, createDemoShapefile());
-  await selectOption(page, 'Unit in the file', 'kg/ha');
+  await selectOption(page, 'Unit', 'kg/ha');
 }
 
 const previewTaskData = ({ page }) => previewFiles(page, createDemoTaskData());

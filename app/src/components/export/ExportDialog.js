@@ -10,6 +10,7 @@ import { useLayout } from '../../theme/useLayout';
 import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
 import { AppDialog } from '../dialogs/AppDialog';
+import { useTaskTexts } from '../farm/useTaskTexts';
 import { InlineNotice } from '../InlineNotice';
 import { ProgressBar } from '../ProgressBar';
 import { SegmentedControl } from '../SegmentedControl';
@@ -86,16 +87,15 @@ function OpenExportDialog({ taskIds, onDismiss }) {
   const { t } = useTranslation('export');
   const describeError = useErrorDescription();
   const { isShort } = useLayout();
-  const { exporter, fields } = useServices();
+  const { exporter } = useServices();
+  const { getTaskTitle } = useTaskTexts();
   const isExporting = useServiceState('exporter', (state) => state.isExporting);
   const [sets] = useState(() => exporter.listExportSets(taskIds));
   const [setIndex, setSetIndex] = useState(0);
   const [options, setOptions] = useState({ fileType: 'zip', versionMajor: DEFAULT_VERSION_MAJOR });
   const [error, setError] = useState(null);
   const set = sets[setIndex] ?? { tasks: [] };
-  const taskNames = set.tasks
-    .map((task) => task.name ?? fields.getField(task.fieldId)?.name)
-    .join(', ');
+  const taskNames = set.tasks.map(getTaskTitle).join(', ');
 
   async function shareSet() {
     setError(null);

@@ -27,8 +27,8 @@ function checkSize(code, sizeBytes, limitMb) {
 }
 
 /**
- * Replaces each zip among `pickedFiles` (`{path, sizeBytes, readBytes()}`) with its contents, at
- * `<zip path>/<entry path>`, and leaves out macOS metadata. Rejects an import that is too large.
+ * Lists `pickedFiles` (`{path, sizeBytes, readBytes()}`) and the contents of each zip among them, at
+ * `<zip path>/<entry path>`, without macOS metadata. Rejects an import that is too large.
  */
 export async function expandArchives(pickedFiles, { slicer, issueLog }) {
   checkSize(
@@ -45,21 +45,21 @@ export async function expandArchives(pickedFiles, { slicer, issueLog }) {
         readBytes: file.readBytes,
       }))
       .filter((file) => !isMacMetadata(file));
-    // A zip beside TASKDATA.XML is an attachment or a copy of that set.
     const setDirectories = new Set(
       files.filter(isTaskDataFile).map(({ path }) => getDirectory(path)),
     );
 
-    let expandedFiles = files.filter((file) => !hasExtension(file.path, '.zip'));
-    for (const file of files.filter(({ path }) => hasExtension(path, '.zip'))) {
-      if (depth === MAX_ZIP_DEPTH || setDirectories.has(getDirectory(file.path))) {
-        expandedFiles.push(file);
-        continue;
-      }
+    const zipFiles =
+      depth < MAX_ZIP_DEPTH ? files.filter(({ path }) => hasExtension(path, '.zip')) : [];
+
+    let expandedFiles = files;
+    for (const file of zipFiles) {
       const zip = await issueLog
         .forFile(file.path)
         .attempt(async () => openZip(await file.readBytes(slicer)));
-      if (!zip) continue;
+      // A zipped set beside TASKDATA.XML is the copy that it was unpacked from.
+      if (!zip || (setDirectories.has(getDirectory(file.path)) && zip.files.some(isTaskDataFile)))
+        continue;
       expandedBytes += zip.expandedBytes;
       checkSize('import.expandsTooLarge', expandedBytes, MAX_EXPANDED_MB);
       expandedFiles = expandedFiles.concat(

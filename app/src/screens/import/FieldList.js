@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../../components/AppButton';
 import { Card } from '../../components/Card';
-import { InlineNotice } from '../../components/InlineNotice';
+import { SelectField } from '../../components/forms/SelectField';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -40,24 +39,26 @@ function FieldRow({ field, hasDivider, onPress }) {
   );
 }
 
-function NameConflictNotice({ count }) {
+function NameConflictSelect({ conflictingFields }) {
   const { t } = useTranslation('import');
   const { importer } = useServices();
   return (
-    <InlineNotice
-      tone="warning"
-      title={t('fields.conflict.title', { count })}
-      message={t('fields.conflict.message')}
-    >
-      {CONFLICT_ACTIONS.map((action) => (
-        <AppButton
-          key={action}
-          variant="outline"
-          label={t(`fields.conflict.${action}`)}
-          onPress={() => importer.resolveNameConflicts(action)}
-        />
-      ))}
-    </InlineNotice>
+    <Card>
+      <SelectField
+        label={t('fields.conflict.title', { count: conflictingFields.length })}
+        placeholder={t('fields.conflict.mixed')}
+        options={CONFLICT_ACTIONS.map((value) => ({
+          ...ACTION_CHIPS[value],
+          value,
+          label: t(`fields.conflict.${value}`),
+        }))}
+        value={CONFLICT_ACTIONS.find((action) =>
+          conflictingFields.every(({ choice }) => choice.action === action),
+        )}
+        hint={t('fields.conflict.message')}
+        onChange={importer.resolveNameConflicts}
+      />
+    </Card>
   );
 }
 
@@ -67,12 +68,12 @@ export function FieldList({ fields, onSelect }) {
   const [dialog, setDialog] = useState({ key: null, isOpen: false });
   const { visibleItems, ...paging } = usePagedItems(fields, FIRST_PAGE_SIZE);
   if (fields.length === 0) return null;
-  const conflictCount = fields.filter(({ namesakeId, boundary }) => namesakeId && boundary).length;
+  const conflictingFields = fields.filter(({ namesakeId, boundary }) => namesakeId && boundary);
   const dialogField = fields.find(({ key }) => key === dialog.key);
 
   return (
     <Section title={t('fields.title')}>
-      {conflictCount > 0 && <NameConflictNotice count={conflictCount} />}
+      {conflictingFields.length > 0 && <NameConflictSelect conflictingFields={conflictingFields} />}
       <Card isFlush>
         {visibleItems.map((field, index) => (
           <FieldRow

@@ -25,7 +25,8 @@ function PreviewActions({ draft, existingFields }) {
   const { t } = useTranslation('import');
   const styles = useStyles();
   const { importer } = useServices();
-  const contents = describeCounts(countDraftContents(draft), t);
+  const existingLines = useServiceState('guidance', (state) => state.lines);
+  const contents = describeCounts(countDraftContents(draft, existingLines), t);
   const missingChoice = draft.layers
     .map((layer) => findMissingLayerChoice(draft, layer, existingFields))
     .find(Boolean);

@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { OptionDialog } from '../../components/dialogs/OptionDialog';
 import { SelectField } from '../../components/forms/SelectField';
+import { Icon } from '../../components/Icon';
 import { InlineNotice } from '../../components/InlineNotice';
 import { ListRow } from '../../components/ListRow';
 import { useAction } from '../../components/useAction';
@@ -40,24 +43,28 @@ function PrescriptionChoices({ draft, layer, entry, onChange }) {
   ];
   return (
     <>
-      <SelectField
-        label={t('layer.rateColumn')}
-        placeholder={t('layer.choose')}
-        options={columnOptions}
-        value={layer.rateColumnName}
-        hint={columnOptions.find(({ value }) => value === layer.rateColumnName)?.description}
-        onChange={(rateColumnName) => onChange({ rateColumnName })}
-      />
-      <SelectField
-        label={t('layer.unit')}
-        placeholder={t('layer.choose')}
-        options={SOURCE_RATE_UNITS.map(({ unit }) => ({
-          value: unit,
-          label: unit.replace('seeds', t('common:units.seeds')),
-        }))}
-        value={layer.unit}
-        onChange={(unit) => onChange({ unit })}
-      />
+      <View style={styles.row}>
+        <SelectField
+          style={styles.column}
+          label={t('layer.rateColumn')}
+          placeholder={t('layer.choose')}
+          options={columnOptions}
+          value={layer.rateColumnName}
+          hint={columnOptions.find(({ value }) => value === layer.rateColumnName)?.description}
+          onChange={(rateColumnName) => onChange({ rateColumnName })}
+        />
+        <SelectField
+          style={styles.column}
+          label={t('layer.unit')}
+          placeholder={t('layer.choose')}
+          options={SOURCE_RATE_UNITS.map(({ unit }) => ({
+            value: unit,
+            label: unit.replace('seeds', t('common:units.seeds')),
+          }))}
+          value={layer.unit}
+          onChange={(unit) => onChange({ unit })}
+        />
+      </View>
       {entry && (
         <>
           <SelectField
@@ -104,6 +111,7 @@ function NameColumnSelect({ layer, onChange }) {
 export function LayerCard({ draft, layer, entry, onSelect }) {
   const { t } = useTranslation('import');
   const { importer } = useServices();
+  const [isChoosingRole, setIsChoosingRole] = useState(false);
   const [changeLayer] = useAction((changes) => {
     onSelect();
     return importer.updateLayer(layer.key, changes);
@@ -119,25 +127,36 @@ export function LayerCard({ draft, layer, entry, onSelect }) {
     <Card isFlush>
       <ListRow
         icon={ROLE_ICONS[layer.role]}
+        tone={layer.role === 'skip' ? 'neutral' : 'info'}
         title={layer.name}
-        subtitle={t('layer.polygons', { count: layer.features.length })}
+        subtitle={`${t(`layer.roles.${layer.role}`)} · ${t('layer.polygons', { count: layer.features.length })}`}
+        trailing={<Icon name="pencil-outline" color="primaryText" />}
+        onPress={() => setIsChoosingRole(true)}
       />
-      <View style={styles.choices}>
-        <SelectField
-          label={t('layer.role')}
+      {layer.role !== 'skip' && (
+        <View style={styles.choices}>
+          {layer.role === 'prescription' ? (
+            <PrescriptionChoices draft={draft} layer={layer} entry={entry} onChange={changeLayer} />
+          ) : (
+            <NameColumnSelect layer={layer} onChange={changeLayer} />
+          )}
+        </View>
+      )}
+      {isChoosingRole && (
+        <OptionDialog
+          title={t('layer.role')}
           options={roleOptions}
           value={layer.role}
-          onChange={(role) => changeLayer({ role })}
+          onSelect={(role) => changeLayer({ role })}
+          onDismiss={() => setIsChoosingRole(false)}
         />
-        {layer.role === 'prescription' && (
-          <PrescriptionChoices draft={draft} layer={layer} entry={entry} onChange={changeLayer} />
-        )}
-        {layer.role === 'boundaries' && <NameColumnSelect layer={layer} onChange={changeLayer} />}
-      </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  column: { flex: 1, minWidth: 124 },
   choices: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -15,17 +15,15 @@ import { useRateMapAssessment } from './useRateMapAssessment';
 const FIRST_PAGE_SIZE = 10;
 
 function TaskPrescriptionCard({ entry, isShown, onSelect }) {
-  const { formatValue, formatQuantity } = useFormatters();
+  const { formatRange } = useFormatters();
   const summary = useRateMapAssessment({ rateMap: entry.rateMap });
-  const range =
-    summary &&
-    `${formatValue(summary.minRate, entry.unit)} – ${formatQuantity(summary.maxRate, entry.unit)}`;
+  const range = summary && formatRange(summary.minRate, summary.maxRate, entry.unit);
   return (
     <Card isFlush>
       <ListRow
         icon="texture-box"
         title={entry.name}
-        subtitle={[range, entry.targetField?.name].filter(Boolean).join(' · ')}
+        subtitle={[range, entry.targetField?.name].filter(Boolean).join('\n')}
         role="radio"
         aria-checked={isShown}
         trailing={

@@ -105,6 +105,7 @@ export function createImporterService(dependencies) {
 
   async function saveDraft(job) {
     const { draft } = store.getState();
+    const existingLines = guidance.store.getState().lines;
     try {
       const fieldIds = await saveImportDraft(draft, {
         recordStore,
@@ -113,18 +114,17 @@ export function createImporterService(dependencies) {
         job,
         timestamp: getTimestamp(clock),
         existingFields: listFields(),
-        existingLines: guidance.store.getState().lines,
+        existingLines,
         onProgress: (fraction) => reportProgress({ fraction }),
       });
-      for (const service of [fields, prescriptions, guidance, tasks]) await service.load();
       return {
         status: 'done',
         draft: null,
-        result: { fieldIds, counts: countDraftContents(draft) },
+        result: { fieldIds, counts: countDraftContents(draft, existingLines) },
       };
-    } catch (error) {
+    } finally {
+      for (const service of [fields, prescriptions, guidance, tasks]) await service.load();
       await removeUnusedOriginalFiles();
-      throw error;
     }
   }
 

@@ -18,6 +18,8 @@ import { chooseFieldActions, findOverlappingField } from './fieldChoices';
 
 /** More polygons than this are the zones of a map, not a farm's fields. */
 const MAX_BOUNDARY_FEATURE_COUNT = 2000;
+const TYPICAL_MAX_FIELD_COUNT = 300;
+const SAME_POINT_TOLERANCE_DEG = 1e-8;
 
 /** The `fieldKey` that assigns a layer to a new field around its own zones. */
 export const getOutlineKey = (layer) => `${layer.key}/outline`;
@@ -128,13 +130,15 @@ export async function updateDraftLayer(draft, layerKey, changes, context) {
 
 function createLayerDraft(layer, index) {
   const rateColumnName = suggestRateColumn(layer);
+  const nameColumnName = suggestNameColumn(layer);
+  const maxFieldCount = nameColumnName ? MAX_BOUNDARY_FEATURE_COUNT : TYPICAL_MAX_FIELD_COUNT;
   return {
     ...layer,
     key: `layer/${index}`,
-    role: rateColumnName || !canImportAsBoundaries(layer) ? 'prescription' : 'boundaries',
+    role: rateColumnName || layer.features.length > maxFieldCount ? 'prescription' : 'boundaries',
     rateColumnName,
     unit: findStatedUnit(layer),
-    nameColumnName: suggestNameColumn(layer),
+    nameColumnName,
     fieldKey: null,
   };
 }
@@ -177,13 +181,34 @@ export function findMissingLayerChoice(draft, layer, existingFields) {
   return resolveTargetField(draft, layer.fieldKey, existingFields) ? null : 'field';
 }
 
+function hasSamePoints(first, second) {
+  return (
+    first.points.length === second.points.length &&
+    first.points.every(([lat, lon], index) => {
+      const [otherLat, otherLon] = second.points[index];
+      return Math.abs(lat - otherLat) + Math.abs(lon - otherLon) < SAME_POINT_TOLERANCE_DEG;
+    })
+  );
+}
+
+/** Returns the guidance lines of a draft field that the field it is added to does not have yet. */
+export function listNewGuidanceLines({ guidanceLines, choice }, existingLines) {
+  const fieldLines = choice.fieldId
+    ? existingLines.filter((line) => line.fieldId === choice.fieldId)
+    : [];
+  return guidanceLines.filter((line) => !fieldLines.some((other) => hasSamePoints(line, other)));
+}
+
 /** Counts what importing the draft adds. */
-export function countDraftContents({ fields, layers }) {
+export function countDraftContents({ fields, layers }, existingLines) {
   const importedFields = fields.filter(({ choice }) => choice.action !== 'skip');
   const tasks = importedFields.flatMap((field) => field.tasks);
   return {
     fields: importedFields.filter(({ choice }) => choice.action !== 'merge').length,
-    guidanceLines: importedFields.reduce((sum, field) => sum + field.guidanceLines.length, 0),
+    guidanceLines: importedFields.reduce(
+      (sum, field) => sum + listNewGuidanceLines(field, existingLines).length,
+      0,
+    ),
     tasks: tasks.length,
     prescriptions:
       tasks.flatMap((task) => task.products).filter((product) => product.rateMap).length +

@@ -7,9 +7,7 @@ import { createGuidanceLineRepository } from '../../storage/guidanceLineReposito
 import { createPrescriptionRepository } from '../../storage/prescriptionRepository';
 import { createTaskRepository } from '../../storage/taskRepository';
 import { listNewNames } from './fieldChoices';
-import { findMissingLayerChoice } from './importDraft';
-
-const SAME_POINT_TOLERANCE_DEG = 1e-8;
+import { findMissingLayerChoice, listNewGuidanceLines } from './importDraft';
 
 /** Fields can be added or deleted on another screen while the preview is open. */
 function checkDraft(draft, existingFields) {
@@ -26,16 +24,6 @@ function checkDraft(draft, existingFields) {
       'import.incompletePlan',
       'The draft has a taken name, a deleted field or an open choice',
     );
-}
-
-function hasSamePoints(first, second) {
-  return (
-    first.points.length === second.points.length &&
-    first.points.every(([lat, lon], index) => {
-      const [otherLat, otherLon] = second.points[index];
-      return Math.abs(lat - otherLat) + Math.abs(lon - otherLon) < SAME_POINT_TOLERANCE_DEG;
-    })
-  );
 }
 
 function createRecordWriter(
@@ -93,10 +81,7 @@ function createRecordWriter(
   /** Writes a draft field with its guidance lines and tasks, and resolves to its id. */
   async function writeField(field, origin) {
     const fieldId = await writeBoundary(field);
-    const fieldLines = existingLines.filter((line) => line.fieldId === fieldId);
-    for (const line of field.guidanceLines.filter(
-      (added) => !fieldLines.some((other) => hasSamePoints(added, other)),
-    )) {
+    for (const line of listNewGuidanceLines(field, existingLines)) {
       await guidanceLines.put(createRecord({ ...line, fieldId, origin }));
       await slicer.yieldIfDue();
     }
