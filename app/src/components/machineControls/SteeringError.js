@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServiceState } from '../../stores/servicesContext';
@@ -9,25 +10,29 @@ import { NumericText } from '../NumericText';
 
 const CENTIMETERS_PER_METER = 100;
 const MAX_CENTIMETERS = 999;
+const TWO_DIGITS_EM = 1.34;
 const ARROW_ICONS = { left: 'arrow-left-bold', right: 'arrow-right-bold' };
 
+/** Returns the error's value and unit as texts. */
 function formatError(reading, { formatValue, getUnitLabel }) {
   const errorCm = reading ? Math.abs(reading.passErrorM) * CENTIMETERS_PER_METER : null;
-  if (errorCm > MAX_CENTIMETERS) {
-    return `${formatValue(errorCm / CENTIMETERS_PER_METER, 'm', 0)}|${getUnitLabel('m')}`;
-  }
-  return `${formatValue(errorCm, 'cm', 0)}|${getUnitLabel('cm')}`;
+  return errorCm > MAX_CENTIMETERS
+    ? [formatValue(errorCm / CENTIMETERS_PER_METER, 'm', 0), getUnitLabel('m')]
+    : [formatValue(errorCm, 'cm', 0), getUnitLabel('cm')];
 }
 
 /** The distance to the nearest pass, with an arrow for the way to steer. */
 export function SteeringError({ size }) {
   const { t } = useTranslation('run');
   const formatters = useFormatters();
-  const errorText = useServiceState('guidance', (state) => formatError(state.reading, formatters));
+  const [value, unit] = useServiceState(
+    'guidance',
+    useShallow((state) => formatError(state.reading, formatters)),
+  );
   const direction = useServiceState('guidance', ({ reading }) =>
     reading ? (reading.steerDirection ?? 'straight') : 'unknown',
   );
-  const [value, unit] = errorText.split('|');
+
   const arrowSize = Math.round(size * 0.8);
   return (
     <View
@@ -45,7 +50,11 @@ export function SteeringError({ size }) {
           />
         )}
       </View>
-      <NumericText size={size} style={[styles.value, { minWidth: size * 1.34 }]} text={value} />
+      <NumericText
+        size={size}
+        style={[styles.value, { minWidth: size * TWO_DIGITS_EM }]}
+        text={value}
+      />
       <AppText
         allowFontScaling={false}
         color="muted"

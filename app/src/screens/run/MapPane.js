@@ -24,10 +24,10 @@ const CENTERED_GUIDANCE_MIN_WIDTH = 700;
 const UNMEASURED = { y: 0, width: 0, height: 0 };
 
 /**
- * The map with the panels that float over it. `sideColumn` stands at its right edge and `footer`
- * above the section bars. `sheet` (`{kind, productId?}` or null) is the open sheet.
+ * The map with the panels that float over it. `sideColumn` stands at its right edge, and
+ * `sheet` (`{kind, productId?}` or null) is the open sheet.
  */
-export function MapPane({ work, sideColumn, footer, sheet, onChangeSheet }) {
+export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
   const { gap, margin, padding, topRowHeight, sideWidth, badgeWidth } = useRunLayout();
   const [view, changeView] = useRunView();
   const mapRef = useRef(null);
@@ -118,7 +118,7 @@ export function MapPane({ work, sideColumn, footer, sheet, onChangeSheet }) {
               <SectionMagnifier range={range} onOperate={restartTimeout} onPage={turnPage} />
             )}
           </View>
-          {footer}
+
           <SectionPanel
             range={range}
             width={freeLayout.width}

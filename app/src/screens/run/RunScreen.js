@@ -13,10 +13,10 @@ import { useRunLayout } from './useRunLayout';
 import { useRunView } from './useRunView';
 import { useRunWork } from './useRunWork';
 
-const RATE_ROW_HEIGHTS = [0, 112, 176];
+const RATE_ROW_HEIGHTS = [0, 116, 170];
 
-/** The Virtual Terminal beside the map, with the rates and the switches under it. */
-function TerminalPane({ onPressProduct }) {
+/** The Virtual Terminal beside the map, with the rates, the task and the switches under it. */
+function TerminalPane({ taskCard, onPressProduct }) {
   const styles = useStyles();
   const { gap, margin, padding } = useRunLayout();
   const rateRowCount = Math.min(2, Math.ceil(useProductIds().length / 2));
@@ -35,6 +35,7 @@ function TerminalPane({ onPressProduct }) {
         style={{ height: RATE_ROW_HEIGHTS[rateRowCount] }}
         onPressProduct={onPressProduct}
       />
+      {taskCard}
       <View style={[styles.switches, { gap }]}>
         <ModeSwitch style={styles.fill} />
         <MasterControls style={styles.fill} />
@@ -66,13 +67,12 @@ export function RunScreen() {
   return (
     <View style={styles.screen}>
       <MapPane
-        footer={isTerminalShown && taskCard}
         sheet={sheet}
         sideColumn={!isTerminalShown && sideColumn}
         work={work}
         onChangeSheet={setSheet}
       />
-      {isTerminalShown && <TerminalPane onPressProduct={openRateSheet} />}
+      {isTerminalShown && <TerminalPane taskCard={taskCard} onPressProduct={openRateSheet} />}
     </View>
   );
 }

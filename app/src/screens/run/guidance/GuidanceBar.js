@@ -14,6 +14,9 @@ import { formatSigned } from '../formatSigned';
 import { PanelText, RunPanel } from '../RunPanel';
 import { useRunLayout } from '../useRunLayout';
 
+/** From here a second decimal would no longer fit in feet on a small phone. */
+const COARSE_ERROR_MIN_M = 300;
+
 function LiveLightbar({ height }) {
   const hasReading = useServiceState('guidance', (state) => Boolean(state.reading));
   const lightCount = useServiceState('guidance', (state) => countLights(state.reading));
@@ -37,7 +40,9 @@ function CrossTrackError({ size }) {
   const { formatQuantity } = useFormatters();
   const text = useServiceState('guidance', ({ reading }) =>
     reading
-      ? formatSigned(reading.crossTrackErrorM, (errorM) => formatQuantity(errorM, 'm', 2))
+      ? formatSigned(reading.crossTrackErrorM, (errorM) =>
+          formatQuantity(errorM, 'm', errorM < COARSE_ERROR_MIN_M ? 2 : 1),
+        )
       : '–',
   );
   return (
@@ -88,7 +93,7 @@ export function GuidanceBar({ fieldId }) {
 const styles = StyleSheet.create({
   bar: { flex: 1, paddingTop: spacing.sm, paddingHorizontal: 10 },
   values: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: 32 },
+  side: { flexGrow: 1, minWidth: 30 },
   rightSide: { minWidth: 68 },
   crossTrack: { alignItems: 'flex-end', gap: 3 },
   empty: {
