@@ -86,6 +86,8 @@ export function createAddressClaimer(options) {
       deadline.restart(CONTENTION_PERIOD_MS);
       sendFrame(createClaimRequestFrame(GLOBAL_ADDRESS));
     },
+    /** Claims without a request, on a network whose claims are already known. */
+    claimAddress,
     /** Moves to another address after a lower NAME took this one. */
     yieldAddress() {
       releaseAddress();

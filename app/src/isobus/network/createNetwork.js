@@ -27,6 +27,8 @@ export function createNetwork({ clock, sendFrame, onProtocolError, windowSizes }
   const findNodeAt = (address) =>
     nodes.find((node) => node.claimer.getContendedAddress() === address);
 
+  const hasClaimedAddress = () => nodes.some((node) => node.claimer.getAddress() !== null);
+
   function receiveAddressClaim({ src, data }) {
     if (data.length < FRAME_BYTE_COUNT) return;
     const name = convertBytesToName(data);
@@ -66,7 +68,7 @@ export function createNetwork({ clock, sendFrame, onProtocolError, windowSizes }
       const message = `Another device sends from address ${address}, which this terminal claimed`;
       reportProtocolError({ code: 'addressViolation', message });
       owner.claimer.sendClaim();
-    } else if (nodes.some((node) => node.claimer.getAddress() !== null)) {
+    } else if (hasClaimedAddress()) {
       sendFrame(createClaimRequestFrame(address));
     }
   }
@@ -120,7 +122,9 @@ export function createNetwork({ clock, sendFrame, onProtocolError, windowSizes }
     const dependencies = { clock, deviceTable, windowSizePolicy, sendFrame, reportProtocolError };
     const node = createControlFunction({ ...dependencies, name, preferredAddress });
     nodes = [...nodes, node];
-    if (isStarted) node.claimer.start();
+    // A global request makes other stacks drop every device that is slow to answer it.
+    if (hasClaimedAddress()) node.claimer.claimAddress();
+    else if (isStarted) node.claimer.start();
     return node.controlFunction;
   }
 

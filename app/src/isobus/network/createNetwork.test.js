@@ -98,6 +98,14 @@ describe('address claim', () => {
     expect(devices.map((device) => device.getAddress()).sort()).toEqual([128, 129, 130, 131]);
   });
 
+  test('adds a later control function without another request', () => {
+    const { clock, bus, network } = createFixture();
+    const added = network.addControlFunction({ name: encodeName({}), preferredAddress: 128 });
+    clock.advance(250);
+    expect(added.getAddress()).toBe(129);
+    expect(bus.listHex({ pgn: Pgn.REQUEST })).toEqual([]);
+  });
+
   test('answers a request for the address claim', () => {
     const { bus } = createFixture();
     bus.sendHex(Pgn.REQUEST, 254, 255, '00ee00');

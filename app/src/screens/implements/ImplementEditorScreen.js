@@ -10,6 +10,7 @@ import { ImplementEditor } from './editor/ImplementEditor';
 /** Edits the geometry, delays and default rates of the implement `route.params.implementId`. */
 export function ImplementEditorScreen({ navigation, route }) {
   const { t } = useTranslation('implements');
+  const locale = useServiceState('settings', ({ language, units }) => `${language}/${units}`);
   const implement = useServiceState('implementRegistry', ({ implementList }) =>
     implementList.find(({ id, isStored }) => isStored && id === route.params.implementId),
   );
@@ -31,7 +32,7 @@ export function ImplementEditorScreen({ navigation, route }) {
       </Screen>
     );
   }
-  // The form has a field per section and product, so another configuration needs a new form.
-  const formKey = `${implement.profile?.sections.length}/${implement.products.length}`;
+  // The form holds a text per section and product, in one locale: a change needs a new form.
+  const formKey = `${locale}/${implement.profile?.sections.length}/${implement.products.length}`;
   return <ImplementEditor key={formKey} implement={implement} />;
 }

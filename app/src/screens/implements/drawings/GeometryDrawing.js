@@ -16,7 +16,8 @@ const SECTION_HEIGHT = 16;
 const MIN_NUMBERED_SECTION_WIDTH = 18;
 const DIMENSION_GAP = 10;
 const WIDTH_DIMENSION_OFFSET = 27;
-const LEGEND_MARGIN = 16;
+const LEGEND_MARGIN = 18;
+const LEGEND_ROW_HEIGHT = 20;
 
 function Grid({ layout: { width, height, scale, toScreenX, toScreenY } }) {
   const { colors } = useAppTheme();
@@ -70,10 +71,12 @@ function LengthDimension({ xM, side, layout: { toScreenX, toScreenY } }) {
   );
 }
 
-function WidthDimension({ sections, layout: { toScreenX, toScreenY, rearM } }) {
+function WidthDimension({ sections, isAtTop, layout: { toScreenX, toScreenY, rearM, frontM } }) {
   const { formatQuantity } = useFormatters();
   const { widthM, centreM } = measureSections(sections);
-  const y = toScreenY(rearM) + WIDTH_DIMENSION_OFFSET;
+  const y = isAtTop
+    ? toScreenY(frontM) - WIDTH_DIMENSION_OFFSET
+    : toScreenY(rearM) + WIDTH_DIMENSION_OFFSET;
   return (
     <G>
       <DimensionLine
@@ -109,12 +112,17 @@ function HitchMarker({ x, y }) {
 /** The legend sits in a corner at the tractor's end of the drawing, where the boom is not. */
 function Legend({ isAtBottom, layout: { height } }) {
   const { t } = useTranslation('implements');
-  const firstY = isAtBottom ? height - 4.5 * LEGEND_MARGIN : LEGEND_MARGIN + 2;
+  const firstY = isAtBottom ? height - LEGEND_MARGIN - LEGEND_ROW_HEIGHT : LEGEND_MARGIN;
   return Object.entries({ antenna: AntennaMarker, hitch: HitchMarker }).map(
     ([name, Marker], index) => (
       <G key={name}>
-        <Marker x={LEGEND_MARGIN + 4} y={firstY + index * 20} />
-        <DrawingText x={LEGEND_MARGIN + 16} y={firstY + index * 20} color="muted" anchor="start">
+        <Marker x={LEGEND_MARGIN + 4} y={firstY + index * LEGEND_ROW_HEIGHT} />
+        <DrawingText
+          x={LEGEND_MARGIN + 16}
+          y={firstY + index * LEGEND_ROW_HEIGHT}
+          color="muted"
+          anchor="start"
+        >
           {t(`drawing.${name}`)}
         </DrawingText>
       </G>
@@ -139,7 +147,9 @@ function Plan({ implement, size }) {
       <LengthDimension xM={offsetXM} side={-1} layout={layout} />
       <LengthDimension xM={hitchToAntenna.x} side={1} layout={layout} />
       <Sections sections={sections} layout={layout} />
-      {sections.length > 0 && <WidthDimension sections={sections} layout={layout} />}
+      {sections.length > 0 && (
+        <WidthDimension sections={sections} isAtTop={mounting === 'front'} layout={layout} />
+      )}
       <HitchMarker x={toScreenX(0)} y={toScreenY(0)} />
       <AntennaMarker x={toScreenX(hitchToAntenna.y)} y={toScreenY(hitchToAntenna.x)} />
       <Legend isAtBottom={mounting === 'front'} layout={layout} />

@@ -3,7 +3,7 @@ import { measureSections } from '../../../domain/implements/computeSectionOffset
 /** The tractor is only a reference for size. Its rear axle is at 0. */
 export const TRACTOR = { frontHitchXM: 3.5, rearHitchXM: -1.5, halfWidthM: 1.3 };
 
-const MARGIN = { top: 14, bottom: 46, side: 20 };
+const MARGIN = { tractorEnd: 14, boomEnd: 46, side: 20 };
 /** The room at each side of the tractor for a dimension and its value. */
 const LABEL_ROOM = 84;
 const MAX_PIXELS_PER_METRE = 44;
@@ -31,7 +31,7 @@ export function layOutDrawing(implement, { width, height }) {
   ];
   const [rearM, frontM] = [Math.min(...xValuesM), Math.max(...xValuesM)];
   const [leftM, rightM] = [Math.min(...yValuesM), Math.max(...yValuesM)];
-  const usableHeight = height - MARGIN.top - MARGIN.bottom;
+  const usableHeight = height - MARGIN.tractorEnd - MARGIN.boomEnd;
   const scale = Math.max(
     1,
     Math.min(
@@ -42,7 +42,8 @@ export function layOutDrawing(implement, { width, height }) {
     ),
   );
   const hitchX = width / 2 - ((leftM + rightM) / 2) * scale;
-  const hitchY = MARGIN.top + usableHeight / 2 + ((frontM + rearM) / 2) * scale;
+  const topMargin = mounting === 'front' ? MARGIN.boomEnd : MARGIN.tractorEnd;
+  const hitchY = topMargin + usableHeight / 2 + ((frontM + rearM) / 2) * scale;
 
   return {
     width,
@@ -50,6 +51,7 @@ export function layOutDrawing(implement, { width, height }) {
     scale,
     rearAxleXM,
     rearM,
+    frontM,
     toScreenX: (yM) => hitchX + yM * scale,
     toScreenY: (xM) => hitchY - xM * scale,
   };
