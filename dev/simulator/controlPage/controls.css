@@ -92,6 +92,7 @@ input[type='number'] {
   font-weight: 600;
 }
 .slider input {
+  order: 1;
   grid-column: span 2;
   height: 26px;
   accent-color: var(--primary);

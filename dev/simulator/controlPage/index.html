@@ -41,19 +41,20 @@
         <section class="card" data-path="/tractor" data-state="tractor">
           <h2>Tractor</h2>
           <label class="slider"
-            >Speed <output data-unit=" km/h"></output
-            ><input
+            >Speed
+            <input
               type="range"
               name="speedKmh"
               data-key="targetSpeedKmh"
               min="0"
               max="30"
-              step="0.5"
-          /></label>
+              step="0.5" /><output data-unit=" km/h"></output
+          ></label>
           <label class="slider"
-            >Steering <output data-unit="°"></output
-            ><input type="range" name="steeringDeg" min="-35" max="35" step="1"
-          /></label>
+            >Steering <input type="range" name="steeringDeg" min="-35" max="35" step="1" /><output
+              data-unit="°"
+            ></output
+          ></label>
           <label class="switch"
             >Reverse <input type="checkbox" role="switch" name="isReversing"
           /></label>
@@ -85,9 +86,11 @@
               >Reachable on the Wi-Fi <input type="checkbox" role="switch" name="isReachable"
             /></label>
             <label class="slider"
-              >Latency each way <output data-unit=" ms"></output
-              ><input type="range" name="latencyMs" min="0" max="500" step="10"
-            /></label>
+              >Latency each way
+              <input type="range" name="latencyMs" min="0" max="500" step="10" /><output
+                data-unit=" ms"
+              ></output
+            ></label>
           </div>
           <h3>Position</h3>
           <div data-path="/gnss" data-state="gnss">
