@@ -1,7 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-const openFile = (path) => new File(Paths.document, path);
-const openDirectory = (path) => new Directory(Paths.document, path);
+const ROOT_URI = Paths.document.uri;
+
+// The map asks for a URI per tile, and Paths.join parses a URL in JavaScript each time.
+const getFileUri = (path) => ROOT_URI + encodeURI(path);
+const openFile = (path) => new File(getFileUri(path));
+const openDirectory = (path) => new Directory(getFileUri(path));
 
 /** Files under the app's document directory, by relative path. */
 export const fileStore = {
@@ -21,7 +25,7 @@ export const fileStore = {
   },
 
   async deletePath(path) {
-    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
+    const { exists, isDirectory } = Paths.info(getFileUri(path));
     if (exists) (isDirectory ? openDirectory(path) : openFile(path)).delete();
   },
 
@@ -30,6 +34,6 @@ export const fileStore = {
     return directory.exists ? directory.list().map((entry) => entry.name) : [];
   },
 
-  getFileUri: (path) => Paths.join(Paths.document, path),
+  getFileUri,
   getFreeBytes: () => Paths.availableDiskSpace,
 };
