@@ -1,48 +1,18 @@
-import { measureApplication } from '../../dev/simulator/application/measureApplication';
 import {
   createFieldRig,
   createSprayer,
   createSpreader,
   listBoxCorners,
 } from '../support/createFieldRig';
-
-const MAX_SWITCHING_ERROR_M = 0.25;
-const SHORT_FIELD = [listBoxCorners(-50, 0, 50, 40)];
-const CROSSING_TRACK = [
-  [0, -15],
-  [0, 55],
-];
-
-async function startRig(options) {
-  const rig = await createFieldRig(options);
-  await rig.startWork();
-  return rig;
-}
-
-const measureWork = (rig, { id, boomIndex } = {}) =>
-  measureApplication({
-    record: rig.getMachine(id).applicationRecord,
-    boundary: rig.field.boundary,
-    boomIndex,
-  });
-
-/** A pixel is up to 0.6% of the boom's width, and painting trails the boom by up to 30 cm. */
-function expectMappedAreaToMatch(rig) {
-  const mappedM2 = rig.getControlState().areaCoveredHa * 1e4;
-  expect(Math.abs(mappedM2 / measureWork(rig).appliedM2 - 1)).toBeLessThan(0.015);
-}
-
-const listSectionSwitches = (rig, sectionIndex, id) =>
-  rig.listSwitches(id).filter((event) => event.sectionIndex === sectionIndex);
-
-/** Expects that the section moved exactly at these distances north, starting by opening. */
-function expectSwitchesAt(switches, expectedNorthsM) {
-  expect(switches.map(({ isOn }) => isOn)).toEqual(
-    expectedNorthsM.map((_, index) => index % 2 === 0),
-  );
-  const errorsM = switches.map(({ northM }, index) => Math.abs(northM - expectedNorthsM[index]));
-  expect(Math.max(...errorsM)).toBeLessThan(MAX_SWITCHING_ERROR_M);
-}
+import {
+  CROSSING_TRACK,
+  SHORT_FIELD,
+  expectMappedAreaToMatch,
+  expectSwitchesAt,
+  listSectionSwitches,
+  measureWork,
+  startRig,
+} from '../support/fieldWorkChecks';
 
 test.each([
   ['Germany', { lat: 52.3, lon: 9.7 }],
@@ -178,154 +148,6 @@ test('a U-turn tighter than the boom sprays little twice', async () => {
   const { overlapM2, appliedM2 } = measureWork(rig);
   expect(appliedM2).toBeGreaterThan(1900);
   expect(overlapM2 / appliedM2).toBeLessThan(0.015);
-});
-
-describe('when creeping below 0.5 km/h', () => {
-  async function creepBetweenTwoRuns(isReversing) {
-    const rig = await startRig({ implementList: [createSpreader()], accelerationMps2: 1 });
-    const { tractor } = rig.simulator;
-    tractor.setSpeed(8);
-    await rig.advance(8000);
-    tractor.setSpeed(0);
-    await rig.advance(2300);
-    tractor.setReverse(isReversing);
-    tractor.setSpeed(0.4);
-    await rig.advance(36000);
-    tractor.setReverse(false);
-    tractor.setSpeed(8);
-    await rig.advance(20000);
-    return rig;
-  }
-
-  test('forwards, the ground passed with closed sections stays uncovered', async () => {
-    expectMappedAreaToMatch(await creepBetweenTwoRuns(false));
-  });
-
-  test('backwards, the covered ground is not treated again', async () => {
-    const rig = await creepBetweenTwoRuns(true);
-
-    expect(measureWork(rig).overlapM2).toBeLessThan(24 * MAX_SWITCHING_ERROR_M);
-  });
-});
-
-describe('when reversing', () => {
-  async function reverseOverFreshGround(mode) {
-    const rig = await startRig({ implementList: [createSpreader()] });
-    rig.services.control.setMode(mode);
-    rig.simulator.tractor.setReverse(true);
-    rig.simulator.tractor.setSpeed(5);
-    await rig.advance(6000);
-    return rig;
-  }
-
-  test('Auto opens no section', async () => {
-    const rig = await reverseOverFreshGround('auto');
-
-    expect(rig.listSwitches()).toEqual([]);
-    expect(rig.getControlState().offReason).toBe('reversing');
-  });
-
-  test('no coverage is recorded, even in Manual', async () => {
-    const rig = await reverseOverFreshGround('manual');
-
-    expect(rig.readValves()).toBe('111111');
-    expect(rig.getControlState().areaCoveredHa).toBe(0);
-  });
-
-  test('driving on again resumes where the coverage ends', async () => {
-    const rig = await startRig({ implementList: [createSpreader()], accelerationMps2: 1 });
-    const { tractor } = rig.simulator;
-    tractor.setSpeed(8);
-    for (const isReversing of [false, true, false]) {
-      tractor.setReverse(isReversing);
-      await rig.advance(isReversing ? 8000 : 14000);
-    }
-
-    const [, closing, opening] = listSectionSwitches(rig, 0);
-    expect(Math.abs(opening.northM - closing.northM)).toBeLessThan(MAX_SWITCHING_ERROR_M);
-  });
-});
-
-describe('with faults in the positions', () => {
-  async function driveNorth(mode = 'auto') {
-    const rig = await startRig();
-    rig.services.control.setMode(mode);
-    rig.simulator.tractor.setSpeed(18);
-    await rig.advance(5000);
-    return rig;
-  }
-  const isPainted = async (rig, eastM, northM) =>
-    (await rig.openCoverage()).layers[0].isCovered(rig.locate(eastM, northM));
-
-  test('a position jump is not painted across', async () => {
-    const rig = await driveNorth();
-
-    rig.simulator.tractor.placeAt({ ...rig.locate(0, 100), headingDeg: 0 });
-    await rig.advance(5000);
-
-    expect(await isPainted(rig, 0, 50)).toBe(false);
-    expect(await isPainted(rig, 0, 110)).toBe(true);
-  });
-
-  test('a gap in the fixes is not painted across, even in Manual', async () => {
-    const rig = await driveNorth('manual');
-
-    rig.simulator.gnss.setFix('none');
-    await rig.advance(1000);
-    rig.simulator.gnss.setFix('rtkFixed');
-    await rig.advance(3000);
-
-    expect(await isPainted(rig, 0, 20.5)).toBe(false);
-    expect(await isPainted(rig, 0, 30)).toBe(true);
-  });
-
-  test('sections go off when the fix is 1.5 s old', async () => {
-    const rig = await driveNorth();
-
-    rig.simulator.gnss.setEnabled(false);
-    await rig.advance(1300);
-    const earlierCommands = rig.readCommands();
-    await rig.advance(350);
-
-    expect([earlierCommands, rig.readCommands()]).toEqual(['11111111', '00000000']);
-    expect(rig.getControlState().offReason).toBe('staleFix');
-  });
-
-  test('a burst of late fixes neither switches a section nor paints twice', async () => {
-    const rig = await driveNorth();
-
-    rig.simulator.gateway.setLatency(900);
-    await rig.advance(200);
-    rig.simulator.gateway.setLatency(0);
-    await rig.advance(4000);
-
-    const [layer] = (await rig.openCoverage()).layers;
-    expect(rig.listSwitches()).toHaveLength(8);
-    expect([...layer.tiles.values()].every((tile) => tile.readMasks().masks.length === 1)).toBe(
-      true,
-    );
-    expectMappedAreaToMatch(rig);
-  });
-
-  test('DGPS drives Auto only after it is confirmed, once for the task', async () => {
-    const rig = await driveNorth();
-    const { control, tasks } = rig.services;
-    rig.simulator.gnss.setFix('dgps');
-    await rig.advance(500);
-    expect(rig.getControlState()).toMatchObject({
-      needsDgpsConfirmation: true,
-      offReason: 'dgpsUnconfirmed',
-    });
-
-    await rig.settle(control.confirmDgps());
-    await rig.settle(tasks.pauseTask());
-    await rig.settle(tasks.startTask(rig.taskId));
-    control.setMasterOn(true);
-    await rig.advance(1000);
-
-    expect(rig.getControlState().needsDgpsConfirmation).toBe(false);
-    expect(rig.readValves()).toBe('11111111');
-  });
 });
 
 test('the next morning the task resumes where its coverage ends', async () => {

@@ -14,6 +14,8 @@ const MAX_FIX_AGE_MS = 1500;
 const IMPLEMENT_TIMEOUT_MS = 6000;
 /** How far beyond the boundary the centre of an open section may be. */
 const BOUNDARY_MARGIN_M = 0.5;
+/** The route is planned for a larger field, so that the booms often reach over the boundary. */
+const ROUTE_OVERHANG_M = 7;
 /** Later restarts would hide a leak, so the app runs undisturbed for the rest of the day. */
 const LAST_RESTART_FRACTION = 0.4;
 const IMPLEMENT_IDS = ['sprayer', 'spreader'];
@@ -25,15 +27,12 @@ function measureHeapBytes() {
   return heapUsed + arrayBuffers;
 }
 
+const createGrownField = (rig, sideM, marginM) =>
+  rig.createPolygon(listBoxCorners(-marginM, -marginM, sideM + marginM, sideM + marginM));
+
 /** Watches the simulated machine and the app, and fills `report`. */
 function createMonitor(rig, sideM, report) {
-  const margins = listBoxCorners(
-    -BOUNDARY_MARGIN_M,
-    -BOUNDARY_MARGIN_M,
-    sideM + BOUNDARY_MARGIN_M,
-    sideM + BOUNDARY_MARGIN_M,
-  );
-  const allowedGround = rig.createPolygon(margins);
+  const allowedGround = createGrownField(rig, sideM, BOUNDARY_MARGIN_M);
   const recentProgress = [];
   let durableProgress = [0, 0, 0];
 
@@ -171,7 +170,7 @@ export async function runWorkday({ hours, seed, faultIntervalMs }) {
 
   await rig.startWork();
   rig.simulator.tractor.workField({
-    boundary: rig.field.boundary,
+    boundary: createGrownField(rig, sideM, ROUTE_OVERHANG_M),
     widthM: 24,
     speedKmh: SPEED_KMH,
     steeringErrorM: 0.1,
