@@ -9,12 +9,8 @@ import { addDevice } from '@drawbar/app/src/formats/isoxml/writeDevice';
 import { parseXml } from '@drawbar/app/src/formats/xml/parseXml';
 import { serializeXml } from '@drawbar/app/src/formats/xml/serializeXml';
 import { parseDeviceDescriptor } from '@drawbar/app/src/isobus/taskController/parseDeviceDescriptor';
-import {
-  finishImportedTask,
-  finishOwnTask,
-  listPackageWarnings,
-  loadInIsoxmlPackage,
-} from '../../e2e/support/exportScenarios';
+import { finishImportedTask, finishOwnTask } from '../../e2e/support/exportScenarios';
+import { listPackageWarnings, loadInIsoxmlPackage } from '../../e2e/support/isoxmlPackage';
 import { listInputFiles } from '../inspectFile/listInputFiles';
 import { listFarmDataSets } from './listFarmDataSets';
 

@@ -1,13 +1,8 @@
 import { extractZip } from '@drawbar/testing/farmDataFixtures';
 import { exportFile, importFiles, loadServices } from '@drawbar/testing/transferSteps';
 
-import {
-  FIELD_NAME,
-  finishImportedTask,
-  finishOwnTask,
-  listPackageWarnings,
-  loadInIsoxmlPackage,
-} from '../support/exportScenarios';
+import { FIELD_NAME, finishImportedTask, finishOwnTask } from '../support/exportScenarios';
+import { listPackageWarnings, loadInIsoxmlPackage } from '../support/isoxmlPackage';
 
 const exportTask = (rig, options) => exportFile(rig.services, [rig.taskId], options);
 const readMainFile = ({ bytes }) =>

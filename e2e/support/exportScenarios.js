@@ -1,22 +1,9 @@
 import { createPolygon, createTaskData, encodeInt32Cells } from '@drawbar/testing/farmDataFixtures';
 import { importFiles } from '@drawbar/testing/transferSteps';
-import { ISOXMLManager } from 'isoxml';
 
 import { createFieldRig, createSprayer, createSpreader, listBoxCorners } from './createFieldRig';
 
 export const FIELD_NAME = '<Müller & "Söhne">';
-
-/** Loads an exported zip or TASKDATA.XML in the `isoxml` package, as farm software would. */
-export async function loadInIsoxmlPackage({ mimeType, bytes }) {
-  const manager = new ISOXMLManager();
-  const isZip = mimeType === 'application/zip';
-  await manager.parseISOXMLFile(isZip ? bytes : Buffer.from(bytes).toString(), mimeType);
-  return manager;
-}
-
-/** The package expects lower-case extensions, whereas farm software expects upper-case names. */
-export const listPackageWarnings = (manager) =>
-  manager.getWarnings().filter((warning) => !warning.startsWith('Letter case'));
 
 async function driveOnePass(rig) {
   await rig.advance(3000);

@@ -31,7 +31,7 @@ const INITIAL_STATE = {
 /** Takes an import from the file picker through a draft, which the operator adjusts, into storage. */
 export function createImporterService(dependencies) {
   const { clock, createId, recordStore, fileStore, filePicker } = dependencies;
-  const { fields, prescriptions, guidance, tasks, control } = dependencies;
+  const { notices, fields, prescriptions, guidance, tasks, control } = dependencies;
   const originalFiles = createOriginalFileRepository(fileStore);
   const store = createStore(() => INITIAL_STATE);
   const enqueueDraftChange = createSerialQueue();
@@ -103,6 +103,9 @@ export function createImporterService(dependencies) {
     }
   }
 
+  /** A failure here must neither stop the app from starting nor make a stored import look failed. */
+  const cleanUp = () => removeUnusedOriginalFiles().catch(notices.showError);
+
   async function saveDraft(job) {
     const { draft } = store.getState();
     const existingLines = guidance.store.getState().lines;
@@ -124,7 +127,7 @@ export function createImporterService(dependencies) {
       };
     } finally {
       for (const service of [fields, prescriptions, guidance, tasks]) await service.load();
-      await removeUnusedOriginalFiles();
+      await cleanUp();
     }
   }
 
@@ -162,7 +165,7 @@ export function createImporterService(dependencies) {
 
   return {
     store,
-    load: removeUnusedOriginalFiles,
+    load: cleanUp,
 
     /** `options.fieldId` is the field that a prescription is assigned to at first. */
     readFiles,
