@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconChip } from '../../components/IconChip';
 import { Section } from '../../components/Section';
 import { useServices, useServiceState } from '../../stores/servicesContext';
-import { spacing } from '../../theme/theme';
+import { spacing, useAppTheme } from '../../theme/theme';
 import { ConnectionError, PlatformHelp } from './ConnectionHelp';
 import { GatewayCard } from './GatewayCard';
 import { useWifiConnection } from './useWifiConnection';
@@ -18,11 +17,12 @@ const LEADING_SIZE = 52;
 
 function StatusCard({ status, children }) {
   const { t } = useTranslation('connect');
+  const { colors } = useAppTheme();
   return (
     <Card>
       <View style={styles.statusRow}>
         {status === 'searching' ? (
-          <ActivityIndicator style={styles.spinner} />
+          <ActivityIndicator size="large" color={colors.primaryText} style={styles.spinner} />
         ) : (
           <IconChip icon={STATUS_ICONS[status]} tone="warning" size={LEADING_SIZE} />
         )}
@@ -61,7 +61,7 @@ export function DiscoverySection({ attempt, onSelect }) {
     attempt?.error === null && attempt.host === host && attempt.port === port;
   const searchButton = (
     <AppButton
-      variant="secondary"
+      variant={hasFoundNothing ? 'primary' : 'text'}
       icon="refresh"
       label={t(isSearching ? 'discovery.searching.title' : 'discovery.searchAgain')}
       isLoading={isSearching}

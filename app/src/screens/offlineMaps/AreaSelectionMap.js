@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BoundaryLayer, FieldMap, PolylineLayer } from '../../components/map/FieldMap';
+import { MapControls } from '../../components/map/MapControls';
 import { useServices } from '../../stores/servicesContext';
 import { mapColors } from '../../theme/mapColors';
-import { radius } from '../../theme/theme';
+import { radius, spacing } from '../../theme/theme';
 
 /** The share of the map's width and height that lies outside the frame on each side. */
 const FRAME_MARGIN = 0.1;
@@ -27,10 +28,13 @@ const listCorners = ([west, south, east, north]) => [
  */
 export function AreaSelectionMap({ fields, fitBbox, fixedBbox, onFrameChange }) {
   const { positioning } = useServices();
+  const mapRef = useRef(null);
   const [initialPosition] = useState(() => positioning.getPose());
   return (
     <View style={styles.container}>
       <FieldMap
+        ref={mapRef}
+        showControls={false}
         fitBbox={fitBbox}
         center={initialPosition}
         onViewportChange={({ bbox }) => onFrameChange(computeFrameBbox(bbox))}
@@ -39,12 +43,19 @@ export function AreaSelectionMap({ fields, fitBbox, fixedBbox, onFrameChange }) 
         {fixedBbox && <PolylineLayer isClosed points={listCorners(fixedBbox)} />}
       </FieldMap>
       {!fixedBbox && <View style={styles.frame} />}
+      {/* The map's own controls would lie under the frame. */}
+      <MapControls
+        style={styles.controls}
+        onZoomIn={() => mapRef.current.zoomIn()}
+        onZoomOut={() => mapRef.current.zoomOut()}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  controls: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   frame: {
     position: 'absolute',
     inset: `${FRAME_MARGIN * 100}%`,

@@ -7,7 +7,6 @@ import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconButton } from '../../components/IconButton';
-import { NumericText } from '../../components/NumericText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { StatusPill } from '../../components/StatusPill';
 import { BYTES_PER_MB, countMissingTiles } from '../../domain/tiles/offlineAreaRules';
@@ -47,7 +46,7 @@ function DownloadProgress({ area, isActive }) {
           <AppText variant="small" color="muted" style={styles.count}>
             {t('area.progress', counts)}
           </AppText>
-          <NumericText text={formatPercent(progress)} size={13} />
+          <AppText variant="small">{formatPercent(progress)}</AppText>
         </View>
         <ProgressBar progress={progress} label={t('area.progressLabel', { name: area.name })} />
       </View>
