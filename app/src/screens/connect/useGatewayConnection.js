@@ -34,7 +34,7 @@ export function useGatewayConnection(onConnected) {
       onConnectedRef.current?.();
     } catch (error) {
       // A cancelled attempt has been replaced by a newer one.
-      if (error.code !== 'connect.cancelled') setAttempt({ host, port, origin, error });
+      if (error.code !== 'common.cancelled') setAttempt({ host, port, origin, error });
     }
   }
 

@@ -98,11 +98,11 @@ export function createGatewayService(dependencies) {
     });
   }
 
-  /** Closes the link and stops reconnecting. A pending `connect` rejects with connect.cancelled. */
+  /** Closes the link and stops reconnecting. A pending `connect` rejects with common.cancelled. */
   function disconnect() {
     if (getStatus() === 'disconnected') return;
     if (reconnectTimer !== null) clock.clearTimeout(reconnectTimer);
-    pendingConnection?.reject(new AppError('connect.cancelled', 'The connection was cancelled'));
+    pendingConnection?.reject(new AppError('common.cancelled', 'The connection was cancelled'));
     pendingConnection = null;
     takeLinkDown('disconnected');
     link?.close();

@@ -61,7 +61,7 @@ describe('connecting', () => {
     const { connect, gateway } = createFixture();
     const connection = connect();
     gateway.disconnect();
-    await expect(connection).rejects.toMatchObject({ code: 'connect.cancelled' });
+    await expect(connection).rejects.toMatchObject({ code: 'common.cancelled' });
   });
 
   test('remembers the gateway across a restart', async () => {
