@@ -12,10 +12,10 @@ import { NumericKeypad } from '../NumericKeypad';
 export function RateEntry({ rate, unit, isSaving, onSubmit }) {
   const { t } = useTranslation('run');
   const styles = useStyles();
-  const { formatInput, parseInput, getUnitLabel } = useFormatters();
+  const { formatValue, parseInput, getUnitLabel } = useFormatters();
   const [text, setText] = useState('');
   const enteredRate = parseInput(text, unit);
-  const shownText = text || formatInput(rate ?? null, unit) || '–';
+  const shownText = text || formatValue(rate ?? null, unit);
   return (
     <View style={styles.entry}>
       <View style={styles.row}>

@@ -28,7 +28,7 @@ const UNMEASURED = { y: 0, width: 0, height: 0 };
  * `sheet` (`{kind, productId?}` or null) is the open sheet.
  */
 export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
-  const { gap, margin, padding, topRowHeight, sideWidth, badgeWidth } = useRunLayout();
+  const { gap, margin, padding, topRowHeight, sideWidth, badgeWidth, isTablet } = useRunLayout();
   const [view, changeView] = useRunView();
   const mapRef = useRef(null);
   const [paneHeight, setPaneHeight] = useState(0);
@@ -39,6 +39,8 @@ export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
   const { range, selectSection, turnPage, restartTimeout } = useSectionRange(freeLayout.width);
   const subjectsByLayer = useLayerSubjects(work);
   const mapLayer = resolveMapLayer(view, subjectsByLayer);
+  const cellPosition = work.task && selectedPosition;
+  const hasRoomForLegend = isTablet || !(isNudgeOpen || range);
   const closeSheet = () => onChangeSheet(null);
 
   const paddingRight = sideColumn ? padding.right : margin;
@@ -74,7 +76,7 @@ export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
           isFollowing={isFollowing}
           isHeadingUp={view.isHeadingUp}
           mapLayer={mapLayer}
-          selectedPosition={work.task && selectedPosition}
+          selectedPosition={cellPosition}
           work={work}
           onFollowChange={setIsFollowing}
           onPress={handleMapPress}
@@ -94,7 +96,18 @@ export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
             testID="map-free-area"
             onLayout={({ nativeEvent }) => setFreeLayout(nativeEvent.layout)}
           >
-            <MapLegend mapLayer={mapLayer} />
+            <View style={[styles.notices, { gap }]}>
+              {isNudgeOpen && <NudgeBar onClose={() => setIsNudgeOpen(false)} />}
+              <RunNotices />
+              {cellPosition && (
+                <CellCard
+                  position={cellPosition}
+                  task={work.task}
+                  onClose={() => setSelectedPosition(null)}
+                />
+              )}
+            </View>
+            {hasRoomForLegend && <MapLegend mapLayer={mapLayer} />}
             <MapButtons
               isFollowing={isFollowing}
               mapRef={mapRef}
@@ -103,17 +116,6 @@ export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
               onOpenLayers={() => onChangeSheet({ kind: 'layers' })}
               onToggleNudge={() => setIsNudgeOpen(!isNudgeOpen)}
             />
-            <View style={[styles.notices, { gap }]}>
-              {isNudgeOpen && <NudgeBar onClose={() => setIsNudgeOpen(false)} />}
-              <RunNotices />
-              {work.task && selectedPosition && (
-                <CellCard
-                  position={selectedPosition}
-                  task={work.task}
-                  onClose={() => setSelectedPosition(null)}
-                />
-              )}
-            </View>
             {range && (
               <SectionMagnifier range={range} onOperate={restartTimeout} onPage={turnPage} />
             )}
@@ -151,8 +153,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', pointerEvents: 'box-none' },
   side: { pointerEvents: 'box-none' },
   notices: {
-    position: 'absolute',
-    top: 0,
     alignSelf: 'center',
     width: '100%',
     maxWidth: 460,

@@ -7,7 +7,7 @@ import { shadows, spacing } from '../../theme/theme';
 import { PanelText, RunPanel } from './RunPanel';
 
 /** A panel over the map. Unlike a dialog it leaves Stop and the master switch within reach. */
-export function RunSheet({ title, onClose, children }) {
+export function RunSheet({ title, isFullHeight, onClose, children }) {
   const { t } = useTranslation();
   useBackButton(() => {
     onClose();
@@ -15,7 +15,11 @@ export function RunSheet({ title, onClose, children }) {
   });
   return (
     <View style={styles.host}>
-      <RunPanel aria-label={title} role="dialog" style={styles.sheet}>
+      <RunPanel
+        aria-label={title}
+        role="dialog"
+        style={[styles.sheet, isFullHeight && styles.fullHeight]}
+      >
         <View style={styles.header}>
           <PanelText role="heading" style={styles.title} variant="title">
             {title}
@@ -39,6 +43,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   sheet: { width: '100%', maxWidth: 400, maxHeight: '100%', ...shadows.floating },
+  fullHeight: { height: '100%', justifyContent: 'space-between' },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
   title: { flex: 1 },
   scroll: { flexGrow: 0 },

@@ -28,26 +28,29 @@ function usePreviousLevel(zoom, resolvedTiles) {
   return Math.abs(settled.zoom - zoom) === 1 ? settled.tiles : [];
 }
 
-const ImageryTiles = memo(function ImageryTiles({ zoom, resolvedTiles }) {
+const ImageryTile = memo(function ImageryTile(tile) {
   const { tiles } = useServices();
+  return (
+    <TileImage
+      {...getEdgeProps(computeTileBbox(tile))}
+      cachePolicy="memory"
+      headers={tile.headers}
+      overlapPx={TILE_OVERLAP_PX}
+      testID="imagery-tile"
+      uri={tile.uri}
+      onError={() => tiles.reportTileError(tile)}
+    />
+  );
+});
+
+const ImageryTiles = memo(function ImageryTiles({ zoom, resolvedTiles }) {
   const previousTiles = usePreviousLevel(zoom, resolvedTiles);
   const uniqueTiles = new Map(
     [...previousTiles, ...resolvedTiles].map((tile) => [getTileKey(tile), tile]),
   );
   return [...uniqueTiles]
     .sort(([, first], [, second]) => first.zoom - second.zoom)
-    .map(([key, tile]) => (
-      <TileImage
-        key={key}
-        {...getEdgeProps(computeTileBbox(tile))}
-        cachePolicy="memory"
-        headers={tile.headers}
-        overlapPx={TILE_OVERLAP_PX}
-        testID="imagery-tile"
-        uri={tile.uri}
-        onError={() => tiles.reportTileError(tile)}
-      />
-    ));
+    .map(([key, tile]) => <ImageryTile key={key} {...tile} />);
 });
 
 /** Draws the visible imagery tiles, dimmed at night, over a grid wherever one is missing. */

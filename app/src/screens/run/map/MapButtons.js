@@ -70,8 +70,8 @@ export function MapButtons({
 }
 
 const styles = StyleSheet.create({
-  sides: { position: 'absolute', inset: 0, flexDirection: 'row', pointerEvents: 'box-none' },
-  column: { flex: 1, flexDirection: 'column-reverse', pointerEvents: 'box-none' },
-  // On a short screen the buttons continue in a second column.
+  sides: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+  // Where the height runs out, the buttons continue in further columns.
+  column: { flex: 1, flexDirection: 'column-reverse', flexWrap: 'wrap', pointerEvents: 'box-none' },
   rightColumn: { flexWrap: 'wrap-reverse' },
 });

@@ -42,7 +42,7 @@ export function MapLegend({ mapLayer: { layer, subject } }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { position: 'absolute', left: 0, top: ATTRIBUTION_CLEARANCE, maxWidth: 260 },
+  legend: { alignSelf: 'flex-start', marginTop: ATTRIBUTION_CLEARANCE, maxWidth: 260 },
   passCounts: {
     flexDirection: 'row',
     gap: spacing.sm,

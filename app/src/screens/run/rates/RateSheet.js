@@ -5,11 +5,13 @@ import { RateEntry } from '../../../components/tasks/RateEntry';
 import { useAction } from '../../../components/useAction';
 import { useServices, useServiceState } from '../../../stores/servicesContext';
 import { RunSheet } from '../RunSheet';
+import { useRunLayout } from '../useRunLayout';
 
 /** The keypad for a product's default rate. */
 export function RateSheet({ productId, onClose }) {
   const { t } = useTranslation('run');
   const { control } = useServices();
+  const { isTablet } = useRunLayout();
   const [implementId, name, unit, defaultRate] = useServiceState(
     'control',
     useShallow(({ rates }) => {
@@ -24,6 +26,7 @@ export function RateSheet({ productId, onClose }) {
   if (!implementId) return null;
   return (
     <RunSheet
+      isFullHeight={!isTablet}
       title={t('rates.defaultRateOf', { product: name ?? t('rates.product') })}
       onClose={onClose}
     >

@@ -44,10 +44,6 @@ export function SectionMagnifier({ range, onPage, onOperate }) {
 
 const styles = StyleSheet.create({
   magnifier: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
     flexDirection: 'row',
     gap: SECTION_GAP,
     paddingVertical: spacing.xs,

@@ -6,9 +6,15 @@ import { SECTION_GAP } from './SectionBar';
 const IDLE_TIMEOUT_MS = 10_000;
 const PAGE_BUTTON_COUNT = 2;
 
-function createRange(implement, firstIndex, count) {
+function createRange({ implement, centerIndex }, count) {
   const lastFirstIndex = Math.max(0, implement.sections.length - count);
-  return { implement, count, firstIndex: Math.max(0, Math.min(lastFirstIndex, firstIndex)) };
+  const firstIndex = Math.max(0, Math.min(lastFirstIndex, centerIndex - Math.floor(count / 2)));
+  return { implement, count, firstIndex };
+}
+
+function containsSection(range, implement, index) {
+  const offset = index - range.firstIndex;
+  return range.implement.id === implement.id && offset >= 0 && offset < range.count;
 }
 
 /**
@@ -16,30 +22,30 @@ function createRange(implement, firstIndex, count) {
  * enlarged part of the strip again, or leaves it alone for ten seconds.
  */
 export function useSectionRange(width) {
-  const [range, setRange] = useState(null);
+  const [selection, setSelection] = useState(null);
   const count = Math.floor(width / (TOUCH_TARGET_SIZE + SECTION_GAP)) - PAGE_BUTTON_COUNT;
+  const range = selection && createRange(selection, count);
 
   useEffect(() => {
-    if (!range) return undefined;
-    const timer = setTimeout(() => setRange(null), IDLE_TIMEOUT_MS);
+    if (!selection) return undefined;
+    const timer = setTimeout(() => setSelection(null), IDLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [range]);
+  }, [selection]);
 
   const selectSection = useCallback(
-    (implement, index) =>
-      setRange((current) => {
-        const offset = current?.implement.id === implement.id ? index - current.firstIndex : -1;
-        if (offset >= 0 && offset < current.count) return null;
-        return createRange(implement, index - Math.floor(count / 2), count);
-      }),
+    (implement, centerIndex) =>
+      setSelection((current) =>
+        current && containsSection(createRange(current, count), implement, centerIndex)
+          ? null
+          : { implement, centerIndex },
+      ),
     [count],
   );
 
-  return {
-    range,
-    selectSection,
-    turnPage: (direction) =>
-      setRange(createRange(range.implement, range.firstIndex + direction * count, count)),
-    restartTimeout: () => setRange({ ...range }),
-  };
+  function turnPage(direction) {
+    const centerIndex = range.firstIndex + Math.floor(count / 2) + direction * count;
+    setSelection({ ...selection, centerIndex });
+  }
+
+  return { range, selectSection, turnPage, restartTimeout: () => setSelection({ ...selection }) };
 }
