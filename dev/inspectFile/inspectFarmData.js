@@ -1,5 +1,3 @@
-import './defineSelf';
-
 import { systemClock } from '@drawbar/app/src/adapters/systemClock';
 import { createTimeSlicer } from '@drawbar/app/src/domain/time/createTimeSlicer';
 import { createFormatters } from '@drawbar/app/src/i18n/createFormatters';

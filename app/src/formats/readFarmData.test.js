@@ -7,6 +7,7 @@ import {
   createTaskData,
   createZip,
 } from '@drawbar/testing/farmDataFixtures';
+import fc from 'fast-check';
 import { randomBytes } from 'node:crypto';
 
 import { readFarmData } from './readFarmData';
@@ -106,4 +107,33 @@ test('a cancellation while inflating rejects instead of being listed as a damage
   const cancellation = new Error('cancelled');
   const slicer = { isDue: () => true, yieldIfDue: () => Promise.reject(cancellation) };
   await expect(readFiles({ 'rx.zip': createZip(SHAPEFILE) }, slicer)).rejects.toBe(cancellation);
+});
+
+test('a damaged byte in any file gives a result or a listed issue, never a crash', async () => {
+  const zone = `<TZN A="1"><PDV A="0006" B="1"/>${createPolygon(2, RING)}</TZN>`;
+  const field = `<PFD A="PFD1" C="N">${createPolygon(1, RING, createBoxRing(11.001, 48.001, 11.002, 48.002))}</PFD>`;
+  const files = createPickedFiles({
+    ...SHAPEFILE,
+    'set.zip': createZip({ 'a/TASKDATA.XML': TASK_DATA }),
+    'b/TASKDATA.XML': createTaskData(`${field}<TSK A="TSK1" E="PFD1" G="1">${zone}</TSK>`),
+  });
+  const damage = fc.record({
+    file: fc.constantFrom(...files),
+    offset: fc.noBias(fc.nat()),
+    value: fc.noBias(fc.nat(255)),
+  });
+  await fc.assert(
+    fc.asyncProperty(damage, async ({ file, offset, value }) => {
+      const bytes = (await file.readBytes()).slice();
+      bytes[offset % bytes.length] = value;
+      const damagedFiles = files.map((other) =>
+        other === file ? { ...file, readBytes: async () => bytes } : other,
+      );
+      const { taskDataSets, layers, issues } = await readFarmData(damagedFiles, {
+        slicer: IMMEDIATE_SLICER,
+      });
+      expect(taskDataSets.length + layers.length + issues.length).toBeGreaterThanOrEqual(2);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
 });

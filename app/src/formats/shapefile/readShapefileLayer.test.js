@@ -18,6 +18,8 @@ const HOLE = createBoxRing(11.004, 48.004, 11.006, 48.006);
 const UTM_RING = createBoxRing(500000, 5316300.224, 500100, 5316400);
 const UTM_33_PRJ =
   'PROJCS["ETRS_1989_UTM_Zone_33N",GEOGCS["GCS_ETRS_1989",DATUM["D_ETRS_1989",SPHEROID["GRS_1980",6378137.0,298.257222101]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["Transverse_Mercator"],PARAMETER["False_Easting",500000.0],PARAMETER["False_Northing",0.0],PARAMETER["Central_Meridian",15.0],PARAMETER["Scale_Factor",0.9996],PARAMETER["Latitude_Of_Origin",0.0],UNIT["Meter",1.0]]';
+const GAUSS_KRUEGER_PRJ =
+  'PROJCS["DHDN_3_Degree_Gauss_Zone_3",GEOGCS["GCS_Deutsches_Hauptdreiecksnetz",DATUM["D_Deutsches_Hauptdreiecksnetz",SPHEROID["Bessel_1841",6377397.155,299.1528128]],PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["Gauss_Kruger"],PARAMETER["False_Easting",3500000.0],PARAMETER["False_Northing",0.0],PARAMETER["Central_Meridian",9.0],PARAMETER["Scale_Factor",1.0],PARAMETER["Latitude_Of_Origin",0.0],UNIT["Meter",1.0]]';
 
 const reverseRing = (ring) => [...ring].reverse();
 const createRateFeatures = (...rates) => rates.map((rate) => ({ rings: [RING], rate }));
@@ -107,6 +109,15 @@ describe('coordinates', () => {
       expect.closeTo(48, 7),
     ]);
     expect(codes).toEqual([]);
+  });
+
+  test('in Gauss-Krüger are shifted from their datum, as PROJ does', async () => {
+    const ring = createBoxRing(3535922.36, 5540527.236, 3536000, 5540600);
+    const { layer } = await readFeatures([{ rings: [ring], rate: 1 }], { prj: GAUSS_KRUEGER_PRJ });
+    expect(layer.features[0].geometry.coordinates[0][0]).toEqual([
+      expect.closeTo(9.5, 5),
+      expect.closeTo(50, 5),
+    ]);
   });
 
   test('on a datum with no known shift give a warning', async () => {

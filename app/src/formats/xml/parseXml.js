@@ -32,9 +32,9 @@ const parser = new XMLParser({
 function readDeclaredEncoding(bytes) {
   const start = String.fromCharCode(...bytes.subarray(0, DECLARATION_BYTES));
   const mark = Object.keys(BYTE_ORDER_MARKS).find((candidate) => start.startsWith(candidate));
-  return (
-    BYTE_ORDER_MARKS[mark] ?? /<\?xml[^>]*encoding\s*=\s*["']([^"']+)/i.exec(start)?.[1] ?? 'utf-8'
-  );
+  const declared = /<\?xml[^>]*encoding\s*=\s*["']([^"']+)/i.exec(start)?.[1];
+  // .NET declares UTF-16 for text that is then saved as UTF-8; real UTF-16 would not have matched.
+  return BYTE_ORDER_MARKS[mark] ?? (declared && !/^utf-?16/i.test(declared) ? declared : 'utf-8');
 }
 
 function* decodeInChunks(bytes) {

@@ -14,6 +14,7 @@ test.each([
   ['UTF-8', createDocument('UTF-8'), 'utf8'],
   ['UTF-8 with a byte order mark', `\ufeff${createDocument('UTF-8')}`, 'utf8'],
   ['UTF-16', `\ufeff${createDocument('UTF-16')}`, 'utf16le'],
+  ['UTF-8 but declared as UTF-16', createDocument('utf-16'), 'utf8'],
   ['declared ISO-8859-1', createDocument('ISO-8859-1'), 'latin1'],
   ['character references', '<PFD C="M&#252;ll&#x65;r"/>', 'utf8'],
 ])('reads text saved as %s', async (_, text, encoding) => {
@@ -37,6 +38,11 @@ test.each([
     code: 'import.malformedXml',
     details: { line },
   });
+});
+
+test('thousands of character references are not taken for an entity expansion attack', async () => {
+  const root = await parseText(`<A>${'<B C="&amp;&#252;&lt;"/>'.repeat(5000)}</A>`);
+  expect(root.children[4999].attributes.C).toBe('&ü<');
 });
 
 test('markup inside comments and attribute values is not structure', async () => {
