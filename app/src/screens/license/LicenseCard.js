@@ -88,7 +88,7 @@ export function LicenseCard({ license }) {
       )}
       {shouldOfferCheck && (
         <AppButton
-          variant="secondary"
+          variant={license.isUsable ? 'secondary' : 'primary'}
           icon="refresh"
           label={t('card.check')}
           isLoading={isChecking}
