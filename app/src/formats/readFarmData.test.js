@@ -8,6 +8,7 @@ import {
   createZip,
 } from '@drawbar/testing/farmDataFixtures';
 import fc from 'fast-check';
+import JSZip from 'jszip';
 import { randomBytes } from 'node:crypto';
 
 import { readFarmData } from './readFarmData';
@@ -37,6 +38,25 @@ test.each([
   ['that was renamed by a download', { 'TASKDATA (1).XML': TASK_DATA }],
 ])('finds a set %s', async (_, contents) => {
   expect(listFieldNames(await readFiles(contents))).toEqual(['Nord']);
+});
+
+test.each([
+  ['stored without compression', { compression: 'STORE' }],
+  [
+    'streamed, with sizes after the data and a comment',
+    { compression: 'DEFLATE', streamFiles: true, comment: 'From the office' },
+  ],
+])('reads a zip that is %s', async (_, options) => {
+  const zip = await new JSZip()
+    .file('TASKDATA/TASKDATA.XML', TASK_DATA)
+    .generateAsync({ type: 'uint8array', ...options });
+  expect(listFieldNames(await readFiles({ 'set.zip': zip }))).toEqual(['Nord']);
+});
+
+test('lists a zip that is protected by a password', async () => {
+  const zip = Buffer.from(createZip({ 'TASKDATA.XML': TASK_DATA }));
+  zip[zip.lastIndexOf('PK\x01\x02') + 8] |= 1;
+  expect(listCodes(await readFiles({ 'set.zip': zip }))).toEqual(['set.zip import.unreadableZip']);
 });
 
 test('reads a set once when its zip lies beside it', async () => {
@@ -70,10 +90,10 @@ function createZipDeclaringSize(content, sizeBytes) {
 }
 
 test('refuses a zip that expands past the limit', async () => {
-  // Deflate cannot shrink data more than about a thousand times.
-  const incompressibleBytes = new Uint8Array(randomBytes(300_000));
   await expect(
-    readFiles({ 'set.zip': createZipDeclaringSize(incompressibleBytes, 251 * 2 ** 20) }),
+    readFiles({
+      'set.zip': createZipDeclaringSize(new Uint8Array(randomBytes(300_000)), 251 * 2 ** 20),
+    }),
   ).rejects.toMatchObject({
     code: 'import.expandsTooLarge',
     details: { sizeMb: 251, limitMb: 250 },

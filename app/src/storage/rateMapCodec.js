@@ -4,8 +4,8 @@ import { createGeometry, getPolygons } from '../domain/geometry/polygons';
 //   grid:  (rate or -1, cell count)…
 //   zones: (rate, polygon count, (ring count, (point count, (Δlon, Δlat)…)…)…)…
 
-const VALUES_PER_PART = 16384;
-const CELLS_PER_PART = 131072;
+const VALUES_PER_PART = 8192;
+const CELLS_PER_PART = 65536;
 const NO_RATE = -1;
 /** Nine decimals, which is what ISO-XML carries. */
 const UNITS_PER_DEGREE = 1e9;

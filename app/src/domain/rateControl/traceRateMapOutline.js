@@ -1,8 +1,8 @@
 import { getPolygons } from '../geometry/polygons';
 import { createBoxGeometry } from '../geometry/rings';
-import { getGridBounds } from './summarizeRateMap';
 
-const POINTS_PER_HULL = 1024;
+/** Only the ends of each band of latitude can be on the hull, to within the band's height. */
+const BAND_COUNT = 1024;
 
 function buildHullChain(sortedPoints) {
   const chain = [];
@@ -52,25 +52,30 @@ function* listGridRowBoxes({
 
 function* listZoneExteriors(zones) {
   for (const { polygon } of zones) {
-    for (const [exterior] of getPolygons(polygon)) yield exterior;
+    for (const rings of getPolygons(polygon)) yield rings[0];
   }
 }
 
-/** Resolves to the convex Polygon around `rateMap`, which stands in for an absent field boundary. */
-export async function traceRateMapOutline({ grid, zones }, slicer) {
-  let points = [];
-  let hullLength = 0;
+/**
+ * Resolves to the convex Polygon around a rate map whose extent is `bbox`. It stands in for an
+ * absent field boundary.
+ */
+export async function traceRateMapOutline({ grid, zones }, bbox, slicer) {
+  const south = bbox[1];
+  const bandsPerDegree = BAND_COUNT / (bbox[3] - south);
+  const westPoints = new Array(BAND_COUNT + 1).fill(null);
+  const eastPoints = new Array(BAND_COUNT + 1).fill(null);
   for (const ring of grid ? listGridRowBoxes(grid) : listZoneExteriors(zones)) {
     for (let index = 0; index < ring.length; index++) {
-      points.push(ring[index]);
-      if (points.length < hullLength + POINTS_PER_HULL) continue;
-      points = computeConvexHull(points);
-      hullLength = points.length;
-      await slicer.yieldIfDue();
+      const point = ring[index];
+      const band = ((point[1] - south) * bandsPerDegree) | 0;
+      if (westPoints[band] === null || point[0] < westPoints[band][0]) westPoints[band] = point;
+      if (eastPoints[band] === null || point[0] > eastPoints[band][0]) eastPoints[band] = point;
     }
     if (slicer.isDue()) await slicer.yieldIfDue();
   }
-  if (points.length === 0) return createBoxGeometry(getGridBounds(grid));
-  const hull = computeConvexHull(points);
-  return { type: 'Polygon', coordinates: [[...hull, hull[0]]] };
+  const hull = computeConvexHull([...westPoints, ...eastPoints].filter(Boolean));
+  return hull.length < 3
+    ? createBoxGeometry(bbox)
+    : { type: 'Polygon', coordinates: [[...hull, hull[0]]] };
 }

@@ -1,60 +1,62 @@
-import { unzipSync } from 'fflate';
-import JSZip from 'jszip';
+import { Inflate } from 'fflate';
 
 import { FileFormatError } from '../createIssueLog';
+import { readZipDirectory } from './readZipDirectory';
 
-function createUnreadableZipError(cause) {
-  return new FileFormatError('import.unreadableZip', `Zip cannot be read: ${cause.message}`);
+const Method = { STORE: 0, DEFLATE: 8 };
+const MAX_DEFLATE_RATIO = 1032;
+const OUTPUT_BYTES_PER_SLICE = 256 * 1024;
+/** Bounds a slice where a file compresses unevenly. */
+const MAX_INPUT_BYTES_PER_SLICE = 32 * 1024;
+
+const createUnreadableZipError = (reason) =>
+  new FileFormatError('import.unreadableZip', `Zip cannot be read: ${reason}`);
+
+function checkEntry({ path, method, isEncrypted, sizeBytes, compressedBytes }) {
+  if (isEncrypted || !Object.values(Method).includes(method)) {
+    throw createUnreadableZipError(`${path} has method=${method}, isEncrypted=${isEncrypted}`);
+  }
+  if (sizeBytes > compressedBytes.length * MAX_DEFLATE_RATIO) {
+    throw createUnreadableZipError(`${path} declares an impossible sizeBytes=${sizeBytes}`);
+  }
 }
 
-/** Reads the central directory only. JSZip does not publish these sizes. */
-function sumExpandedBytes(zipBytes) {
-  let expandedBytes = 0;
-  unzipSync(zipBytes, {
-    filter: ({ originalSize }) => {
-      expandedBytes += originalSize;
-      return false;
-    },
+async function inflateEntry({ path, sizeBytes, compressedBytes }, slicer, onProgress) {
+  const bytes = new Uint8Array(sizeBytes);
+  let length = 0;
+  const inflater = new Inflate((chunk) => {
+    bytes.set(chunk, length);
+    length += chunk.length;
   });
-  return expandedBytes;
-}
+  const stepBytes = Math.min(
+    MAX_INPUT_BYTES_PER_SLICE,
+    Math.ceil((compressedBytes.length * OUTPUT_BYTES_PER_SLICE) / sizeBytes),
+  );
 
-/** JSZip schedules its chunks as microtasks on a phone, so the stream is paused to let timers run. */
-function inflateEntry(entry, maxBytes, slicer, onProgress) {
-  return new Promise((resolve, reject) => {
-    const chunks = [];
-    let inflatedBytes = 0;
-    const stream = entry.internalStream('uint8array');
-    stream
-      .on('data', (chunk, { percent }) => {
-        stream.pause();
-        inflatedBytes += chunk.length;
-        if (inflatedBytes > maxBytes) {
-          reject(createUnreadableZipError(new Error(`${entry.name} exceeds its declared size`)));
-          return;
-        }
-        chunks.push(chunk);
-        onProgress?.(percent / 100);
-        Promise.resolve()
-          .then(() => slicer.yieldIfDue())
-          .then(() => stream.resume(), reject);
-      })
-      .on('error', (error) => reject(createUnreadableZipError(error)))
-      .on('end', () => resolve(chunks))
-      .resume();
-  });
-}
-
-/** Joins `chunks` into one Uint8Array, in slices. */
-export async function concatenateChunks(chunks, slicer) {
-  if (chunks.length === 1) return chunks[0];
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
+  for (let start = 0; start < compressedBytes.length; start += stepBytes) {
+    try {
+      inflater.push(
+        compressedBytes.subarray(start, start + stepBytes),
+        start + stepBytes >= compressedBytes.length,
+      );
+    } catch (error) {
+      throw createUnreadableZipError(
+        `${path} is damaged or exceeds sizeBytes=${sizeBytes}: ${error.message}`,
+      );
+    }
+    onProgress?.(length / sizeBytes);
     await slicer.yieldIfDue();
   }
+  return bytes.subarray(0, length);
+}
+
+async function readEntry(entry, slicer, onProgress) {
+  const bytes =
+    entry.method === Method.STORE
+      ? entry.compressedBytes
+      : await inflateEntry(entry, slicer, onProgress);
+  if (bytes.length !== entry.sizeBytes)
+    throw createUnreadableZipError(`${entry.path} does not have sizeBytes=${entry.sizeBytes}`);
   return bytes;
 }
 
@@ -62,19 +64,18 @@ export async function concatenateChunks(chunks, slicer) {
  * Lists a zip as `{expandedBytes, files: [{path, readBytes(slicer, onProgress)}]}`. A file is
  * inflated only when it is read, so a preview does not pay for time logs.
  */
-export async function openZip(zipBytes) {
+export async function openZip(zipBytes, slicer) {
+  const files = [];
+  let expandedBytes = 0;
   try {
-    const expandedBytes = sumExpandedBytes(zipBytes);
-    const zip = await JSZip.loadAsync(zipBytes);
-    const files = Object.values(zip.files)
-      .filter((entry) => !entry.dir)
-      .map((entry) => ({
-        path: entry.name,
-        readBytes: async (slicer, onProgress) =>
-          concatenateChunks(await inflateEntry(entry, expandedBytes, slicer, onProgress), slicer),
-      }));
-    return { expandedBytes, files };
+    for (const entry of readZipDirectory(zipBytes)) {
+      checkEntry(entry);
+      expandedBytes += entry.sizeBytes;
+      files.push({ path: entry.path, readBytes: (...options) => readEntry(entry, ...options) });
+      if (slicer.isDue()) await slicer.yieldIfDue();
+    }
   } catch (error) {
-    throw createUnreadableZipError(error);
+    throw error instanceof RangeError ? createUnreadableZipError(error.message) : error;
   }
+  return { expandedBytes, files: files.filter(({ path }) => !/[/\\]$/.test(path)) };
 }

@@ -1,14 +1,11 @@
 import { Zip, ZipDeflate } from 'fflate';
 
-import { concatenateChunks } from './openZip';
+import { concatenateChunks } from '../concatenateChunks';
 
 const INPUT_CHUNK_BYTES = 32 * 1024;
 const DEFLATE_LEVEL = 1;
 
-/**
- * Compresses `[{path, bytes}]` into a zip, in slices. JSZip cannot be paused inside a file that it
- * writes, whereas fflate compresses exactly the chunk that it is given.
- */
+/** Compresses `[{path, bytes}]` into a zip, in slices. */
 export async function writeZip(files, { slicer, modifiedAt, onProgress }) {
   const totalBytes = files.reduce((sum, file) => sum + file.bytes.length, 0);
   const chunks = [];

@@ -1,4 +1,4 @@
-import { concatenateChunks } from '../archive/openZip';
+import { concatenateChunks } from '../concatenateChunks';
 import { createElement } from '../xml/elements';
 import { serializeXml } from '../xml/serializeXml';
 import { MILLIMETRES_PER_METRE, TimeType } from './codes';

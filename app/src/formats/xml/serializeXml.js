@@ -1,7 +1,7 @@
 import { XMLBuilder } from 'fast-xml-parser';
 import { strToU8 } from 'fflate';
 
-import { concatenateChunks } from '../archive/openZip';
+import { concatenateChunks } from '../concatenateChunks';
 
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>';
 const LINES_PER_CHUNK = 500;

@@ -28,8 +28,9 @@ export const getOutlineKey = (layer) => `${layer.key}/outline`;
 export const canImportAsBoundaries = ({ features }) =>
   features.length <= MAX_BOUNDARY_FEATURE_COUNT;
 
-async function createOutline(rateMap, slicer) {
-  const boundary = await traceRateMapOutline(rateMap, slicer);
+async function createOutline({ rateMap, summary }, slicer) {
+  const { bbox } = summary ?? (await summarizeRateMap(rateMap, slicer));
+  const boundary = await traceRateMapOutline(rateMap, bbox, slicer);
   return { boundary, areaHa: computeAreaHa(boundary), isOutline: true };
 }
 
@@ -49,7 +50,7 @@ async function listTaskDataFields(taskDataSets, slicer) {
       const rateMap = field.tasks
         .flatMap((task) => task.products)
         .find((product) => product.rateMap)?.rateMap;
-      const outline = !field.boundary && rateMap ? await createOutline(rateMap, slicer) : null;
+      const outline = !field.boundary && rateMap ? await createOutline({ rateMap }, slicer) : null;
       fields.push({ ...field, ...outline, key: `set/${fields.length}`, setIndex });
     }
   }
@@ -67,7 +68,7 @@ async function listLayerFields(layer, slicer) {
   }
   if (layer.role !== 'prescription' || !layer.rateMap || layer.fieldKey !== getOutlineKey(layer))
     return [];
-  const outline = await createOutline(layer.rateMap, slicer);
+  const outline = await createOutline(layer, slicer);
   return addBoxes(
     [{ ...outline, name: layer.name, guidanceLines: [], tasks: [], key: layer.fieldKey, layerKey }],
     slicer,

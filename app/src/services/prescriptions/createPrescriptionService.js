@@ -7,7 +7,7 @@ import { getTimestamp } from '../../domain/time/getTimestamp';
 import { createPrescriptionRepository } from '../../storage/prescriptionRepository';
 
 /** Rate maps load while sections are being switched, so their slices are short. */
-const SLICE_MS = 10;
+const SLICE_MS = 8;
 /** The control loop and the map ask for the same few maps when a task starts. */
 const CACHED_RATE_MAP_COUNT = 4;
 
