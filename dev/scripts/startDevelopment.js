@@ -10,6 +10,9 @@ import { assertEmulatorPrerequisites, assertPortsAreFree } from './prerequisites
 import { runWithCleanup } from './runWithCleanup';
 import { startMetro } from './startMetro';
 
+/** A gentle start leaves the newcomer time to reach the master switch. */
+const DEMO_ACCELERATION_MPS2 = 0.5;
+
 function printAddresses(host) {
   const { preview, gateway, control } = DEVELOPMENT_PORTS;
   const { active, expired, unlicensed } = TEST_LOGINS;
@@ -50,7 +53,13 @@ runWithCleanup(async (addResource) => {
   await Promise.all([
     addResource(metro).ready,
     addResource(
-      startSimulatorServer({ host, gatewayPort: gateway, controlPort: control, tilePort: tiles }),
+      startSimulatorServer({
+        host,
+        gatewayPort: gateway,
+        controlPort: control,
+        tilePort: tiles,
+        accelerationMps2: DEMO_ACCELERATION_MPS2,
+      }),
     ),
     addResource(startFirebaseEmulators({ host })).then(() => seedAccounts()),
   ]);
