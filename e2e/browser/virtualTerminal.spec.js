@@ -1,7 +1,12 @@
 import { ActivationCode } from '@drawbar/app/src/isobus/virtualTerminal/functionCode';
+import { createSprayerConfig } from '@drawbar/dev/simulator/implements/implementConfigs';
 import { expect, test } from '../support/fixtures';
 
 const CONNECTION_TIMEOUT_MS = 30_000;
+const SPRAYER_ONLY = {
+  hasDemoFarm: false,
+  simulatorOptions: { implementList: [createSprayerConfig()] },
+};
 
 async function selectImplement(page, label) {
   await page
@@ -41,7 +46,7 @@ test('an alarm covers another screen, leaves Stop usable, and ends with Acknowle
   session,
 }) => {
   const { page } = session;
-  await session.openApp('/terminal');
+  await session.openApp('/terminal', SPRAYER_ONLY);
   await selectImplement(page, 'Sprayer');
   await page.getByRole('tab', { name: 'Tasks' }).click();
   const sprayer = session.simulator.getImplement('sprayer');
@@ -49,8 +54,12 @@ test('an alarm covers another screen, leaves Stop usable, and ends with Acknowle
 
   sprayer.raiseAlarm('high');
   await expect(overlay.getByText('Urgent alarm')).toBeVisible();
-  await overlay.getByRole('button', { name: 'Stop' }).click();
-  expect(await session.callServices(({ bus }) => bus.store.getState().isStopActive)).toBe(true);
+  await overlay.getByRole('button', { name: 'Stop' }).hover();
+  await page.mouse.down();
+  await expect
+    .poll(() => session.callServices(({ bus }) => bus.store.getState().isStopActive))
+    .toBe(true);
+  await page.mouse.up();
 
   await overlay.getByRole('button', { name: 'Acknowledge' }).click();
   await expect(overlay).toBeHidden();
@@ -59,7 +68,7 @@ test('an alarm covers another screen, leaves Stop usable, and ends with Acknowle
 
 test('a held soft key repeats until the finger slides off it', async ({ session }) => {
   const { page } = session;
-  await session.openApp('/terminal');
+  await session.openApp('/terminal', SPRAYER_ONLY);
   await selectImplement(page, 'Sprayer');
   const sprayer = session.simulator.getImplement('sprayer');
 

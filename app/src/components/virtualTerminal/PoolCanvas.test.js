@@ -1,15 +1,22 @@
+import { createImplementName } from '@drawbar/dev/simulator/implements/createImplementName';
+import { createMessage, toUint16 } from '@drawbar/dev/simulator/isobus/messageBytes';
 import {
   encodeChangeNumericValue,
   encodeHideShow,
 } from '@drawbar/dev/simulator/isobus/virtualTerminalMessages';
-import { buildPool, defineNumber, defineText } from '@drawbar/testing/poolImplements';
+import {
+  buildPool,
+  createPoolConfig,
+  defineNumber,
+  defineText,
+} from '@drawbar/testing/poolImplements';
 import { renderTerminal } from '@drawbar/testing/renderTerminal';
-import { act, screen } from '@testing-library/react-native';
-import { Image, StyleSheet } from 'react-native';
-import Svg from 'react-native-svg';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image, PixelRatio, StyleSheet } from 'react-native';
+import Svg, { Text } from 'react-native-svg';
 import { FunctionCode } from '../../isobus/virtualTerminal/functionCode';
 import { ObjectType } from '../../isobus/virtualTerminal/objects/objectType';
-import { MAX_MOUNTED_OBJECT_COUNT } from './drawing/budgets';
+import { MAX_MOUNTED_OBJECT_COUNT, MAX_SURFACE_AREA_PX } from './drawing/budgets';
 import { FLASH_PHASE_MS } from './drawing/useFlashing';
 import { RENDERERS } from './objects/renderers';
 
@@ -79,6 +86,41 @@ test('a pointer follows its new value', async () => {
   expect(screen.getByLabelText('On')).toBeOnTheScreen();
 });
 
+test('an external pointer shows the offered object until its owner is lost', async () => {
+  const [hostName, ownerName] = [0, 1].map((index) =>
+    createImplementName(createPoolConfig(null, index)),
+  );
+  const defineName = (name) => ({
+    options: 1,
+    nameHigh: parseInt(name.slice(0, 8), 16),
+    nameLow: parseInt(name.slice(8), 16),
+  });
+  const hostObjects = [
+    {
+      id: 20,
+      type: ObjectType.EXTERNAL_OBJECT_POINTER,
+      defaultObjectId: 21,
+      externalReferenceNameId: 22,
+      externalObjectId: 30,
+    },
+    defineText(21, 'No partner'),
+    { id: 22, type: ObjectType.EXTERNAL_REFERENCE_NAME, ...defineName(ownerName) },
+  ];
+  const ownerObjects = [
+    defineText(30, 'Front tank'),
+    { id: 31, type: ObjectType.EXTERNAL_OBJECT_DEFINITION, ...defineName(hostName), itemIds: [30] },
+  ];
+  const { ecus, advance } = await renderTerminal([
+    buildPool({ children: [{ id: 20 }], objects: hostObjects }),
+    buildPool({ label: 'Tank', objects: ownerObjects }),
+  ]);
+  fireEvent.press(screen.getByRole('tab', { name: /Baler/ }));
+  expect(screen.getByLabelText('Front tank')).toBeOnTheScreen();
+  ecus[1].dispose();
+  await advance(4000);
+  expect(screen.getByLabelText('No partner')).toBeOnTheScreen();
+});
+
 test('a graphics context that draws its own container is drawn once', async () => {
   const size = { viewportWidth: 99, viewportHeight: 99, canvasWidth: 99, canvasHeight: 99 };
   const context = { id: 21, type: ObjectType.GRAPHICS_CONTEXT, ...size };
@@ -108,6 +150,21 @@ test('the Svg of a huge ellipse is no larger than the mask', async () => {
   const mask = screen.getByTestId('mask-1');
   const { width } = StyleSheet.flatten(mask.findByType(Svg).parent.props.style);
   expect(width).toBeCloseTo(StyleSheet.flatten(mask.props.style).width, 0);
+});
+
+test('Svg views stop at the surface budget', async () => {
+  const ellipse = { id: 21, type: ObjectType.OUTPUT_ELLIPSE, width: 480, height: 480 };
+  await renderObjects(defineContainer(20, Array(200).fill(21)), ellipse);
+  const mask = screen.getByTestId('mask-1');
+  const maskAreaPx = (StyleSheet.flatten(mask.props.style).width * PixelRatio.get()) ** 2;
+  expect(mask.findAllByType(Svg)).toHaveLength(Math.floor(MAX_SURFACE_AREA_PX / maskAreaPx));
+});
+
+test('Select Colour Map recolours the mask', async () => {
+  const colourMap = { id: 21, type: ObjectType.COLOUR_MAP, colourIndexes: Uint8Array.of(1, 0) };
+  const { sendCommands } = await renderObjects(defineText(20, 'Night'), colourMap);
+  await sendCommands(createMessage(FunctionCode.SELECT_COLOUR_MAP, toUint16(21)));
+  expect(screen.getByLabelText('Night').findByType(Text).props.fill).toBe('#ffffff');
 });
 
 test('a picture is decoded after the first render', async () => {

@@ -13,7 +13,7 @@ import { useWorkingSetLabel } from './useWorkingSetLabel';
 
 export const ENTRY_HEIGHT = 64;
 const DESIGNATOR_SIZE = 44;
-const COMPACT_DESIGNATOR_SIZE = 38;
+const COMPACT_DESIGNATOR_SIZE = 36;
 const MAX_FONT_SCALE = 1.2;
 
 const STATUS_APPEARANCES = {

@@ -22,7 +22,12 @@ export function TerminalFrame({ minBarWidth, barHeight, renderBar, renderStage }
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  panes: { ...StyleSheet.absoluteFill, alignItems: 'center', gap: PANE_GAP },
+  panes: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: PANE_GAP,
+  },
   stage: { gap: PANE_GAP },
   row: { flexDirection: 'row' },
 });

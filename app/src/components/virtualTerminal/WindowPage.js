@@ -20,6 +20,7 @@ import { KEY_GAP } from './terminalLayout';
 import { useWorkingSetLabel } from './useWorkingSetLabel';
 
 const CARD_PADDING = spacing.sm;
+const CARD_BORDER_WIDTH = 1;
 const CARD_GAP = spacing.sm;
 const ICON_SIZE = 24;
 const KEY_SIZE = 60;
@@ -75,7 +76,7 @@ function WindowMaskContent({ name, object, scale }) {
   );
 }
 
-function WindowCard({ name, objectId, scale }) {
+function WindowCard({ name, objectId, scale, minWidth }) {
   const { t } = useTranslation('virtualTerminal');
   const styles = useStyles();
   const { virtualTerminal } = useServices();
@@ -93,9 +94,11 @@ function WindowCard({ name, objectId, scale }) {
   }, [virtualTerminal, name, objectId]);
 
   if (!object) return null;
-  const Content = object.type === ObjectType.KEY_GROUP ? KeyGroupContent : WindowMaskContent;
+  const isKeyGroup = object.type === ObjectType.KEY_GROUP;
+  const Content = isKeyGroup ? KeyGroupContent : WindowMaskContent;
+  const needsBackground = !isKeyGroup || (object.options & WindowOption.TRANSPARENT) !== 0;
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { minWidth }]}>
       <View style={styles.heading}>
         <FittedObject
           name={name}
@@ -108,7 +111,7 @@ function WindowCard({ name, objectId, scale }) {
         </AppText>
       </View>
       {object.options & WindowOption.AVAILABLE ? (
-        <View style={[styles.content, { backgroundColor }]}>
+        <View style={[styles.content, needsBackground && { backgroundColor }]}>
           <Content name={name} object={object} scale={scale} />
         </View>
       ) : (
@@ -123,24 +126,30 @@ function WindowCard({ name, objectId, scale }) {
 /** Shows `windows` (`{name, objectId}`: window masks and key groups) of all working sets together. */
 export function WindowPage({ windows, width }) {
   const styles = useStyles();
-  const scale = Math.floor(width - 4 * (CARD_PADDING + 1) - CARD_GAP - 1) / DATA_MASK_SIZE_PX;
+  const cardWidth = Math.floor((width - CARD_GAP) / 2) - 1;
+  const scale = (2 * (cardWidth - 2 * (CARD_PADDING + CARD_BORDER_WIDTH))) / DATA_MASK_SIZE_PX;
   return (
     <ScrollView testID="window-page" contentContainerStyle={styles.page}>
       {windows.map(({ name, objectId }) => (
-        <WindowCard key={`${name}:${objectId}`} name={name} objectId={objectId} scale={scale} />
+        <WindowCard
+          key={`${name}:${objectId}`}
+          name={name}
+          objectId={objectId}
+          scale={scale}
+          minWidth={cardWidth}
+        />
       ))}
     </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  page: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: CARD_GAP },
+  page: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
   card: {
-    minWidth: '45%',
     gap: spacing.xs,
     padding: CARD_PADDING,
     borderRadius: radius.md,
-    borderWidth: 1,
+    borderWidth: CARD_BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },

@@ -42,7 +42,7 @@ export function computeTerminalLayout({ width, height, minBarWidth, barHeight })
     ? { width: maskSize, height: stageLength }
     : { width: stageLength, height: maskSize };
   const bar = isBarOnTop
-    ? { width, height: barHeight }
-    : { width: width - stage.width - PANE_GAP, height };
+    ? { width: stage.width, height: barHeight }
+    : { width: width - stage.width - PANE_GAP, height: stage.height };
   return { ...best, stage, bar };
 }

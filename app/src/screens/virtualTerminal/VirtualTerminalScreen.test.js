@@ -87,6 +87,12 @@ describe('keys', () => {
     expect(await receiveCodes()).toEqual([PRESSED, ABORTED]);
   });
 
+  test('a second finger aborts the press', async () => {
+    const { receiveCodes } = await holdFirstKey();
+    fireEvent(getButton('Key 1'), 'responderStart', { nativeEvent: { touches: [{}, {}] } });
+    expect(await receiveCodes()).toEqual([PRESSED, ABORTED]);
+  });
+
   test('closing the screen ends a held press', async () => {
     const { unmount, services, ecus } = await holdFirstKey();
     unmount();
@@ -151,6 +157,13 @@ describe('inputs', () => {
     tapControl('Edit number');
     pressButtons('9');
     expect(screen.getByText('Must be from 0.0 to 8.0')).toBeOnTheScreen();
+    expect(getButton('OK')).toBeDisabled();
+  });
+
+  test('a cleared number cannot be confirmed', async () => {
+    await renderInput(PRESSURE);
+    tapControl('Edit number');
+    pressButtons('Clear');
     expect(getButton('OK')).toBeDisabled();
   });
 

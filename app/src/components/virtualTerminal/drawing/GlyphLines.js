@@ -29,7 +29,7 @@ export function GlyphLines({ lines, font, colour }) {
   return lines.map((line, lineIndex) => (
     <Fragment key={lineIndex}>
       <Text
-        transform={`translate(${line.x} ${line.y}) scale(${cellWidth / advance} 1)`}
+        transform={[cellWidth / advance, 0, 0, 1, line.x, line.y]}
         x={line.characters.map((_, index) => (index * advance).toFixed(2)).join(' ')}
         y={[cellHeight * BASELINE_PER_CELL_HEIGHT]}
         fill={colour}

@@ -3,7 +3,7 @@ import { useId, useLayoutEffect } from 'react';
 /** Objects that one canvas mounts. A few containers that repeat each other can ask for millions. */
 export const MAX_MOUNTED_OBJECT_COUNT = 3000;
 /** Device pixels of one canvas's Svg views. On Android each is a bitmap of 4 bytes a pixel. */
-const MAX_SURFACE_AREA_PX = 32 * 1024 ** 2;
+export const MAX_SURFACE_AREA_PX = 32 * 1024 ** 2;
 
 function createBudget(limit) {
   const costsByOwner = new Map();

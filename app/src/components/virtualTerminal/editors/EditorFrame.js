@@ -16,7 +16,7 @@ import { useBackButton } from '../../navigation/useBackButton';
 import { usePool } from '../drawing/poolHooks';
 import { FittedObject } from '../FittedObject';
 
-export const EDITOR_PADDING = spacing.md;
+const EDITOR_PADDING = spacing.md;
 export const EDITOR_MAX_WIDTH = 560;
 /** What the padding, the border and the top row take from an editor's height. */
 export const EDITOR_CHROME_HEIGHT = 3 * EDITOR_PADDING + TOUCH_TARGET_SIZE + 2;
@@ -26,7 +26,15 @@ const LABEL_GRAPHIC_SIZE = 40;
  * Covers the mask and its keys with an editor. The title and both buttons are in the top row, so
  * they stay above the keyboard of a phone in landscape.
  */
-export function EditorFrame({ name, object, titleKey, onConfirm, canConfirm = true, children }) {
+export function EditorFrame({
+  name,
+  object,
+  titleKey,
+  onConfirm,
+  canConfirm = true,
+  usesKeyboard,
+  children,
+}) {
   const { t } = useTranslation('virtualTerminal');
   const { virtualTerminal } = useServices();
   const styles = useStyles();
@@ -40,7 +48,7 @@ export function EditorFrame({ name, object, titleKey, onConfirm, canConfirm = tr
   });
 
   return (
-    <View style={styles.backdrop}>
+    <View style={[styles.backdrop, !usesKeyboard && styles.centred]}>
       <View role="dialog" aria-label={title} style={styles.card}>
         <View style={styles.header}>
           <FittedObject
@@ -77,9 +85,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
-    borderRadius: radius.sm,
+    borderRadius: spacing.xs,
     backgroundColor: colors.backdrop,
   },
+  centred: { justifyContent: 'center' },
   card: {
     width: '100%',
     maxWidth: EDITOR_MAX_WIDTH,

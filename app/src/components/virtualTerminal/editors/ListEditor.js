@@ -59,6 +59,7 @@ function ListChoice({ name, choice, isSelected, maxWidth, backgroundColor }) {
 
 /** Lists the items of an Input List as their maker drew them, on the colour of the mask. */
 export function ListEditor({ name, object, layout }) {
+  const styles = useStyles();
   const pool = usePool(name);
   const choices = usePoolQuery(pool, listChoices, object.id);
   const selectedIndex = (usePoolObject(pool, object.variableId) ?? object).value;
@@ -81,6 +82,7 @@ export function ListEditor({ name, object, layout }) {
         initialScrollIndex={Math.max(0, selectedPosition + 1 - visibleCount)}
         windowSize={3}
         persistentScrollbar
+        style={styles.list}
         renderItem={({ item }) => (
           <ListChoice
             name={name}
@@ -96,6 +98,7 @@ export function ListEditor({ name, object, layout }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  list: { flexGrow: 0 },
   choice: {
     height: ITEM_HEIGHT,
     marginBottom: ITEM_PITCH - ITEM_HEIGHT,

@@ -36,16 +36,15 @@ export function NumberEditor({ name, object, layout }) {
   const [steppedValue, setSteppedValue] = useState(
     () => (pool.getObject(object.variableId) ?? object).value,
   );
-  const [typedText, setTypedText] = useState('');
+  const [typedText, setTypedText] = useState(null);
 
   const formatRawValue = (rawValue) => formatEditableNumber(object, rawValue, decimalSeparator);
   const [lowestValue, highestValue] = getRawLimits(object);
-  const enteredValue = typedText
-    ? parseDecimal(typedText)
-    : convertToDisplayedValue(object, steppedValue);
+  const enteredValue =
+    typedText === null ? convertToDisplayedValue(object, steppedValue) : parseDecimal(typedText);
   const rawValue = enteredValue === null ? null : validateNumberInput(object, enteredValue);
   const isRefused = enteredValue !== null && rawValue === null;
-  const text = typedText || formatRawValue(steppedValue);
+  const text = typedText ?? formatRawValue(steppedValue);
   const keypadHeight = Math.min(MAX_KEYPAD_HEIGHT, layout.stage.height - EDITOR_CHROME_HEIGHT);
   const limits = { min: formatRawValue(lowestValue), max: formatRawValue(highestValue) };
 
@@ -53,7 +52,7 @@ export function NumberEditor({ name, object, layout }) {
   function stepValue(direction) {
     const nextValue = stepRawValue(object, rawValue ?? steppedValue, direction);
     setSteppedValue(nextValue);
-    setTypedText('');
+    setTypedText(null);
     if (object.options2 & REAL_TIME_OPTION) virtualTerminal.previewNumericValue(nextValue);
   }
 
@@ -101,7 +100,7 @@ export function NumberEditor({ name, object, layout }) {
           </View>
         </View>
         <NumericKeypad
-          text={typedText}
+          text={typedText ?? ''}
           onChangeText={setTypedText}
           allowsDecimals={getDecimalCount(object) > 0}
           allowsNegative={convertToDisplayedValue(object, lowestValue) < 0}

@@ -44,7 +44,13 @@ export function TextEditor({ name, object }) {
     listsCharacters && t('editor.allowedCharacters', { characters }),
   ];
   return (
-    <EditorFrame name={name} object={object} titleKey="editor.textTitle" onConfirm={submit}>
+    <EditorFrame
+      name={name}
+      object={object}
+      titleKey="editor.textTitle"
+      usesKeyboard
+      onConfirm={submit}
+    >
       <FormTextField
         control={control}
         name="text"
