@@ -53,9 +53,8 @@ export function createBusFixture() {
 
 /** Adds a TC client that sends literal bytes, and Client Task every 2 s once it has connected. */
 function addClient({ clock, memoryBus }, { name = CLIENT_NAME, address = 128 } = {}) {
-  const controlFunction = memoryBus
-    .addNetwork()
-    .addControlFunction({ name, preferredAddress: address });
+  const network = memoryBus.addNetwork();
+  const controlFunction = network.addControlFunction({ name, preferredAddress: address });
   clock.advance(CLAIM_DURATION_MS);
   let clientTaskTimer = null;
 
@@ -84,6 +83,7 @@ function addClient({ clock, memoryBus }, { name = CLIENT_NAME, address = 128 } =
   }
 
   return {
+    network,
     sendHex,
     beginHandshake,
     transferDescriptor,
@@ -104,6 +104,7 @@ export async function createTaskControllerFixture({ keyValueStore } = {}) {
   const virtualTerminal = {
     store: createStore(() => ({ workingSets: [] })),
     dismissWorkingSet: () => virtualTerminal.store.setState({ workingSets: [] }),
+    setLabelLookup: () => undefined,
   };
   const registry = createImplementRegistryService({ ...fixture, recordStore, virtualTerminal });
   await registry.load();

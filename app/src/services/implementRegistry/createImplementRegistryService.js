@@ -41,6 +41,7 @@ export function createImplementRegistryService(dependencies) {
     },
   });
   bus.attachLanguageCommand(server.controlFunction);
+  virtualTerminal.setLabelLookup((name) => implementsById.get(name)?.label);
 
   /** A working set's second TC client is an implement of its own, so that nothing is mixed. */
   function indexClients() {

@@ -29,6 +29,7 @@ export function createVirtualTerminalService({
   appState,
   notices,
 }) {
+  let findImplementLabel = () => null;
   const { controlFunction, getState, dispose, ...terminal } = createVirtualTerminalServer({
     clock,
     sound,
@@ -38,9 +39,10 @@ export function createVirtualTerminalService({
       maxVersionCount: MAX_STORED_VERSION_COUNT,
     }),
     onChange: (state) => store.setState(shareUnchangedParts(store.getState(), state), true),
-    onWorkingSetLost({ label, reason }) {
+    onWorkingSetLost({ name, label: designatorText, reason }) {
       // "Gateway lost" already covers every implement at once.
       if (reason === 'linkLost') return;
+      const label = findImplementLabel(name) || designatorText;
       const code = label ? 'virtualTerminal.implementLost' : 'virtualTerminal.unnamedImplementLost';
       notices.showNotice({ code, details: { label }, tone: 'warning' });
     },
@@ -57,6 +59,11 @@ export function createVirtualTerminalService({
   return {
     ...terminal,
     store,
+
+    /** Registers `lookUpLabel(name)`, which returns what the operator calls an implement. */
+    setLabelLookup(lookUpLabel) {
+      findImplementLabel = lookUpLabel;
+    },
 
     /** Tells the terminal whether a screen shows it. */
     setVisible(isVisible) {

@@ -177,3 +177,19 @@ test.each([
     isResolved ? { name: owner.name, objectId: Id.BUTTON } : null,
   );
 });
+
+test("a working set member commands its master's pool", async () => {
+  const master = await fixture.addReadyClient();
+  const member = fixture.addClient();
+  fixture.memoryBus.sendHex(Pgn.WORKING_SET_MASTER, 128, GLOBAL_ADDRESS, '02ffffffffffffff');
+  fixture.memoryBus.sendHex(Pgn.WORKING_SET_MEMBER, 128, GLOBAL_ADDRESS, '02000000000000a0');
+  expect(member.send('a7 0100 0c')).toBe('a7 01 00 0c 00');
+  expect(master.getObject(Id.DATA_MASK).backgroundColour).toBe(12);
+});
+
+test("the notice of a lost implement prefers the operator's label to the designator", async () => {
+  const client = await fixture.addReadyClient();
+  fixture.terminal.setLabelLookup((name) => name === client.name && 'Front tank');
+  client.connect();
+  expect(fixture.notices.store.getState().notices[0].details).toEqual({ label: 'Front tank' });
+});
