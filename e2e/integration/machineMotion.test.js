@@ -126,6 +126,34 @@ describe('with faults in the positions', () => {
     expect(await isPainted(rig, 0, 30)).toBe(true);
   });
 
+  test('after a turn without fixes a trailer stays off until it has straightened out', async () => {
+    const rig = await driveNorth();
+    const { gnss, tractor } = rig.simulator;
+    gnss.setEnabled(false);
+    tractor.setSteering(15);
+    await rig.advance(3500);
+    tractor.setSteering(0);
+
+    gnss.setEnabled(true);
+    await rig.advance(2000);
+    const earlierState = [rig.readCommands(), rig.getControlState().offReason];
+    await rig.advance(2500);
+
+    expect(earlierState).toEqual(['00000000', 'trailerAligning']);
+    expect(rig.readCommands()).toBe('11111111');
+  });
+
+  test('after a straight run without fixes the sections restart at once', async () => {
+    const rig = await driveNorth();
+    rig.simulator.gnss.setEnabled(false);
+    await rig.advance(3500);
+
+    rig.simulator.gnss.setEnabled(true);
+    await rig.advance(300);
+
+    expect(rig.readCommands()).toBe('11111111');
+  });
+
   test('sections go off when the fix is 1.5 s old', async () => {
     const rig = await driveNorth();
 

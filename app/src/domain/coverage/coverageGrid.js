@@ -16,7 +16,6 @@ export const CELLS_PER_TILE = CELLS_PER_TILE_SIDE * CELLS_PER_TILE_SIDE;
 /** One 32-bit word holds one pixel row of one cell, westernmost pixel in the lowest bit. */
 export const WORDS_PER_ROW = CELLS_PER_TILE_SIDE;
 export const WORDS_PER_MASK = WORDS_PER_ROW * TILE_SIZE_PX;
-export const SQUARE_METERS_PER_HECTARE = 10000;
 
 const TILE_COLUMN_COUNT = 2 ** 20;
 const GEOHASH_ALPHABET = '0123456789bcdefghjkmnpqrstuvwxyz';

@@ -8,6 +8,9 @@ import { createLocalProjection, offsetPosition } from '../geometry/localProjecti
 
 /** A drawbar meets the tractor's rear wheels at about this angle. */
 const MAX_ARTICULATION_DEG = 80;
+/** A trailer's angle after a turn that was not seen is taken to be wrong by at most this. */
+const MAX_UNCERTAINTY_DEG = 45;
+const TRUSTED_UNCERTAINTY_DEG = 2;
 
 function computeMountedPose(pose, { x, y }) {
   const yawRateRadPerS = toRadians(pose.yawRateDegPerS);
@@ -21,9 +24,7 @@ function computeMountedPose(pose, { x, y }) {
 }
 
 /** The axle cannot slide sideways, so it moves along the line from itself to the new hitch. */
-function computeArticulationDeg(previousPose, mountedPose, hitchToAxleM) {
-  const { eastM, northM } = createLocalProjection(previousPose.hitch).toLocal(mountedPose.hitch);
-  if (Math.hypot(eastM, northM) > hitchToAxleM) return 0;
+function computeArticulationDeg(previousPose, mountedPose, { eastM, northM }, hitchToAxleM) {
   const previousHeadingRad = toRadians(previousPose.headingDeg);
   const headingDeg = computeHeadingDeg(
     eastM + hitchToAxleM * Math.sin(previousHeadingRad),
@@ -47,25 +48,45 @@ function computeTrailedPose(mountedPose, articulationDeg, hitchToAxleM) {
 }
 
 /**
- * Follows one implement. `updatePose(tractorPose, implement)` returns its hitch position, its
- * heading, the hitch's velocity along the implement's own axes and its clockwise yaw rate. A
- * trailed implement is assumed to be in line at first and after a jump of the position.
+ * Follows one implement. `updatePose(tractorPose, implement, isPoseCurrent)` returns its hitch
+ * position, its heading, the hitch's velocity along the implement's own axes and its clockwise yaw
+ * rate. A trailed implement is assumed to be in line at first and after a jump of the position.
  */
 export function createImplementKinematics() {
   let previousPose = null;
+  let wasPoseCurrent = true;
+  let uncertaintyDeg = 0;
+
+  function followTrailer(mountedPose, hitchToAxleM) {
+    if (previousPose === null) return 0;
+    const step = createLocalProjection(previousPose.hitch).toLocal(mountedPose.hitch);
+    const stepM = Math.hypot(step.eastM, step.northM);
+    if (stepM > hitchToAxleM) {
+      const turnDeg = computeAngleDifferenceDeg(previousPose.headingDeg, mountedPose.headingDeg);
+      if (!wasPoseCurrent)
+        uncertaintyDeg = Math.min(MAX_UNCERTAINTY_DEG, uncertaintyDeg + Math.abs(turnDeg));
+      return 0;
+    }
+    // Driving forwards, the real and the assumed trailer converge over the trailer's length.
+    if (mountedPose.forwardMps > 0) uncertaintyDeg *= Math.exp(-stepM / hitchToAxleM);
+    return computeArticulationDeg(previousPose, mountedPose, step, hitchToAxleM);
+  }
 
   return {
-    updatePose(tractorPose, { mounting, hitchToAntenna, hitchToAxleM }) {
+    updatePose(tractorPose, { mounting, hitchToAntenna, hitchToAxleM }, isPoseCurrent = true) {
       let pose = computeMountedPose(tractorPose, hitchToAntenna);
       if (mounting === 'trailed' && hitchToAxleM > 0) {
-        const articulationDeg = previousPose
-          ? computeArticulationDeg(previousPose, pose, hitchToAxleM)
-          : 0;
-        pose = computeTrailedPose(pose, articulationDeg, hitchToAxleM);
+        pose = computeTrailedPose(pose, followTrailer(pose, hitchToAxleM), hitchToAxleM);
+      } else {
+        uncertaintyDeg = 0;
       }
       previousPose = pose;
+      wasPoseCurrent = isPoseCurrent;
       return pose;
     },
+
+    /** False while a trailer has not yet straightened out after a turn made without positions. */
+    isHeadingTrusted: () => uncertaintyDeg <= TRUSTED_UNCERTAINTY_DEG,
   };
 }
 

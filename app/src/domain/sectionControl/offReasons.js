@@ -15,6 +15,7 @@ export const OffReason = {
   DGPS_UNCONFIRMED: 'dgpsUnconfirmed',
   REVERSING: 'reversing',
   TOO_SLOW: 'tooSlow',
+  TRAILER_ALIGNING: 'trailerAligning',
   COVERED: 'covered',
   OUTSIDE_FIELD: 'outsideField',
   FORCED_OFF: 'forcedOff',

@@ -155,7 +155,7 @@ export function createControlStep(dependencies, controllerSet, nominalPeriodMs) 
 
   return function runStep(switches) {
     const step = beginStep(switches);
-    step.allControllers.forEach((controller) => controller.updatePose(step.pose, step.nowMs));
+    step.allControllers.forEach((controller) => controller.updatePose(step));
     const sweptAreaM2 = recordCoverage(step);
     step.displayedOffReason = commandSections(step);
     step.allControllers.forEach((controller) => controlRates(step, controller, sweptAreaM2));

@@ -7,6 +7,7 @@ import {
   createRowController,
 } from '../../domain/sectionControl/createRowController';
 import { createValveModel } from '../../domain/sectionControl/createValveModel';
+import { OffReason } from '../../domain/sectionControl/offReasons';
 import { createProductController } from './createProductController';
 
 /** The state of an implement that outlives an edit of its geometry or a reconnection. */
@@ -51,6 +52,10 @@ export function createImplementController({ implement, state, session, implement
   }
 
   function computeAutoStates({ halfPeriodS, boundary }) {
+    if (!state.kinematics.isHeadingTrusted()) {
+      computeUniformStates(false);
+      return OffReason.TRAILER_ALIGNING;
+    }
     const reasons = rows.map(({ controller, recorder, layer }) => {
       const ground = { layer, boundary, paintLeadM: recorder.getPaintLeadM() };
       return controller.computeStates({ frame, halfPeriodS, ground, overrides, commandedStates });
@@ -94,8 +99,8 @@ export function createImplementController({ implement, state, session, implement
     getAppliedStates: () => appliedStates,
 
     /** Moves the implement with the tractor's `pose`, which may be null, and reads its valves. */
-    updatePose(pose, nowMs) {
-      implementPose = pose && state.kinematics.updatePose(pose, implement);
+    updatePose({ pose, isLocated, nowMs }) {
+      implementPose = pose && state.kinematics.updatePose(pose, implement, isLocated);
       frame = implementPose && createPixelFrame(implementPose);
       const estimatedStates = state.valveModel.updateStates(commandedStates, nowMs, implement);
       appliedStates = implementRegistry.getActualSectionStates(implement.id) ?? estimatedStates;

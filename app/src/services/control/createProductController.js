@@ -1,4 +1,4 @@
-import { SQUARE_METERS_PER_HECTARE } from '../../domain/coverage/coverageGrid';
+import { SQUARE_METRES_PER_HECTARE } from '../../domain/geometry/geodesicArea';
 import { createDeviationMonitor } from '../../domain/rateControl/createDeviationMonitor';
 import {
   computeApplicationCentre,
@@ -60,7 +60,7 @@ export function createProductController({ implement, product, implementRegistry 
     },
 
     addTreatedArea({ totals }, areaM2) {
-      const amount = (getAppliedRate() * areaM2) / SQUARE_METERS_PER_HECTARE;
+      const amount = (getAppliedRate() * areaM2) / SQUARE_METRES_PER_HECTARE;
       totals.set(productId, (totals.get(productId) ?? 0) + amount);
     },
   };
