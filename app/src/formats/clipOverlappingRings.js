@@ -3,6 +3,7 @@ import polygonClipping from 'polygon-clipping';
 import { hasSelfIntersection } from '../domain/geometry/findSelfIntersection';
 import { isInRing } from '../domain/geometry/polygons';
 import { computeRingBounds, computeSignedRingArea } from '../domain/geometry/rings';
+import { FileFormatError } from './createIssueLog';
 
 const overlapsBounds = (first, second) =>
   first[0] < second[2] && first[2] > second[0] && first[1] < second[3] && first[3] > second[1];
@@ -30,6 +31,20 @@ async function hasPartialOverlap(sortedRings, slicer) {
   return false;
 }
 
+/** The library gives up on some nearly coincident edges. */
+function applyRing(polygons, ring, isHole) {
+  try {
+    return isHole
+      ? polygonClipping.difference(polygons, [ring])
+      : polygonClipping.union(polygons, [ring]);
+  } catch (error) {
+    throw new FileFormatError(
+      'import.overlappingRings',
+      `Rings cannot be clipped: ${error.message}`,
+    );
+  }
+}
+
 /**
  * Terminals record holes that reach beyond the boundary, and parts that overlap. Resolves to the
  * polygons that `[{ring, isHole}]` enclose after clipping, or to null when there is nothing to clip
@@ -51,9 +66,7 @@ export async function clipOverlappingRings(declaredRings, slicer) {
   const largestExterior = sortedRings.find(({ isHole }) => !isHole);
   let polygons = largestExterior ? [[largestExterior.ring]] : [];
   for (const { ring, isHole } of sortedRings.filter((entry) => entry !== largestExterior)) {
-    polygons = isHole
-      ? polygonClipping.difference(polygons, [ring])
-      : polygonClipping.union(polygons, [ring]);
+    polygons = applyRing(polygons, ring, isHole);
     await slicer.yieldIfDue();
   }
   return polygons;

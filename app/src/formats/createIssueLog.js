@@ -14,13 +14,13 @@ export function createIssueLog() {
       addError,
       addWarning: (code, details = {}) => issues.push({ severity: 'warning', path, code, details }),
 
-      /** Resolves to the result of `read`, or to null after logging a fault of the file. */
-      async attempt(read) {
+      /** Resolves to the result of `read`, or to null after logging a fault of the file with `details`. */
+      async attempt(read, details = {}) {
         try {
           return await read();
         } catch (error) {
           if (!(error instanceof FileFormatError)) throw error;
-          addError(error.code, error.details);
+          addError(error.code, { ...details, ...error.details });
           return null;
         }
       },

@@ -41,7 +41,9 @@ function readRecordedWork(task) {
 }
 
 async function readField(partfield, context) {
-  const boundary = await readBoundary(partfield, context);
+  const boundary = await context.reporter.attempt(() => readBoundary(partfield, context), {
+    name: context.name,
+  });
   return {
     name: context.name,
     boundary,

@@ -19,6 +19,7 @@ const NAME_COLUMN_PATTERNS = [
   /^(field|schlag|parcelle)$/i,
 ];
 const UNIT_COLUMN_PATTERN = /unit|einheit|uom/i;
+const NAME_SAMPLE_SIZE = 20;
 const ROWS_PER_YIELD_CHECK = 1024;
 
 function findColumn(columns, patterns) {
@@ -46,9 +47,13 @@ export const suggestRateColumn = (layer) =>
 
 /** Returns the name of the column that most likely holds field names, or null. */
 export function suggestNameColumn(layer) {
-  const [{ row }] = layer.features;
-  const textColumns = layer.columns.filter((column) => !column.values && column.readText(row));
-  return findColumn(textColumns, NAME_COLUMN_PATTERNS)?.name ?? null;
+  const features = layer.features.slice(0, NAME_SAMPLE_SIZE);
+  // A column such as `crop_name` repeats a few values, whereas field names mostly differ.
+  const holdsNames = (column) =>
+    !column.values &&
+    new Set(features.map(({ row }) => column.readText(row)).filter(Boolean)).size >=
+      features.length / 2;
+  return findColumn(layer.columns.filter(holdsNames), NAME_COLUMN_PATTERNS)?.name ?? null;
 }
 
 /** Returns the unit that a unit column of the layer states, or null; a unit is never guessed. */

@@ -10,6 +10,7 @@ import {
   createLayerRateMap,
   findRateColumn,
   findStatedUnit,
+  suggestNameColumn,
   suggestRateColumn,
 } from './interpretLayer';
 
@@ -194,6 +195,16 @@ describe('attributes', () => {
       ...(cpg && { 'rx.cpg': cpg }),
     });
     expect(layer.columns[0].readText(0)).toBe(expectedName);
+  });
+
+  test('that repeat one value are not suggested as field names', async () => {
+    const features = ['Nord', 'Süd', 'West'].map((schlag) => ({
+      rings: [RING],
+      crop_name: 'Wheat',
+      schlag,
+    }));
+    const { layer } = await readFeatures(features, { textColumns: ['crop_name', 'schlag'] });
+    expect(suggestNameColumn(layer)).toBe('schlag');
   });
 
   test('suggest the target rate and the stated unit', async () => {

@@ -16,12 +16,17 @@ import { usePagedItems } from './usePagedItems';
 const FIRST_PAGE_SIZE = 8;
 const CONFLICT_ACTIONS = ['merge', 'create', 'skip'];
 
+function getOutcomeKey({ choice: { action }, boundary, isOutline, tasks, guidanceLines }) {
+  if (action === 'create' && isOutline) return 'createOutline';
+  const needsField = !boundary && tasks.length + guidanceLines.length > 0;
+  return action === 'skip' && needsField ? 'needsField' : action;
+}
+
 function FieldRow({ field, hasDivider, onPress }) {
   const { t } = useTranslation('import');
   const { formatArea } = useFormatters();
   const { fields } = useServices();
   const { action, name = field.name, fieldId } = field.choice;
-  const outcomeKey = action === 'create' && field.isOutline ? 'createOutline' : action;
   const contents = [
     field.boundary
       ? formatArea(field.areaHa)
@@ -32,7 +37,7 @@ function FieldRow({ field, hasDivider, onPress }) {
     <ListRow
       {...ACTION_CHIPS[action]}
       title={name}
-      subtitle={`${contents.filter(Boolean).join(' · ')}\n${t(`fields.outcomes.${outcomeKey}`, { name: fields.getField(fieldId)?.name })}`}
+      subtitle={`${contents.filter(Boolean).join(' · ')}\n${t(`fields.outcomes.${getOutcomeKey(field)}`, { name: fields.getField(fieldId)?.name })}`}
       hasDivider={hasDivider}
       onPress={onPress}
     />

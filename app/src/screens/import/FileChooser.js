@@ -14,22 +14,26 @@ import { useLayout } from '../../theme/useLayout';
 import { ImportError } from './ImportError';
 import { IssueList } from './IssueList';
 
+const COLUMN_MAX_WIDTH = 560;
 const FORMAT_ICONS = { isoxml: 'clipboard-text-outline', shapefile: 'texture-box' };
 
 /** The first step: choose files or a folder, with the reasons why the last choice failed. */
 export function FileChooser({ fieldId }) {
   const { t } = useTranslation('import');
   const { importer, fields } = useServices();
-  const { isLandscape, isShort } = useLayout();
+  const { isShort, isTablet } = useLayout();
   const issues = useServiceState('importer', (state) => state.issues);
   const field = fields.getField(fieldId);
 
   return (
-    <ScrollContent>
+    <ScrollContent
+      maxWidth={isShort ? undefined : COLUMN_MAX_WIDTH}
+      contentStyle={isTablet && styles.centred}
+    >
       <ImportError />
       <IssueList issues={issues} />
-      <View style={[styles.cards, isLandscape && styles.row]}>
-        <Card style={[styles.hero, isLandscape && styles.column, !isShort && styles.tallHero]}>
+      <View style={[styles.cards, isShort && styles.row]}>
+        <Card style={[styles.hero, isShort ? styles.column : styles.tallHero]}>
           {!isShort && <IconChip icon="file-import-outline" size={84} />}
           <AppText variant={isShort ? 'title' : 'headline'} align="center" role="heading">
             {field ? t('chooser.titleForField', { name: field.name }) : t('chooser.title')}
@@ -51,7 +55,7 @@ export function FileChooser({ fieldId }) {
             />
           </View>
         </Card>
-        <Card isFlush style={[styles.formats, isLandscape && styles.column]}>
+        <Card isFlush style={[styles.formats, isShort && styles.column]}>
           {Object.entries(FORMAT_ICONS).map(([format, icon], index) => (
             <ListRow
               key={format}
@@ -68,6 +72,7 @@ export function FileChooser({ fieldId }) {
 }
 
 const styles = StyleSheet.create({
+  centred: { flexGrow: 1, justifyContent: 'center' },
   cards: { gap: spacing.lg },
   row: { flexDirection: 'row' },
   column: { flex: 1 },

@@ -12,8 +12,9 @@ import { computeBoundingBox, mergeBoundingBoxes } from '../../domain/geometry/po
 import { spacing } from '../../theme/theme';
 import { useRateMapAssessment } from './useRateMapAssessment';
 
+const LEGEND_INSETS = { top: 40 };
 const MAX_DRAWN_LINE_COUNT = 30;
-const MAX_DRAWN_FEATURE_COUNT = 500;
+const MAX_DRAWN_FEATURE_COUNT = 2000;
 
 /** The polygons of a layer that has no rate column yet are shown as plain outlines. */
 function listOutlines({ fields, layers }) {
@@ -28,13 +29,11 @@ function listOutlines({ fields, layers }) {
   const featureOutlines = layers
     .filter(({ role, rateMap }) => role === 'prescription' && !rateMap)
     .flatMap(({ key, features }) =>
-      features
-        .slice(0, MAX_DRAWN_FEATURE_COUNT)
-        .map(({ row, geometry }) => ({
-          id: `${key}/${row}`,
-          boundary: geometry,
-          bbox: computeBoundingBox(geometry),
-        })),
+      features.slice(0, MAX_DRAWN_FEATURE_COUNT).map(({ row, geometry }) => ({
+        id: `${key}/${row}`,
+        boundary: geometry,
+        bbox: computeBoundingBox(geometry),
+      })),
     );
   return { fieldOutlines, featureOutlines };
 }
@@ -53,7 +52,7 @@ export function PreviewMap({ draft, selectedField, shownRateMap }) {
 
   return (
     <View style={styles.container}>
-      <FieldMap fitBbox={fitBbox}>
+      <FieldMap fitBbox={fitBbox} insets={shownRateMap && LEGEND_INSETS}>
         <BoundaryLayer fields={featureOutlines} showLabels={false} />
         <BoundaryLayer
           fields={fieldOutlines}
