@@ -14,8 +14,9 @@ export const TC_ADDRESS = 247;
 export const CLIENT_NAME = 'A0088000AFE00002';
 
 /** Creates the bus service on a memory bus, behind a gateway whose link the test switches. */
-export function createBusFixture() {
+export function createBusFixture({ keyValueStore } = {}) {
   const clock = createSimulatedClock();
+  const recordStore = createMemoryRecordStore({ keyValueStore, clock });
   const memoryBus = createMemoryBus(clock);
   const gateway = {
     store: createStore(() => ({ status: 'disconnected' })),
@@ -29,7 +30,7 @@ export function createBusFixture() {
   const settings = {
     store: createStore(() => ({ language: 'en', units: 'metric', lookAheadS: 0.5 })),
   };
-  const bus = createBusService({ clock, gateway, settings });
+  const bus = createBusService({ clock, createId: () => 'id', recordStore, gateway, settings });
   bus.events.on('protocolError', (error) => memoryBus.protocolErrors.push(error));
 
   return {
@@ -37,6 +38,7 @@ export function createBusFixture() {
     memoryBus,
     gateway,
     settings,
+    recordStore,
     bus,
     connectLink() {
       gateway.store.setState({ status: 'connected' });
@@ -99,19 +101,17 @@ function addClient({ clock, memoryBus }, { name = CLIENT_NAME, address = 128 } =
 
 /** Creates the implement registry with its link up. Pass `keyValueStore` to simulate a restart. */
 export async function createTaskControllerFixture({ keyValueStore } = {}) {
-  const fixture = createBusFixture();
-  const recordStore = createMemoryRecordStore({ keyValueStore, clock: fixture.clock });
+  const fixture = createBusFixture({ keyValueStore });
   const virtualTerminal = {
     store: createStore(() => ({ workingSets: [] })),
     dismissWorkingSet: () => virtualTerminal.store.setState({ workingSets: [] }),
     setLabelLookup: () => undefined,
   };
-  const registry = createImplementRegistryService({ ...fixture, recordStore, virtualTerminal });
+  const registry = createImplementRegistryService({ ...fixture, virtualTerminal });
   await registry.load();
   fixture.connectLink();
   return {
     ...fixture,
-    recordStore,
     virtualTerminal,
     registry,
     addClient: (options) => addClient(fixture, options),

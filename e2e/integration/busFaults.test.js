@@ -1,7 +1,9 @@
+import { createServices } from '@drawbar/app/src/services/createServices';
 import {
   createSprayerConfig,
   createSpreaderConfig,
 } from '@drawbar/dev/simulator/implements/implementConfigs';
+import { createMemoryAdapters } from '@drawbar/testing/memoryAdapters';
 
 import { startSimulatedCab } from '../support/startSimulatedCab';
 
@@ -60,6 +62,69 @@ test.each([3000, 15_000])(
     expect(listImplements(services).map(({ state }) => state)).toEqual(['ready', 'ready']);
   },
 );
+
+test('a second terminal on the bus leaves the implement to the first', async () => {
+  const { clock, simulator, services, startWork } = await startCab(createSprayerConfig());
+  await startWork();
+  services.control.setMode('manual');
+  const { createWebSocket } = simulator;
+  const second = createServices(
+    createMemoryAdapters({ clock, createWebSocket, createId: () => 'second' }),
+  );
+  await clock.advanceUntilSettled(second.load());
+  await clock.advanceUntilSettled(
+    second.gateway.connect(services.gateway.store.getState().gateway),
+  );
+  await clock.advanceAsync(8000);
+
+  expect(services.control.store.getState().isMasterOn).toBe(true);
+  expect(simulator.getImplement('sprayer').getState().sectionStates).not.toContain(0);
+  expect(listImplements(second)).toEqual([]);
+});
+
+test('an exception in a message handler is queued as a crash report', async () => {
+  const { clock, adapters, services, startWork } = await startCab(createSprayerConfig());
+  await startWork();
+  services.implementRegistry.events.once('actualSectionStates', () => {
+    throw new TypeError('listener failed');
+  });
+  services.control.setMode('manual');
+  await clock.advanceAsync(2000);
+
+  const storedReports = [...adapters.keyValueStore.entries]
+    .filter(([key]) => key.includes('crashReports'))
+    .map(([, text]) => text);
+  expect(storedReports).toEqual([expect.stringContaining('listener failed')]);
+});
+
+test('an implement that restarts during a task stays off until Resume', async () => {
+  const { clock, simulator, services, startWork, waitForImplements } =
+    await startCab(createSprayerConfig());
+  const sprayer = simulator.getImplement('sprayer');
+  await startWork();
+  services.control.setMode('manual');
+  await clock.advanceAsync(1000);
+  sprayer.restart();
+  await waitForImplements();
+  expect(sprayer.getState().commandedSectionStates).not.toContain(1);
+
+  await clock.advanceUntilSettled(services.control.resume());
+  await clock.advanceAsync(1000);
+  expect(sprayer.getState().sectionStates).not.toContain(0);
+});
+
+test('disconnecting sends "off" before the socket closes', async () => {
+  const { clock, simulator, services, startWork } = await startCab(createSprayerConfig());
+  const sprayer = simulator.getImplement('sprayer');
+  await startWork();
+  services.control.setMode('manual');
+  await clock.advanceAsync(1000);
+  expect(sprayer.getState().commandedSectionStates).not.toContain(0);
+
+  services.gateway.disconnect();
+  await clock.advanceAsync(100);
+  expect(sprayer.getState().commandedSectionStates).not.toContain(1);
+});
 
 test('a shared recording, replayed by the fake gateway, brings the implement back', async () => {
   const recorded = await startCab(createSprayerConfig());

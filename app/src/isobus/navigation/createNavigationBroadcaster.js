@@ -1,5 +1,5 @@
 import { KMH_PER_MPS } from '../../domain/units/units';
-import { createTerminalName, decodeName, FunctionCode } from '../network/isoName';
+import { FunctionCode, getGenericFunctionCode } from '../network/isoName';
 import { GLOBAL_ADDRESS, Pgn } from '../network/pgn';
 import {
   encodeCourseAndSpeed,
@@ -57,8 +57,8 @@ const TRACTOR_ECU_MESSAGES = [
  */
 export function createNavigationBroadcaster({ clock, network, getFix }) {
   const silentUntilMsByPgn = new Map();
-  const receiver = network.addControlFunction({
-    name: createTerminalName(FunctionCode.NAVIGATION),
+  const receiver = network.addTerminalFunction({
+    functionCode: FunctionCode.NAVIGATION,
     preferredAddress: RECEIVER_ADDRESS,
   });
   let tractorEcu = null;
@@ -80,12 +80,12 @@ export function createNavigationBroadcaster({ clock, network, getFix }) {
   /** A second tractor ECU disturbs a real one even when it only claims an address. */
   function updateTractorEcu() {
     const isTractorEcu = ({ name, isLocal }) =>
-      !isLocal && decodeName(name).functionCode === FunctionCode.TRACTOR_ECU;
+      !isLocal && getGenericFunctionCode(name) === FunctionCode.TRACTOR_ECU;
     if (TRACTOR_ECU_MESSAGES.every(isSuppressed) || network.listDevices().some(isTractorEcu)) {
       removeTractorEcu();
     } else {
-      tractorEcu ??= network.addControlFunction({
-        name: createTerminalName(FunctionCode.TRACTOR_ECU),
+      tractorEcu ??= network.addTerminalFunction({
+        functionCode: FunctionCode.TRACTOR_ECU,
         preferredAddress: TRACTOR_ECU_ADDRESS,
       });
     }

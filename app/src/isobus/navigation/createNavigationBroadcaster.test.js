@@ -83,6 +83,13 @@ test('claims no tractor ECU address when the tractor has one', () => {
   expect(bus.listHex({ src: 245 })).toEqual([]);
 });
 
+test("does not take a sprayer's product level sensor, function 134, for a tractor ECU", () => {
+  const { bus, recordOneSecond } = createFixture();
+  bus.sendHex(Pgn.ADDRESS_CLAIM, 130, 255, '0100200400860ca0');
+  recordOneSecond();
+  expect(bus.listHex({ pgn: Pgn.GROUND_SPEED })).toHaveLength(10);
+});
+
 test('withdraws its tractor ECU when a real one joins', () => {
   const { clock, bus, recordOneSecond } = createFixture();
   clock.advance(START_UP_MS);

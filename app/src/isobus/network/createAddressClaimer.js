@@ -15,9 +15,8 @@ export function createClaimRequestFrame(dst) {
 
 /** Creates the ISO 11783-5 address claim state machine of one control function. */
 export function createAddressClaimer(options) {
-  const { clock, name, preferredAddress, deviceTable, sendFrame } = options;
+  const { clock, getName, preferredAddress, deviceTable, sendFrame } = options;
   const { onClaimed, onReleased, onCannotClaim } = options;
-  const { isSelfConfigurable } = decodeName(name);
   const deadline = createDeadline(clock, advanceState);
   /** One of idle, requesting, contending, claimed and cannotClaim. */
   let state = 'idle';
@@ -30,14 +29,15 @@ export function createAddressClaimer(options) {
       src: address,
       dst: GLOBAL_ADDRESS,
       priority: DEFAULT_PRIORITY,
-      data: convertNameToBytes(name),
+      data: convertNameToBytes(getName()),
     });
   }
 
   function selectAddress() {
+    const name = getName();
     const owner = deviceTable.getName(preferredAddress);
     if (owner === null || owner === name) return preferredAddress;
-    if (!isSelfConfigurable) return name < owner ? preferredAddress : NULL_ADDRESS;
+    if (!decodeName(name).isSelfConfigurable) return name < owner ? preferredAddress : NULL_ADDRESS;
     for (let free = FIRST_DYNAMIC_ADDRESS; free <= LAST_DYNAMIC_ADDRESS; free += 1) {
       if (deviceTable.getName(free) === null) return free;
     }
@@ -46,7 +46,7 @@ export function createAddressClaimer(options) {
 
   function claimAddress() {
     address = selectAddress();
-    deviceTable.recordClaim(name, address, { isLocal: true });
+    deviceTable.recordClaim(getName(), address, { isLocal: true });
     if (address === NULL_ADDRESS) {
       state = 'cannotClaim';
       deadline.cancel();

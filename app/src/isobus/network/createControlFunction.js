@@ -22,14 +22,14 @@ const REQUEST_BYTE_COUNT = 3;
  * transferAborted.
  */
 export function createControlFunction(options) {
-  const { clock, name, preferredAddress, deviceTable, windowSizePolicy } = options;
+  const { clock, getName, preferredAddress, deviceTable, windowSizePolicy } = options;
   const { sendFrame, reportProtocolError } = options;
   const events = new EventEmitter();
   const requestHandlers = new Map();
 
   const claimer = createAddressClaimer({
     clock,
-    name,
+    getName,
     preferredAddress,
     deviceTable,
     sendFrame,
@@ -39,6 +39,7 @@ export function createControlFunction(options) {
       events.emit('released');
     },
     onCannotClaim() {
+      const name = getName();
       const message = `No address is available for NAME ${name}`;
       reportProtocolError({ code: 'cannotClaimAddress', sourceName: name, message });
     },
@@ -122,7 +123,9 @@ export function createControlFunction(options) {
   }
 
   const controlFunction = {
-    name,
+    get name() {
+      return getName();
+    },
     events,
     getAddress: claimer.getAddress,
     sendMessage,

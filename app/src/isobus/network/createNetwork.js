@@ -3,7 +3,7 @@ import { createClaimRequestFrame } from './createAddressClaimer';
 import { createControlFunction } from './createControlFunction';
 import { createDeviceTable } from './createDeviceTable';
 import { FRAME_BYTE_COUNT, readUnsigned } from './frameData';
-import { convertBytesToName } from './isoName';
+import { convertBytesToName, createTerminalName } from './isoName';
 import { GLOBAL_ADDRESS, NULL_ADDRESS, Pgn } from './pgn';
 
 const CLAIM_RECOVERY_INTERVAL_MS = 1000;
@@ -11,8 +11,11 @@ const CLAIM_RECOVERY_INTERVAL_MS = 1000;
 /**
  * Creates the ISO 11783 network layer over a frame link. `sendFrame` must deliver asynchronously.
  * `windowSizes` lists the receive windows to use, the next one after each failed transfer.
+ * `onException` receives what a message handler throws.
  */
-export function createNetwork({ clock, sendFrame, onProtocolError, windowSizes }) {
+export function createNetwork(options) {
+  const { clock, sendFrame, onProtocolError, onException, windowSizes } = options;
+  const { getIdentityNumber = () => 0 } = options;
   const deviceTable = createDeviceTable();
   const windowSizePolicy = createWindowSizePolicy(windowSizes);
   const frameListeners = new Map();
@@ -115,12 +118,13 @@ export function createNetwork({ clock, sendFrame, onProtocolError, windowSizes }
         sourceName: deviceTable.getName(frame.src),
         message,
       });
+      onException?.(error);
     }
   }
 
-  function addControlFunction({ name, preferredAddress }) {
+  function addNode(getName, preferredAddress) {
     const dependencies = { clock, deviceTable, windowSizePolicy, sendFrame, reportProtocolError };
-    const node = createControlFunction({ ...dependencies, name, preferredAddress });
+    const node = createControlFunction({ ...dependencies, getName, preferredAddress });
     nodes = [...nodes, node];
     // A global request makes other stacks drop every device that is slow to answer it.
     if (hasClaimedAddress()) node.claimer.claimAddress();
@@ -136,7 +140,10 @@ export function createNetwork({ clock, sendFrame, onProtocolError, windowSizes }
 
   return {
     receiveFrame,
-    addControlFunction,
+    addControlFunction: ({ name, preferredAddress }) => addNode(() => name, preferredAddress),
+    /** Adds a control function of this terminal, whose identity number is known by `start`. */
+    addTerminalFunction: ({ functionCode, preferredAddress }) =>
+      addNode(() => createTerminalName(functionCode, getIdentityNumber()), preferredAddress),
     removeControlFunction,
     reportProtocolError,
     getAddress: deviceTable.getAddress,

@@ -1,6 +1,6 @@
 import { createDeadline } from './createDeadline';
 import { FRAME_BYTE_COUNT, padFrameData } from './frameData';
-import { createTerminalName, FunctionCode } from './isoName';
+import { FunctionCode } from './isoName';
 import { GLOBAL_ADDRESS, Pgn } from './pgn';
 
 const PREFERRED_ADDRESS = 246;
@@ -14,8 +14,8 @@ const SwitchState = { STOP: 0, PERMIT: 1 };
 
 /** Creates the ISOBUS shortcut button (ISB): sends this terminal's state and follows the others'. */
 export function createShortcutButton({ clock, network, onRemoteStop, onRemoteStateChange }) {
-  const controlFunction = network.addControlFunction({
-    name: createTerminalName(FunctionCode.OPERATOR_CONTROLS),
+  const controlFunction = network.addTerminalFunction({
+    functionCode: FunctionCode.OPERATOR_CONTROLS,
     preferredAddress: PREFERRED_ADDRESS,
   });
   const repeatDeadline = createDeadline(clock, sendState);

@@ -9,6 +9,10 @@ export const FunctionCode = Object.freeze({
 });
 
 export const AGRICULTURE_INDUSTRY_GROUP = 2;
+export const MAX_IDENTITY_NUMBER = 2 ** 21 - 1;
+
+const TRACTOR_DEVICE_CLASS = 1;
+const FIRST_CLASS_SPECIFIC_FUNCTION_CODE = 128;
 
 /** Field name → [index of the 32-bit word, bit offset, bit count]. */
 const NAME_FIELDS = {
@@ -55,8 +59,18 @@ export function convertNameToBytes(name) {
   return decodeHex(name).reverse();
 }
 
+/** Returns the function of a NAME as a `FunctionCode`, or null for an implement's own function. */
+export function getGenericFunctionCode(name) {
+  const { functionCode, deviceClass, industryGroup } = decodeName(name);
+  // The upper codes depend on the device class: in a sprayer, 134 is a product level sensor.
+  const isGeneric =
+    functionCode < FIRST_CLASS_SPECIFIC_FUNCTION_CODE ||
+    (industryGroup === AGRICULTURE_INDUSTRY_GROUP && deviceClass <= TRACTOR_DEVICE_CLASS);
+  return isGeneric ? functionCode : null;
+}
+
 /** Returns the NAME of one of this terminal's own control functions. */
-export function createTerminalName(functionCode) {
+export function createTerminalName(functionCode, identityNumber) {
   // Manufacturer code 0 is reserved; the AEF assigns a real one to a certified product.
-  return encodeName({ functionCode, manufacturerCode: 0, identityNumber: 11783 });
+  return encodeName({ functionCode, manufacturerCode: 0, identityNumber });
 }

@@ -1,8 +1,11 @@
 import { createDeadline } from '../network/createDeadline';
 import { NOT_AVAILABLE } from '../network/frameData';
 import { Pgn } from '../network/pgn';
+import { analyzeDevice } from './analyzeDevice';
 import { createDescriptorExchange, MAX_SECTION_COUNT } from './createDescriptorExchange';
 import { createDeviceSession } from './createDeviceSession';
+import { createSectionChannel } from './createSectionChannel';
+import { parseDeviceDescriptor } from './parseDeviceDescriptor';
 import {
   AcknowledgementError,
   Command,
@@ -141,22 +144,37 @@ export function createClientConnection(options) {
     setState(ClientState.LOST);
   }
 
+  /** An implement holds its last command, so "off" goes out before it is known to be connected. */
+  function probeSession() {
+    if (!isResumable()) return;
+    client.session.commandAllSectionsOff();
+    client.session.probe();
+  }
+
+  /**
+   * Makes a client that an earlier run of the app activated connect again. It is commanded off
+   * first, because the TC's status messages keep it from timing out.
+   */
+  function refuseClient() {
+    const storedDescriptor = descriptorStore.findDescriptor(name, null);
+    if (storedDescriptor !== null) {
+      createSectionChannel({
+        device: analyzeDevice(parseDeviceDescriptor(storedDescriptor.bytes)),
+        sendValue: (variable, value) => sendCommand(Command.VALUE, variable, value),
+      }).commandAllOff();
+    }
+    const dst = network.getAddress(name);
+    controlFunction.sendNegativeAcknowledgement({ pgn: Pgn.PROCESS_DATA, dst });
+  }
+
   /** A client that starts afresh begins the handshake right after its first Client Task. */
   function receiveClientTask() {
     if (isActive() || client.state === ClientState.CONNECTING || client.state === ClientState.ERROR)
       return;
     clientTaskCount += 1;
-    if (clientTaskCount < 2) {
-      if (isResumable()) client.session.probe();
-    } else if (isResumable()) {
-      startSession();
-    } else {
-      // It was activated by an earlier run of the app. The NACK makes it connect again.
-      controlFunction.sendNegativeAcknowledgement({
-        pgn: Pgn.PROCESS_DATA,
-        dst: network.getAddress(name),
-      });
-    }
+    if (clientTaskCount === 1) probeSession();
+    else if (isResumable()) startSession();
+    else refuseClient();
   }
 
   function receiveProcessData(message) {
@@ -177,7 +195,7 @@ export function createClientConnection(options) {
     }
   }
 
-  function receiveData(data) {
+  function dispatchData(data) {
     const code = data[0];
     timeout.restart(CLIENT_TIMEOUT_MS);
     if (code === MessageCode.CLIENT_TASK) {
@@ -200,6 +218,17 @@ export function createClientConnection(options) {
     }
   }
 
+  /** After an exception the session's state cannot be trusted, so the implement counts as lost. */
+  function receiveData(data) {
+    try {
+      dispatchData(data);
+    } catch (error) {
+      client.session?.commandAllSectionsOff();
+      setState(ClientState.LOST);
+      throw error;
+    }
+  }
+
   return Object.assign(client, {
     receiveData,
     recordActivity: () => timeout.restart(CLIENT_TIMEOUT_MS),
@@ -207,14 +236,13 @@ export function createClientConnection(options) {
     suspend() {
       timeout.cancel();
       if (isActive()) setState(ClientState.SUSPENDED);
+      // The next link may be to another tractor, where the refused implement is not attached.
+      else if (client.state === ClientState.ERROR) setState(ClientState.UNKNOWN);
     },
 
-    /** An implement holds its last command, so "off" goes out before anything is heard from it. */
     resume() {
-      timeout.restart(CLIENT_TIMEOUT_MS);
-      if (!isResumable()) return;
-      client.session.commandAllSectionsOff();
-      client.session.probe();
+      if (client.state !== ClientState.UNKNOWN) timeout.restart(CLIENT_TIMEOUT_MS);
+      probeSession();
     },
   });
 }

@@ -1,17 +1,30 @@
+import { listInheritedVariables } from './buildElementTree';
+import { createDescriptionRequests } from './createDescriptionRequests';
 import { createMeasurements, CONTROL_STATE_DDIS, listProcessData } from './createMeasurements';
 import { createRateChannel } from './createRateChannel';
 import { createSectionChannel } from './createSectionChannel';
 import { ControlState, Ddi } from './dataDictionary';
-import { describeDevice, DESCRIPTION_DDIS, SECTION_WIDTH_DDIS } from './describeDevice';
+import { describeDevice, DESCRIPTION_DDIS, isPlausibleValue } from './describeDevice';
 import { Command } from './processDataMessages';
 
 const TICK_INTERVAL_MS = 1000;
-/** Unanswered geometry is requested again at each tick, and then given up. */
-const MAX_DESCRIPTION_TICK_COUNT = 2;
+/** From this tick on, a tick without any answer ends the wait for the geometry. */
+const MIN_DESCRIPTION_TICK_COUNT = 2;
+/** Geometry that is still missing afterwards is requested once in this many ticks. */
+const DESCRIPTION_RETRY_TICK_COUNT = 5;
 const SQUARE_METRES_PER_HECTARE = 10000;
 const MILLIMETRES_PER_METRE = 1000;
 
 const getVariableKey = ({ elementNumber, ddi }) => elementNumber * 0x10000 + ddi;
+
+/** A boom that cannot be switched is left out: in automatic mode it would wait for commands. */
+function listSectionControlStates({ booms }) {
+  const variables = booms
+    .filter(({ controlMethod }) => controlMethod !== null)
+    .flatMap(({ sections }) => sections)
+    .flatMap((section) => listInheritedVariables(section, Ddi.SECTION_CONTROL_STATE));
+  return Array.from(new Set(variables)).filter(({ isProperty }) => !isProperty);
+}
 
 /**
  * Creates the process data exchange with one activated device. `onDescribed` is called once its
@@ -24,13 +37,15 @@ export function createDeviceSession(options) {
   const variablesByKey = new Map(
     allVariables.map((variable) => [getVariableKey(variable), variable]),
   );
-  const sectionControlStates = listProcessData(device.elements, [Ddi.SECTION_CONTROL_STATE]);
+  const sectionControlStates = listSectionControlStates(device);
   const rateChannels = device.products.map((product) =>
     createRateChannel({ clock, product, sendValue }),
   );
   let sectionChannel = createSectionChannel({ device, sendValue });
   let measurements = createMeasurements({ device, ...sectionChannel, sendCommand });
-  let unansweredVariables = null;
+  let descriptionRequests = null;
+  let isDescribing = false;
+  let previousUnansweredCount = 0;
   let actualSectionStates = null;
   let isProfileStale = false;
   let profile = null;
@@ -52,7 +67,7 @@ export function createDeviceSession(options) {
   }
 
   function finishDescription() {
-    unansweredVariables = null;
+    isDescribing = false;
     profile = describeDevice(device);
     // The order of the sections depends on the offsets that have just arrived.
     sectionChannel = createSectionChannel({ device, sendValue });
@@ -64,20 +79,28 @@ export function createDeviceSession(options) {
     onDescribed();
   }
 
-  function markAnswered(variable) {
-    if (unansweredVariables?.delete(variable) && unansweredVariables.size === 0)
-      finishDescription();
+  function finishDescriptionIfAnswered() {
+    if (isDescribing && descriptionRequests.countUnanswered() === 0) finishDescription();
+  }
+
+  function continueDescription() {
+    const unansweredCount = descriptionRequests.countUnanswered();
+    const isStalled = unansweredCount === previousUnansweredCount;
+    previousUnansweredCount = unansweredCount;
+    if (isStalled && tickCount >= MIN_DESCRIPTION_TICK_COUNT) finishDescription();
+    else descriptionRequests.requestMissingValues();
   }
 
   function handleTick() {
     tickCount += 1;
     sectionChannel.resendStates();
-    if (unansweredVariables !== null) {
-      if (tickCount >= MAX_DESCRIPTION_TICK_COUNT) finishDescription();
-      else unansweredVariables.forEach(measurements.requestValue);
+    if (isDescribing) {
+      continueDescription();
       return;
     }
-    measurements.pollValues();
+    // A lost change report would leave the coverage wrong until the section next switches.
+    measurements.pollValues(sectionChannel.listUnconfirmedVariables());
+    if (tickCount % DESCRIPTION_RETRY_TICK_COUNT === 0) descriptionRequests.requestMissingValues();
     if (!isProfileStale) return;
     isProfileStale = false;
     if (sectionChannel.hasOrderChanged()) {
@@ -92,12 +115,14 @@ export function createDeviceSession(options) {
     const variable = variablesByKey.get(getVariableKey(message));
     if (variable?.isProperty !== false) return;
     const { ddi, value } = message;
-    // The actual width of a section that is off is zero, which is not its geometry.
-    const isIgnored = value <= 0 && SECTION_WIDTH_DDIS.includes(ddi);
-    const hasChanged = !isIgnored && value !== variable.value;
+    const hasChanged = value !== variable.value && isPlausibleValue(ddi, value);
     if (hasChanged) variable.value = value;
-    markAnswered(variable);
-    if (!hasChanged || unansweredVariables !== null) return;
+    descriptionRequests.recordAnswer(variable);
+    if (isDescribing) {
+      finishDescriptionIfAnswered();
+      return;
+    }
+    if (!hasChanged) return;
 
     if (sectionChannel.stateVariables.has(variable)) {
       actualSectionStates = sectionChannel.readActualStates();
@@ -109,10 +134,15 @@ export function createDeviceSession(options) {
     }
   }
 
+  function receiveRefusal(message) {
+    descriptionRequests.recordRefusal(variablesByKey.get(getVariableKey(message)));
+    finishDescriptionIfAnswered();
+  }
+
   function stop() {
     if (tickTimer !== null) clock.clearInterval(tickTimer);
     tickTimer = null;
-    unansweredVariables = null;
+    isDescribing = false;
     actualSectionStates = null;
     rateChannels.forEach((channel) => channel.reset());
   }
@@ -126,9 +156,12 @@ export function createDeviceSession(options) {
       if (!variable.isProperty && !DESCRIPTION_DDIS.includes(variable.ddi)) variable.value = null;
     }
     sectionChannel.commandAllOff();
-    unansweredVariables = new Set(measurements.descriptionVariables);
-    if (unansweredVariables.size === 0) finishDescription();
-    else unansweredVariables.forEach(measurements.requestValue);
+    const { descriptionVariables: variables, requestValue } = measurements;
+    descriptionRequests = createDescriptionRequests({ variables, requestValue });
+    previousUnansweredCount = variables.length;
+    isDescribing = true;
+    descriptionRequests.requestMissingValues();
+    finishDescriptionIfAnswered();
   }
 
   function readTotal(ddi, countsPerUnit) {
@@ -141,7 +174,7 @@ export function createDeviceSession(options) {
     stop,
     receiveValue,
     enableAutomaticControl,
-    receiveRefusal: (message) => markAnswered(variablesByKey.get(getVariableKey(message))),
+    receiveRefusal,
     getProfile: () => profile,
     isInManualMode: () => sectionControlStates.some(({ value }) => value === ControlState.MANUAL),
     isRateInManualMode: () => rateChannels.some((channel) => channel.isInManualMode()),

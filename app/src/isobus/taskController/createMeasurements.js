@@ -8,7 +8,7 @@ const STATE_INTERVAL_MS = 100;
 const RATE_INTERVAL_MS = 200;
 const SLOW_INTERVAL_MS = 1000;
 
-export const TOTAL_DDIS = [Ddi.TOTAL_AREA, Ddi.TOTAL_DISTANCE, Ddi.TOTAL_TIME];
+const TOTAL_DDIS = [Ddi.TOTAL_AREA, Ddi.TOTAL_DISTANCE, Ddi.TOTAL_TIME];
 export const CONTROL_STATE_DDIS = [Ddi.SECTION_CONTROL_STATE, Ddi.PRESCRIPTION_CONTROL_STATE];
 
 /** Lists the process data variables of `elements` whose DDI is one of `ddis`. */
@@ -71,7 +71,9 @@ export function createMeasurements({ device, stateVariables, sendCommand }) {
   return {
     descriptionVariables,
     requestValue,
-    pollValues: () => polledVariables.forEach(requestValue),
+    /** Requests the variables without a trigger, and `otherVariables`. */
+    pollValues: (otherVariables) =>
+      new Set([...polledVariables, ...otherVariables]).forEach(requestValue),
     subscribe() {
       subscriptions.forEach(({ command, variable, value }) =>
         sendCommand(command, variable, value),

@@ -72,6 +72,9 @@ function readActualState({ setpoint, actual, parentStates }) {
   return Number(state === WorkState.ON && !isParentOff);
 }
 
+const listStateVariables = ({ actual, parentStates }) =>
+  actual ? [actual.variable, ...parentStates] : parentStates;
+
 /** Creates the section commands and actual states of an analyzed device. All sections start off. */
 export function createSectionChannel({ device, sendValue }) {
   const sections = device.booms.flatMap((boom) =>
@@ -91,11 +94,16 @@ export function createSectionChannel({ device, sendValue }) {
 
   return {
     /** The variables that the actual states are read from. */
-    stateVariables: new Set(
-      sections.flatMap(({ actual, parentStates }) =>
-        actual ? [actual.variable, ...parentStates] : parentStates,
-      ),
-    ),
+    stateVariables: new Set(sections.flatMap(listStateVariables)),
+
+    /** Lists the state variables of the sections that do not report what they were commanded. */
+    listUnconfirmedVariables: () =>
+      sections
+        .filter(
+          (section, index) =>
+            section.setpoint && readActualState(section) !== commandedStates[index],
+        )
+        .flatMap(listStateVariables),
 
     /** Whether offsets that arrived later put the sections in another order. */
     hasOrderChanged: () =>

@@ -1,6 +1,6 @@
 import { createDeadline } from '../network/createDeadline';
 import { NOT_AVAILABLE } from '../network/frameData';
-import { createTerminalName, FunctionCode } from '../network/isoName';
+import { FunctionCode } from '../network/isoName';
 import { GLOBAL_ADDRESS, Pgn } from '../network/pgn';
 import { ClientState, createClientConnection } from './createClientConnection';
 import { MessageCode } from './processDataMessages';
@@ -17,8 +17,8 @@ const TASK_ACTIVE_BIT = 0x01;
  */
 export function createTaskControllerServer(options) {
   const { clock, network } = options;
-  const controlFunction = network.addControlFunction({
-    name: createTerminalName(FunctionCode.TASK_CONTROLLER),
+  const controlFunction = network.addTerminalFunction({
+    functionCode: FunctionCode.TASK_CONTROLLER,
     preferredAddress: PREFERRED_ADDRESS,
   });
   const clients = new Map();

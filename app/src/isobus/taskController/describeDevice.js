@@ -1,5 +1,6 @@
 import { computeSectionOffsets } from '../../domain/implements/computeSectionOffsets';
-import { listInheritedVariables } from './buildElementTree';
+import { IMPLEMENT_LIMITS } from '../../domain/implements/implementLimits';
+import { listLineage } from './buildElementTree';
 import { Ddi, RATE_QUANTITIES } from './dataDictionary';
 
 const MILLIMETRES_PER_METRE = 1000;
@@ -11,7 +12,7 @@ const TRAILED_CONNECTOR_TYPES = [1, 2, 4, 5, 6, 7, 8];
 /** Without a connector type, only a trailed implement has its reference point this far back. */
 const MIN_DRAWBAR_LENGTH_MM = 2000;
 
-export const SECTION_WIDTH_DDIS = [Ddi.ACTUAL_WIDTH, Ddi.DEFAULT_WIDTH, Ddi.MAXIMUM_WIDTH];
+const SECTION_WIDTH_DDIS = [Ddi.ACTUAL_WIDTH, Ddi.DEFAULT_WIDTH, Ddi.MAXIMUM_WIDTH];
 /** A boom's actual width counts only the sections that are on, so it is the last choice. */
 const BOOM_WIDTH_DDIS = [Ddi.MAXIMUM_WIDTH, Ddi.DEFAULT_WIDTH, Ddi.ACTUAL_WIDTH];
 
@@ -27,15 +28,44 @@ export const DESCRIPTION_DDIS = [
   ...RATE_QUANTITIES.map(({ defaultDdi }) => defaultDdi),
 ];
 
-const readValue = (element, ddi) => element?.variables.get(ddi)?.value ?? null;
-const readWidthMm = (element, ddis) =>
-  ddis.map((ddi) => readValue(element, ddi)).find((mm) => mm > 0) ?? null;
+const scaleRange = ({ min, max }, factor) => ({ min: min * factor, max: max * factor });
+const WIDTH_RANGE_MM = scaleRange(IMPLEMENT_LIMITS.sectionWidthM, MILLIMETRES_PER_METRE);
+const DELAY_RANGE_MS = scaleRange(IMPLEMENT_LIMITS.delayS, MILLISECONDS_PER_SECOND);
+const DRAWBAR_RANGE_MM = scaleRange(IMPLEMENT_LIMITS.hitchToAxleM, MILLIMETRES_PER_METRE);
+const RANGES_BY_DDI = {
+  [Ddi.ACTUAL_WIDTH]: WIDTH_RANGE_MM,
+  [Ddi.DEFAULT_WIDTH]: WIDTH_RANGE_MM,
+  [Ddi.MAXIMUM_WIDTH]: WIDTH_RANGE_MM,
+  [Ddi.OFFSET_X]: scaleRange(IMPLEMENT_LIMITS.offsetM, MILLIMETRES_PER_METRE),
+  // The outer section of a wide boom is further out than the boom itself can be.
+  [Ddi.OFFSET_Y]: { min: -WIDTH_RANGE_MM.max, max: WIDTH_RANGE_MM.max },
+  [Ddi.SETPOINT_LATENCY]: DELAY_RANGE_MS,
+  [Ddi.SECTION_ON_TIME]: DELAY_RANGE_MS,
+  [Ddi.SECTION_OFF_TIME]: DELAY_RANGE_MS,
+};
+
+const isInRange = (value, { min, max }) => value >= min && value <= max;
+
+/**
+ * Returns whether `value` can be the geometry or delay that `ddi` stands for. Implements report
+ * zero as the width of a section that is off, and extreme values for what is not configured.
+ */
+export const isPlausibleValue = (ddi, value) =>
+  !(ddi in RANGES_BY_DDI) || isInRange(value, RANGES_BY_DDI[ddi]);
+
+function readValue(element, ddi) {
+  const value = element?.variables.get(ddi)?.value ?? null;
+  return value !== null && isPlausibleValue(ddi, value) ? value : null;
+}
+
+const findReported = (values) => values.find((value) => value !== null) ?? null;
+const readWidthMm = (element, ddis) => findReported(ddis.map((ddi) => readValue(element, ddi)));
 const readInheritedValue = (element, ddi) =>
-  listInheritedVariables(element, ddi).find(({ value }) => value !== null)?.value ?? null;
+  findReported(listLineage(element).map((node) => readValue(node, ddi)));
 
 function readSeconds(element, ddi) {
   const milliseconds = element ? readInheritedValue(element, ddi) : null;
-  return milliseconds === null || milliseconds < 0 ? null : milliseconds / MILLISECONDS_PER_SECOND;
+  return milliseconds === null ? null : milliseconds / MILLISECONDS_PER_SECOND;
 }
 
 function readDefaultRate(element, { defaultDdi, countsPerUnit }) {
@@ -120,7 +150,9 @@ export function describeDevice({ label, booms, products, connector }) {
     label,
     mounting: inferMounting(connector, [...sections, ...describedProducts]),
     // The reference point of a trailed implement is the centre of its axle.
-    hitchToAxleM: connectorOffsetMm > 0 ? connectorOffsetMm / MILLIMETRES_PER_METRE : null,
+    hitchToAxleM: isInRange(connectorOffsetMm, DRAWBAR_RANGE_MM)
+      ? connectorOffsetMm / MILLIMETRES_PER_METRE
+      : null,
     isWidthEstimated: !booms.every(hasReportedWidths),
     onDelayS: readSeconds(booms[0]?.sections[0], Ddi.SECTION_ON_TIME),
     offDelayS: readSeconds(booms[0]?.sections[0], Ddi.SECTION_OFF_TIME),

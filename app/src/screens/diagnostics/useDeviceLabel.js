@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { decodeName, FunctionCode } from '../../isobus/network/isoName';
+import { FunctionCode, getGenericFunctionCode } from '../../isobus/network/isoName';
 import { useServiceState } from '../../stores/servicesContext';
-
-const TRACTOR_DEVICE_CLASS = 1;
-const FIRST_CLASS_SPECIFIC_FUNCTION_CODE = 128;
 
 const FUNCTIONS = {
   [FunctionCode.VIRTUAL_TERMINAL]: { key: 'virtualTerminal', icon: 'monitor-dashboard' },
@@ -23,11 +20,7 @@ export function useDeviceLabel() {
   return function describeDevice(name, workingSetMaster) {
     const implement = implementList.find(({ id }) => id === (workingSetMaster ?? name));
     if (implement) return { label: implement.label, icon: 'tractor-variant' };
-    const { functionCode, deviceClass } = decodeName(name);
-    // The upper function codes have other meanings in an implement's device class.
-    const isGeneric =
-      functionCode < FIRST_CLASS_SPECIFIC_FUNCTION_CODE || deviceClass <= TRACTOR_DEVICE_CLASS;
-    const { key, icon } = (isGeneric && FUNCTIONS[functionCode]) || OTHER_FUNCTION;
+    const { key, icon } = FUNCTIONS[getGenericFunctionCode(name)] ?? OTHER_FUNCTION;
     return { label: t(`functions.${key}`), icon };
   };
 }

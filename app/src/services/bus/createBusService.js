@@ -5,12 +5,15 @@ import { createNetwork } from '../../isobus/network/createNetwork';
 import { createShortcutButton } from '../../isobus/network/createShortcutButton';
 import { encodeLanguageCommand } from '../../isobus/network/languageCommand';
 import { GLOBAL_ADDRESS, Pgn } from '../../isobus/network/pgn';
+import { createTerminalIdentity } from './createTerminalIdentity';
 
 /**
  * Runs the ISOBUS network over the gateway link, with the shortcut button and the language
- * command. Events: `stop` ({isRemote}) and `protocolError` ({code, sourceName, message}).
+ * command. Events: `stop` ({isRemote}), `protocolError` ({code, sourceName, message}) and
+ * `exception` (what a message handler threw).
  */
-export function createBusService({ clock, gateway, settings }) {
+export function createBusService({ clock, createId, recordStore, gateway, settings }) {
+  const identity = createTerminalIdentity({ recordStore, createId });
   const events = new EventEmitter();
   const store = createStore(() => ({ isStopActive: false, isRemoteStopActive: false }));
   const languageSenders = [];
@@ -19,6 +22,8 @@ export function createBusService({ clock, gateway, settings }) {
     clock,
     sendFrame: gateway.sendCanFrame,
     onProtocolError: (error) => events.emit('protocolError', error),
+    onException: (error) => events.emit('exception', error),
+    getIdentityNumber: identity.getIdentityNumber,
   });
 
   const shortcutButton = createShortcutButton({
@@ -58,6 +63,7 @@ export function createBusService({ clock, gateway, settings }) {
     events,
     network,
     attachLanguageCommand,
+    load: identity.load,
     pressStop() {
       shortcutButton.setPressed(true);
       store.setState({ isStopActive: true });

@@ -55,6 +55,11 @@ export function createCrashReportService(dependencies) {
     if (isFirstFatalError) store.setState({ fatalReport: report });
   }
 
+  // The network contains the exception, so that the other implements keep working.
+  dependencies.bus.events.on('exception', (error) =>
+    reportError({ error, kind: 'exception', isFatal: false }),
+  );
+
   return {
     store,
     reportError,

@@ -105,6 +105,7 @@ describe('section setpoints', () => {
     const { clock, registry, client } = await connectBoom({ data: CONDENSED_STATES });
     registry.setSectionStates(CLIENT_NAME, [1, 1, 1]);
     registry.setSectionStates(CLIENT_NAME, [1, 1, 1]);
+    client.sendHex('2300a100 d5ffffff');
     clock.advance(1000);
     expect(client.listReceived()).toEqual(['23002201d5ffffff', '23002201d5ffffff']);
   });
@@ -157,6 +158,19 @@ describe('actual section states', () => {
     const { client, getActualStates } = await connectDevice({ children: [boom, fertiliser] });
     client.sendHex('23008d00 01000000', '2300a100 d5ffffff', '93008d00 00000000');
     expect(getActualStates()).toEqual([1, 1, 1]);
+  });
+
+  test.each([
+    ['are requested again while they differ from the setpoints', 'c0ffffff', 1],
+    ['are not requested again once they equal the setpoints', 'd5ffffff', 0],
+  ])('%s', async (_, reportedHex, expectedRequestCount) => {
+    const { clock, client, registry } = await connectBoom({ data: CONDENSED_STATES });
+    registry.setSectionStates(CLIENT_NAME, [1, 1, 1]);
+    client.sendHex(`2300a100 ${reportedHex}`);
+    clock.advance(1000);
+    expect(client.listReceived().filter((hex) => hex === '2200a100ffffffff')).toHaveLength(
+      expectedRequestCount,
+    );
   });
 
   test('follow the boom when its sections have no state of their own', async () => {
@@ -238,6 +252,21 @@ describe('section control state', () => {
     clock.advance(3000);
     expect(registry.getImplement(CLIENT_NAME).isInManualMode).toBe(true);
     expect(client.listReceived()).not.toContain('2300a00001000000');
+  });
+
+  test('is not set for a boom that offers no control method', async () => {
+    const { setupMessages } = await connectBoom({
+      data: [createProcessData(141), createSetpoint(160)],
+    });
+    expect(setupMessages).not.toContain('2300a00001000000');
+  });
+
+  test('is not marked as manual for a boom that offers no control method', async () => {
+    const { client, registry } = await connectBoom({
+      data: [createProcessData(141), createSetpoint(160)],
+    });
+    client.sendHex('2300a000 00000000');
+    expect(registry.getImplement(CLIENT_NAME).isInManualMode).toBe(false);
   });
 
   test('returns to automatic on request', async () => {

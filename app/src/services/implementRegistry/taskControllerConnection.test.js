@@ -15,6 +15,7 @@ import { Pgn } from '../../isobus/network/pgn';
 
 const ROOT = { children: [createBoom({ data: [createSetpoint(290), createProcessData(161)] })] };
 const DESCRIPTOR = encodeDescriptor({ root: ROOT });
+const CLIENT_CLAIM = '0200e0af008008a0';
 const ALL_OFF = '23002201c0ffffff';
 
 async function connectClient(descriptor = DESCRIPTOR, version = 3) {
@@ -209,6 +210,73 @@ describe('interruptions', () => {
     memoryBus.clearFrames();
     connectLink();
     expect(client.listReceived()[0]).toBe(ALL_OFF);
+  });
+
+  test('commands off at its first message if its address claim was missed', async () => {
+    const { memoryBus, client, registry, dropLink, connectLink } = await connectClient();
+    registry.setSectionStates(CLIENT_NAME, [1, 1, 1]);
+    dropLink();
+    client.network.stop();
+    connectLink();
+    memoryBus.sendHex(Pgn.ADDRESS_CLAIM, 128, 255, CLIENT_CLAIM);
+    memoryBus.clearFrames();
+    memoryBus.sendHex(Pgn.PROCESS_DATA, 128, TC_ADDRESS, 'ffffffff00000000');
+    expect(client.listReceived()[0]).toBe(ALL_OFF);
+  });
+
+  test('follows an implement that moves to another address', async () => {
+    const { clock, memoryBus, registry, getState } = await connectClient();
+    memoryBus.sendHex(Pgn.ADDRESS_CLAIM, 128, 255, '01000000000000a0');
+    clock.advance(300);
+    memoryBus.clearFrames();
+    registry.setSectionStates(CLIENT_NAME, [1, 1, 1]);
+    expect(memoryBus.frames).toMatchObject([{ pgn: Pgn.PROCESS_DATA, dst: 129 }]);
+    expect(getState()).toBe('ready');
+  });
+
+  test('commands off and announces an implement that deactivates its descriptor', async () => {
+    const { client, registry } = await connectClient();
+    const onLost = jest.fn();
+    registry.events.on('implementLost', onLost);
+    registry.setSectionStates(CLIENT_NAME, [1, 1, 1]);
+    client.sendHex('8100');
+    expect(client.listReceived().pop()).toBe(ALL_OFF);
+    expect(onLost.mock.calls).toEqual([[CLIENT_NAME]]);
+  });
+
+  test('starts a replacement descriptor with its own sections off', async () => {
+    const { client, registry } = await connectClient();
+    registry.setSectionStates(CLIENT_NAME, [1, 1, 1]);
+    const root = { children: [createBoom({ sectionCount: 4, data: [createSetpoint(290)] })] };
+    client.sendHex('8100', 'a1');
+    client.transferDescriptor(encodeDescriptor({ root, structureLabel: '5a5a5a5a5a5a5a' }));
+    client.sendHex('81');
+    expect(registry.getImplement(CLIENT_NAME)).toMatchObject({ state: 'ready', sectionCount: 4 });
+    expect(client.listReceived().pop()).toBe('2300220100ffffff');
+  });
+
+  test('commands off and drops a client whose message cannot be handled', async () => {
+    const { client, registry, getState } = await connectClient();
+    registry.setSectionStates(CLIENT_NAME, [1, 1, 1]);
+    registry.events.once('actualSectionStates', () => {
+      throw new TypeError('listener failed');
+    });
+    client.sendHex('2300a100 d5ffffff');
+    expect(client.listReceived().pop()).toBe(ALL_OFF);
+    expect(getState()).toBe('lost');
+  });
+
+  test('forgets a refused descriptor when the link closes', async () => {
+    const { dropLink, connectLink, getState } = await connectClient(DESCRIPTOR.subarray(0, 100));
+    dropLink();
+    connectLink();
+    expect(getState()).toBeUndefined();
+  });
+
+  test('commands off a client that an earlier run of the app activated', async () => {
+    const { client } = await restartApp(await connectClient());
+    client.sendHex('ffffffff00000000', 'ffffffff00000000');
+    expect(client.listReceived()).toEqual([ALL_OFF]);
   });
 
   test('resumes without a handshake after a short link loss', async () => {

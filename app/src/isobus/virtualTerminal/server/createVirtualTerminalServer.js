@@ -1,4 +1,4 @@
-import { createTerminalName, FunctionCode as NameFunctionCode } from '../../network/isoName';
+import { FunctionCode as NameFunctionCode } from '../../network/isoName';
 import { Pgn } from '../../network/pgn';
 import { createMacroBudget } from '../commands/createMacroRunner';
 import { FunctionCode } from '../functionCode';
@@ -23,8 +23,8 @@ const SESSION_CHECK_INTERVAL_MS = 250;
 /** Creates the parts of the terminal, which reach each other through the returned object. */
 function createTerminal({ onChange, ...dependencies }) {
   const { clock, network } = dependencies;
-  const controlFunction = network.addControlFunction({
-    name: createTerminalName(NameFunctionCode.VIRTUAL_TERMINAL),
+  const controlFunction = network.addTerminalFunction({
+    functionCode: NameFunctionCode.VIRTUAL_TERMINAL,
     preferredAddress: PREFERRED_ADDRESS,
   });
   let hasChanged = false;
