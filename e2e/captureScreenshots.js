@@ -34,7 +34,10 @@ async function captureScene(session, scene, { sizes, variants }) {
     for (const size of sizes.filter((name) => name !== 'portrait' || !scene.isLandscapeOnly)) {
       await page.setViewportSize(VIEWPORTS[size]);
       await page.waitForTimeout(SETTLE_TIME_MS);
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      // A lazy image on a screen that another one covers never loads.
+      await page.waitForFunction(() =>
+        [...document.images].every((image) => image.complete || !image.checkVisibility()),
+      );
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${scene.name}.${size}.${variant}.png`),
       });
