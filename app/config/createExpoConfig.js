@@ -73,6 +73,7 @@ function createExpoConfig({ appDirectory, name, applicationId, extra }) {
         { backgroundColor: NAVY, image: getAssetPath('mark.png'), imageWidth: 240 },
       ],
       [require.resolve('../plugins/withAsyncStorageSize'), { sizeMb: 2048 }],
+      require.resolve('../plugins/withTabletOrientationLock'),
     ],
     extra,
   };

@@ -33,7 +33,8 @@ export function createSound() {
     stopTone,
 
     playTone({ frequencyHz, onTimeMs, offTimeMs, repetitionCount, volume = 1 }) {
-      stopTone();
+      // Pausing here would make iOS deactivate the audio session while the new tone is loading.
+      clearTimeout(stopTimer);
       const tone = {
         frequencyHz,
         onTimeMs: Math.min(onTimeMs, MAX_PHASE_MS),

@@ -39,7 +39,13 @@ export function ListRow({
   return (
     <View style={[styles.container, hasDivider && styles.divider]}>
       {onPress ? (
-        <Touchable label={title} onPress={onPress} style={styles.row} {...props}>
+        <Touchable
+          label={title}
+          accessibilityHint={subtitle || undefined}
+          onPress={onPress}
+          style={styles.row}
+          {...props}
+        >
           {content}
         </Touchable>
       ) : (

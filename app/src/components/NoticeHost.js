@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useErrorDescription } from '../i18n/useErrorDescription';
 import { useServices, useServiceState } from '../stores/servicesContext';
@@ -12,8 +12,9 @@ import { TONE_ICONS } from './InlineNotice';
 
 const NOTICE_DURATION_MS = 5000;
 const ERROR_DURATION_MS = 12_000;
+const INTERRUPTION_BANNER_CLEARANCE = 100;
 
-/** Shows the oldest notice at the top edge, clear of the master switch and Stop. */
+/** Shows the oldest notice at the top edge, clear of the master switch, Stop and "Gateway lost". */
 export function NoticeHost() {
   const { t } = useTranslation();
   const describeError = useErrorDescription();
@@ -21,6 +22,14 @@ export function NoticeHost() {
   const insets = useSafeAreaInsets();
   const { notices } = useServices();
   const notice = useServiceState('notices', (state) => state.notices[0]);
+  const isInterrupted = useServiceState('control', (state) => state.interruption !== null);
+  const message =
+    notice &&
+    (notice.error ? describeError(notice.error) : t(notice.code.replace('.', ':'), notice.details));
+
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 
   useEffect(() => {
     if (!notice) return undefined;
@@ -31,17 +40,16 @@ export function NoticeHost() {
 
   if (!notice) return null;
   const { color, background } = tones[notice.tone];
+  const top = insets.top + spacing.sm + (isInterrupted ? INTERRUPTION_BANNER_CLEARANCE : 0);
   return (
-    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.host, { top }]}>
       <View
         role="alert"
         style={[styles.notice, { backgroundColor: background, borderColor: color }]}
       >
         <Icon name={TONE_ICONS[notice.tone]} color={color} />
         <AppText variant="caption" style={styles.message}>
-          {notice.error
-            ? describeError(notice.error)
-            : t(notice.code.replace('.', ':'), notice.details)}
+          {message}
         </AppText>
         <IconButton
           icon="close"

@@ -8,6 +8,7 @@ export function ProgressBar({ progress, label, color = 'primary', style }) {
   const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -10,6 +10,7 @@ const ABSENT_VALUE = '–';
 const BYTES_PER_MEGABYTE = 1e6;
 const MS_PER_MINUTE = 60_000;
 const MAX_INPUT_DIGITS = 3;
+const GROUPED_THOUSANDS_PATTERN = /^\s*[1-9]\d{0,2}[.,]\d{3}\s*$/;
 
 function selectDateLocale(language, unitSystem) {
   if (language === 'en') return unitSystem === 'imperial' ? enUS : enGB;
@@ -60,9 +61,11 @@ export function createFormatters({ language, unitSystem, t }) {
   const createDateFormatter = (pattern) => (date) =>
     date ? format(new Date(date), pattern, dateOptions) : ABSENT_VALUE;
 
+  const decimalSeparator = formatNumber(0.5, 1)[1];
+
   return {
     unitSystem,
-    decimalSeparator: formatNumber(0.5, 1)[1],
+    decimalSeparator,
     formatNumber,
     getUnitLabel,
     formatValue,
@@ -96,8 +99,12 @@ export function createFormatters({ language, unitSystem, t }) {
             false,
           ),
 
-    /** Returns the metric value of typed text, or null when the text is not a number. */
+    /**
+     * Returns the metric value of typed text, or null when the text is not a number. Either decimal
+     * separator is accepted, unless it could group thousands: in English, "80,000" is not 80.
+     */
     parseInput(text, metricUnit) {
+      if (GROUPED_THOUSANDS_PATTERN.test(text) && !text.includes(decimalSeparator)) return null;
       const value = parseDecimal(text);
       return value === null ? null : convertFromDisplay(value, metricUnit, unitSystem);
     },

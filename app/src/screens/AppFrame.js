@@ -1,10 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { Portal } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { CoverableView, DialogHost } from '../components/dialogs/DialogHost';
 import { InterruptionBanner } from '../components/machineControls/InterruptionBanner';
 import { ROUTES } from '../components/navigation/routes';
 import { NoticeHost } from '../components/NoticeHost';
 import { AlarmOverlay } from '../components/virtualTerminal/AlarmOverlay';
+import { useServiceState } from '../stores/servicesContext';
 import { useAppTheme } from '../theme/theme';
 import { RootNavigator } from './RootNavigator';
 
@@ -14,6 +16,17 @@ const LINKING = {
     screens: Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
   },
 };
+
+/** The common parent limits the alarm's `aria-modal` to the screens, and spares the banners. */
+function AlarmHost({ children }) {
+  const hasAlarm = useServiceState('virtualTerminal', (state) => state.alarm !== null);
+  return (
+    <View collapsable={false} style={styles.fill}>
+      <CoverableView isCovered={hasAlarm}>{children}</CoverableView>
+      <AlarmOverlay />
+    </View>
+  );
+}
 
 /** The navigator and, above it and its dialogs, what must reach the operator on every screen. */
 export function AppFrame({ initialState }) {
@@ -29,12 +42,15 @@ export function AppFrame({ initialState }) {
       linking={initialState ? undefined : LINKING}
       theme={navigationTheme}
     >
-      <Portal.Host>
-        <RootNavigator />
-      </Portal.Host>
-      <AlarmOverlay />
+      <AlarmHost>
+        <DialogHost>
+          <RootNavigator />
+        </DialogHost>
+      </AlarmHost>
       <InterruptionBanner />
       <NoticeHost />
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,4 +1,5 @@
 import { createTestServices } from '@drawbar/testing/renderWithServices';
+import { pressButton } from '@drawbar/testing/userActions';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppProviders } from '../components/AppProviders';
 import { AppFrame } from './AppFrame';
@@ -14,13 +15,18 @@ async function renderApp(routeName, serviceOptions) {
   return services;
 }
 
-test.each(['Run', 'VirtualTerminal', 'Fields', 'TaskEditor', 'Connect'])(
-  'without a license, %s leads to License',
-  async (routeName) => {
-    await renderApp(routeName, { isLicensed: false });
-    expect(await screen.findByText('License required')).toBeTruthy();
-  },
-);
+test.each([
+  'Run',
+  'VirtualTerminal',
+  'Fields',
+  'TaskEditor',
+  'Connect',
+  'OfflineMaps',
+  'Diagnostics',
+])('without a license, %s leads to License', async (routeName) => {
+  await renderApp(routeName, { isLicensed: false });
+  expect(await screen.findByText('License required')).toBeTruthy();
+});
 
 test('Settings opens without a license', async () => {
   await renderApp('Settings', { isLicensed: false });
@@ -46,4 +52,33 @@ test('a failed write is shown on any screen', async () => {
   };
   await act(() => Promise.allSettled([settings.updateSettings({ units: 'imperial' })]));
   expect(screen.getByText(/^Could not save/)).toBeTruthy();
+});
+
+test('a dialog hides the screen beneath it from screen readers', async () => {
+  await renderApp('Fields');
+  await pressButton('Create');
+  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual(['New field']);
+});
+
+describe('while the master switch is on', () => {
+  async function renderWorkingApp() {
+    const services = await renderApp('Tasks');
+    act(() => services.control.store.setState({ isMasterOn: true }));
+    return services;
+  }
+
+  test("a farm screen's header switches it off", async () => {
+    const { control } = await renderWorkingApp();
+    await pressButton('Master is on: switch off');
+    expect(control.store.getState().isMasterOn).toBe(false);
+  });
+
+  test('Stop stays active for as long as it is held', async () => {
+    const { control, bus } = await renderWorkingApp();
+    fireEvent(screen.getByRole('button', { name: /stop/i }), 'pressIn');
+    expect([control.store.getState().isMasterOn, bus.store.getState().isStopActive]).toEqual([
+      false,
+      true,
+    ]);
+  });
 });

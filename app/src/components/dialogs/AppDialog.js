@@ -1,20 +1,27 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, shadows, spacing } from '../../theme/theme';
+import { useKeyboardLayout } from '../../theme/useKeyboardLayout';
 import { useLayout } from '../../theme/useLayout';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { IconChip } from '../IconChip';
 import { useBackButton } from '../navigation/useBackButton';
+import { useDialogRegistration } from './DialogHost';
+
+const COMPACT_MAX_WIDTH = 680;
 
 function DialogSurface({ title, icon, tone, maxWidth = 460, actions, onDismiss, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isShort } = useLayout();
+  const { keyboardTop, isCompact } = useKeyboardLayout();
   const padding = isShort ? spacing.md : 20;
+  useDialogRegistration();
   useBackButton(() => {
     onDismiss();
     return true;
@@ -22,26 +29,31 @@ function DialogSurface({ title, icon, tone, maxWidth = 460, actions, onDismiss, 
 
   const margins = {
     marginTop: insets.top,
-    marginBottom: insets.bottom,
+    marginBottom: keyboardTop === null ? insets.bottom : 0,
     marginLeft: insets.left,
     marginRight: insets.right,
   };
+  const heightLimit = keyboardTop !== null && { maxHeight: keyboardTop - insets.top };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+    <View style={styles.overlay}>
       <Pressable
         aria-label={t('actions.closeDialog')}
         role="button"
         onPress={onDismiss}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.frame, margins]}>
+      <View style={[styles.frame, margins, heightLimit, isCompact && styles.compactFrame]}>
         <View
           role="dialog"
           aria-modal
           aria-label={title}
-          style={[styles.dialog, { maxWidth, padding, gap: padding * 0.75 }]}
+          style={[
+            styles.dialog,
+            { maxWidth, padding, gap: padding * 0.75 },
+            isCompact && styles.compactDialog,
+          ]}
         >
-          <View style={styles.header}>
+          <View style={[styles.header, isCompact && styles.hidden]}>
             {icon && <IconChip icon={icon} tone={tone} size={isShort ? 32 : 44} />}
             <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>
               {title}
@@ -57,15 +69,17 @@ function DialogSurface({ title, icon, tone, maxWidth = 460, actions, onDismiss, 
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
+            style={isCompact ? styles.compactScroll : styles.scroll}
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
-          {actions && <View style={styles.actions}>{actions}</View>}
+          {actions && (
+            <View style={[styles.actions, isCompact && styles.compactActions]}>{actions}</View>
+          )}
         </View>
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -74,6 +88,11 @@ function DialogSurface({ title, icon, tone, maxWidth = 460, actions, onDismiss, 
  * not in a native modal, so that alarms appear above it.
  */
 export function AppDialog({ visible = true, ...surfaceProps }) {
+  // Runs before the portal's content mounts, so a field of the dialog can still take the focus.
+  useLayoutEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
+
   if (!visible) return null;
   return (
     <Portal>
@@ -105,4 +124,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   scroll: { flexGrow: 0 },
   content: { gap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+  // Above the keyboard of a phone in landscape, the actions move beside the body.
+  compactFrame: { paddingVertical: spacing.xs },
+  compactDialog: {
+    maxWidth: COMPACT_MAX_WIDTH,
+    flexDirection: 'row',
+    paddingVertical: spacing.sm,
+    borderRadius: radius.lg,
+  },
+  compactScroll: { flex: 1 },
+  compactActions: { alignSelf: 'center', flexWrap: 'nowrap' },
+  hidden: { display: 'none' },
 }));

@@ -29,29 +29,14 @@ function getChoiceProps(isSelected) {
   };
 }
 
-/**
- * Offers `options` (`[{value, label, description?, icon?, tone?, disabled?}]`). With a `value` it
- * is a single choice; without one it is a menu of actions.
- */
-export function OptionDialog({ options, value, onSelect, onDismiss, ...dialogProps }) {
+// The query lives inside the dialog's portal: props cross it one render late, which loses keystrokes.
+function OptionList({ options, value, columnCount, onSelect }) {
   const { t } = useTranslation();
-  const { isShort } = useLayout();
   const [query, setQuery] = useState('');
   const matches = useFuzzySearch(options, 'label', query);
   const hiddenCount = matches.length - MAX_VISIBLE_OPTION_COUNT;
-  const columnCount = isShort && options.length > MAX_SHORT_COLUMN_LENGTH ? 2 : 1;
-
-  function selectOption(option) {
-    onDismiss();
-    onSelect(option.value);
-  }
-
   return (
-    <AppDialog
-      onDismiss={onDismiss}
-      maxWidth={columnCount === 2 ? TWO_COLUMN_WIDTH : undefined}
-      {...dialogProps}
-    >
+    <>
       {options.length > MAX_VISIBLE_OPTION_COUNT && (
         <SearchBar label={t('search.label')} value={query} onChangeText={setQuery} />
       )}
@@ -65,7 +50,7 @@ export function OptionDialog({ options, value, onSelect, onDismiss, ...dialogPro
               subtitle={option.description}
               disabled={option.disabled}
               hasDivider={index >= columnCount}
-              onPress={() => selectOption(option)}
+              onPress={() => onSelect(option.value)}
               {...(value !== undefined && getChoiceProps(option.value === value))}
             />
           </View>
@@ -76,6 +61,38 @@ export function OptionDialog({ options, value, onSelect, onDismiss, ...dialogPro
           {t('search.more', { hiddenCount })}
         </AppText>
       )}
+      {matches.length === 0 && query !== '' && (
+        <AppText color="muted">{t('search.noMatch')}</AppText>
+      )}
+    </>
+  );
+}
+
+/**
+ * Offers `options` (`[{value, label, description?, icon?, tone?, disabled?}]`). With a `value` it
+ * is a single choice; without one it is a menu of actions.
+ */
+export function OptionDialog({ options, value, onSelect, onDismiss, ...dialogProps }) {
+  const { isShort } = useLayout();
+  const columnCount = isShort && options.length > MAX_SHORT_COLUMN_LENGTH ? 2 : 1;
+
+  function selectValue(selectedValue) {
+    onDismiss();
+    onSelect(selectedValue);
+  }
+
+  return (
+    <AppDialog
+      onDismiss={onDismiss}
+      maxWidth={columnCount === 2 ? TWO_COLUMN_WIDTH : undefined}
+      {...dialogProps}
+    >
+      <OptionList
+        options={options}
+        value={value}
+        columnCount={columnCount}
+        onSelect={selectValue}
+      />
     </AppDialog>
   );
 }

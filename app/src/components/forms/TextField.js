@@ -15,6 +15,8 @@ export function PlainTextInput(inputProps) {
       keyboardAppearance={dark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
+      // iOS's number pads have no return key; this gives them a Done bar.
+      returnKeyType="done"
       style={styles.input}
       {...inputProps}
     />

@@ -9,6 +9,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useOpenMenu } from './menuContext';
 import { openDestination, ROUTES } from './routes';
+import { useHasWorkControls, WorkControls } from './WorkControls';
 
 function useLeadingAction() {
   const { t } = useTranslation();
@@ -28,13 +29,14 @@ function useLeadingAction() {
 
 /**
  * `actions` is `[{icon, label, onPress}]`. `accessory`, such as a search field, sits under the
- * title in portrait and beside it in landscape.
+ * title in portrait and beside it in landscape, as do the controls of a working machine.
  */
 export function ScreenHeader({ title, subtitle, actions = [], accessory }) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { isShort, isLandscape } = useLayout();
   const leadingAction = useLeadingAction();
+  const hasWorkControls = useHasWorkControls();
   const verticalPadding = isShort ? spacing.xs : spacing.md;
   const padding = {
     paddingTop: insets.top + verticalPadding,
@@ -66,11 +68,17 @@ export function ScreenHeader({ title, subtitle, actions = [], accessory }) {
             </AppText>
           ) : null}
         </View>
-        {accessory && isLandscape && <View style={styles.inlineAccessory}>{accessory}</View>}
+        {accessory && isLandscape && (
+          <View style={[styles.inlineAccessory, hasWorkControls && styles.narrowAccessory]}>
+            {accessory}
+          </View>
+        )}
         {actions.map((action) => (
           <IconButton key={action.label} color="onFill" {...action} />
         ))}
+        {hasWorkControls && isLandscape && <WorkControls style={styles.inlineControls} />}
       </View>
+      {hasWorkControls && !isLandscape && <WorkControls style={styles.accessory} />}
       {accessory && !isLandscape && <View style={styles.accessory}>{accessory}</View>}
     </LinearGradient>
   );
@@ -82,4 +90,6 @@ const styles = StyleSheet.create({
   indentedTitles: { paddingLeft: spacing.md },
   accessory: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
   inlineAccessory: { width: '42%', maxWidth: 360 },
+  narrowAccessory: { width: '30%' },
+  inlineControls: { marginRight: spacing.xs },
 });

@@ -25,9 +25,9 @@ export const ROUTES = {
   Connect: { path: 'connect', icon: 'router-wireless', access: 'canUseApp' },
   License: { path: 'license', icon: 'shield-key-outline', access: null },
   Settings: { path: 'settings', icon: 'cog-outline', access: null },
-  OfflineMaps: { path: 'settings/maps', parent: 'Settings', access: null },
+  OfflineMaps: { path: 'settings/maps', parent: 'Settings', access: 'canUseApp' },
   OfflineAreaEditor: { path: 'settings/maps/new', parent: 'Settings', access: 'canUseApp' },
-  Diagnostics: { path: 'settings/diagnostics', parent: 'Settings', access: null },
+  Diagnostics: { path: 'settings/diagnostics', parent: 'Settings', access: 'canUseApp' },
 };
 
 export const RAIL_DESTINATIONS = ['Run', 'VirtualTerminal', 'Implements', 'Guidance', 'Tasks'];
