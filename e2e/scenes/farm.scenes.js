@@ -66,6 +66,17 @@ export const scenes = [
       await clickButton(session.page, 'Delete field');
     },
   },
+  {
+    name: 'fields-reset',
+    path: '/fields',
+    async prepare(session) {
+      await createTasks(session);
+      await session.page.waitForTimeout(WORK_TIME_MS / 2);
+      await session.callServices(({ tasks }) => tasks.pauseTask());
+      await openHomeFieldMenu(session);
+      await clickButton(session.page, 'Reset coverage');
+    },
+  },
   { name: 'fields-missing', path: '/fields/deleted' },
   {
     name: 'fields-draw',
@@ -80,6 +91,19 @@ export const scenes = [
         page,
         [0, 2, 1, 3].map((index) => QUADRILATERAL[index]),
       ),
+  },
+  {
+    name: 'fields-draw-overlap',
+    path: '/field-editor',
+    async prepare({ page }) {
+      await tapMap(page, QUADRILATERAL);
+      await clickButton(page, 'Part');
+      await tapMap(page, [
+        [0.5, 0.5],
+        [0.8, 0.4],
+        [0.8, 0.6],
+      ]);
+    },
   },
   {
     name: 'fields-name-taken',
@@ -133,6 +157,15 @@ export const scenes = [
     async prepare(session) {
       await createTasks(session);
       await clickButton(session.page, 'New task');
+    },
+  },
+  {
+    name: 'tasks-edit-planned',
+    path: '/tasks',
+    async prepare(session) {
+      await createTasks(session);
+      await session.page.getByRole('button', { name: /Second nitrogen/ }).click();
+      await clickButton(session.page, 'Edit');
     },
   },
 ];

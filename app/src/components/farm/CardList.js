@@ -1,14 +1,14 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/theme';
-import { useLayout } from '../../theme/useLayout';
 import { FLOATING_BUTTON_CLEARANCE } from '../FloatingButton';
 
 const TWO_COLUMN_MIN_WIDTH = 760;
 const FIRST_ROW_COUNT = 6;
 
-/** A virtualized list of cards, in two columns when the window is wide. */
+/** A virtualized list of cards, in two columns when the window is wide for its text size. */
 export function CardList({ items, renderCard, header, empty }) {
-  const columnCount = useLayout().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width >= TWO_COLUMN_MIN_WIDTH * Math.max(1, fontScale) ? 2 : 1;
   const cellStyle = [styles.cell, { width: `${100 / columnCount}%` }];
   return (
     <FlatList
@@ -17,6 +17,7 @@ export function CardList({ items, renderCard, header, empty }) {
       numColumns={columnCount}
       initialNumToRender={FIRST_ROW_COUNT}
       windowSize={5}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}

@@ -1,15 +1,13 @@
-import Fuse from 'fuse.js';
 import { useDeferredValue, useMemo } from 'react';
+import { createFuzzySearch } from '../../domain/createFuzzySearch';
 
-const SEARCH_OPTIONS = { threshold: 0.35, ignoreDiacritics: true, ignoreLocation: true };
-
-/** Returns the items whose property `key` resembles `query`, best first; all for an empty query. */
+/** Returns the items whose property `key` matches `query`; all of them for an empty query. */
 export function useFuzzySearch(items, key, query) {
   const text = useDeferredValue(query).trim();
   const hasQuery = text !== '';
-  const index = useMemo(
-    () => (hasQuery ? new Fuse(items, { ...SEARCH_OPTIONS, keys: [key] }) : null),
+  const searchItems = useMemo(
+    () => (hasQuery ? createFuzzySearch(items, key) : null),
     [hasQuery, items, key],
   );
-  return useMemo(() => index?.search(text).map(({ item }) => item) ?? items, [index, items, text]);
+  return useMemo(() => searchItems?.(text) ?? items, [searchItems, items, text]);
 }

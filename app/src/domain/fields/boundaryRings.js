@@ -1,3 +1,4 @@
+import { computeRingAreaM2 } from '../geometry/geodesicArea';
 import { createGeometry, getPolygons, isInRing } from '../geometry/polygons';
 
 export const MIN_VERTEX_COUNT = 3;
@@ -15,6 +16,18 @@ export function listBoundaryRings(boundary) {
   );
 }
 
+/** The smallest part wins, because a part may be an island within another part's hole. */
+function findParentPolygon(polygons, hole) {
+  if (polygons.length === 1) return polygons[0];
+  const holeAreaM2 = computeRingAreaM2(hole);
+  const [parent] = polygons
+    .map((polygon) => ({ polygon, areaM2: computeRingAreaM2(polygon[0]) }))
+    .filter(({ areaM2 }) => areaM2 > holeAreaM2)
+    .filter(({ polygon }) => hole.some(([lon, lat]) => isInRing(polygon[0], lon, lat)))
+    .sort((first, second) => first.areaM2 - second.areaM2);
+  return parent?.polygon ?? polygons[0];
+}
+
 /**
  * Builds the boundary from the rings that have enough vertices, or returns null without any. A
  * hole joins the part around it; one outside every part joins the first, which makes it invalid.
@@ -26,10 +39,8 @@ export function createBoundary(rings) {
     .map(({ vertices }) => [closeRing(vertices)]);
   if (polygons.length === 0) return null;
   for (const { vertices } of completeRings.filter(({ isHole }) => isHole)) {
-    const parent = polygons.find(([exterior]) =>
-      isInRing(exterior, vertices[0].lon, vertices[0].lat),
-    );
-    (parent ?? polygons[0]).push(closeRing(vertices));
+    const hole = closeRing(vertices);
+    findParentPolygon(polygons, hole).push(hole);
   }
   return createGeometry(polygons);
 }

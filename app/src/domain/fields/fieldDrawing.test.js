@@ -3,6 +3,7 @@ import { computeAreaHa } from '../geometry/geodesicArea';
 import { createBoundary, listBoundaryRings } from './boundaryRings';
 import { cleanDrivenRing } from './drivenRing';
 import { findBoundaryError } from './findBoundaryError';
+import { mergeRings } from './mergeRings';
 import { createRingDraft, RING_EDITS } from './ringDraft';
 
 const createVertices = (offsets) =>
@@ -105,4 +106,59 @@ test('driving on past the start adds no area', () => {
       [0, -10],
     ]),
   ).toBeCloseTo(1, 3);
+});
+
+test('pausing on a winding edge keeps the whole track', () => {
+  const track = createVertices([
+    [0, 0],
+    [50, 10],
+    [100, -10],
+    [150, 10],
+    [200, -10],
+    [250, 0],
+  ]);
+  expect(cleanDrivenRing(track)).toHaveLength(track.length);
+});
+
+test('a loop on a straight, half-driven edge is cut off', () => {
+  const track = createVertices([
+    [0, 0],
+    [55, 0],
+    [55, 5],
+    [50, 5],
+    [50, -1],
+    [200, 0],
+  ]);
+  expect(cleanDrivenRing(track).at(-1).lon).toBeCloseTo(track.at(-1).lon, 9);
+});
+
+test('the approach to the field is cut off where the track crosses it', () => {
+  expect(
+    computeDrivenAreaHa([
+      [-80, 0],
+      [100, 0],
+      [100, 100],
+      [0, 100],
+      [0, -10],
+    ]),
+  ).toBeCloseTo(1, 3);
+});
+
+test('a hole of an island stays with the island', () => {
+  const boundary = createBoundary([
+    createPart(300),
+    createHole(200, { eastM: 50, northM: 50 }),
+    createPart(100, { eastM: 100, northM: 100 }),
+    createHole(10, { eastM: 120, northM: 120 }),
+  ]);
+  expect(findBoundaryError(boundary)).toBeNull();
+});
+
+test.each([
+  ['overlapping parts', createPart(100, { eastM: 50, northM: 50 }), 1.75],
+  ['a hole across the outline', createHole(20, { eastM: 90, northM: 10 }), 0.98],
+])('merging %s gives a valid boundary of the covered ground', (_, ring, expectedAreaHa) => {
+  const boundary = createBoundary(mergeRings(createBoundary([createPart(100), ring])));
+  expect(findBoundaryError(boundary)).toBeNull();
+  expect(computeAreaHa(boundary)).toBeCloseTo(expectedAreaHa, 3);
 });

@@ -1,14 +1,22 @@
 import { AppError } from '../AppError';
+import { foldText, isAscii } from '../foldText';
 
 export const MAX_FIELD_NAME_LENGTH = 60;
+const SORT_KEY_DIGIT_COUNT = 12;
 
 /** Returns the form of a name that is stored. */
 export const normalizeFieldName = (name) => name.normalize('NFC').trim();
 
 /** Returns a key that is equal for names differing only in case, spacing or Unicode form. */
-export const getFieldNameKey = (name) =>
+export function getFieldNameKey(name) {
   // Upper case first, so that "ß" and "SS" fold to the same letters.
-  name.normalize('NFKC').trim().replace(/\s+/g, ' ').toUpperCase().toLowerCase();
+  const text = isAscii(name) ? name : name.normalize('NFKC').toUpperCase();
+  return text.trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Returns a key that sorts "Plot 2" before "Plot 10", and "Étang" among the E's. */
+export const getFieldSortKey = (name) =>
+  foldText(name).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'));
 
 /** Returns the AppError that `name` causes among `otherFields`, or null when it is acceptable. */
 export function findFieldNameError(name, otherFields) {

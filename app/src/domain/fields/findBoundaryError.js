@@ -6,7 +6,7 @@ import {
   computeRingAreaM2,
   SQUARE_METRES_PER_HECTARE,
 } from '../geometry/geodesicArea';
-import { getPolygons } from '../geometry/polygons';
+import { computeBoundingBox, doBoundingBoxesIntersect, getPolygons } from '../geometry/polygons';
 
 /** Smaller areas count as none, so that rings may touch. */
 const MIN_AREA_M2 = 1;
@@ -14,17 +14,35 @@ const MIN_AREA_M2 = 1;
 const hasArea = (coordinates) =>
   computeAreaHa({ type: 'MultiPolygon', coordinates }) * SQUARE_METRES_PER_HECTARE >= MIN_AREA_M2;
 
-const hasOverlappingPair = (polygons) =>
-  polygons.some((polygon, index) =>
-    polygons
-      .slice(index + 1)
-      .some((other) => hasArea(polygonClipping.intersection(polygon, other))),
+const listHolePolygons = ([, ...holes]) => holes.map((hole) => [hole]);
+
+function hasOverlappingPair(polygons) {
+  const boxes = polygons.map((coordinates) => computeBoundingBox({ type: 'Polygon', coordinates }));
+  return polygons.some((polygon, index) =>
+    polygons.some(
+      (other, otherIndex) =>
+        otherIndex > index &&
+        doBoundingBoxesIntersect(boxes[index], boxes[otherIndex]) &&
+        hasArea(polygonClipping.intersection(polygon, other)),
+    ),
   );
+}
 
-const hasProtrudingHole = ([exterior, ...holes]) =>
-  holes.some((hole) => hasArea(polygonClipping.difference([hole], [exterior])));
+const hasProtrudingHole = (polygon) =>
+  polygon.length > 1 &&
+  hasArea(polygonClipping.difference(listHolePolygons(polygon), [polygon[0]]));
 
-const hasOverlappingHoles = ([, ...holes]) => hasOverlappingPair(holes.map((hole) => [hole]));
+const hasOverlappingHoles = (polygon) => hasOverlappingPair(listHolePolygons(polygon));
+
+function findOverlapError(polygons) {
+  if (polygons.some(hasProtrudingHole)) {
+    return new AppError('fields.holeOutside', 'A hole of boundary leaves its exterior ring');
+  }
+  if (polygons.some(hasOverlappingHoles) || hasOverlappingPair(polygons)) {
+    return new AppError('fields.ringsOverlap', 'Two parts or two holes of boundary overlap');
+  }
+  return null;
+}
 
 /** Returns the AppError that makes a drawn boundary unusable, or null when it is valid. */
 export function findBoundaryError(boundary) {
@@ -36,11 +54,10 @@ export function findBoundaryError(boundary) {
   if (rings.some((ring) => computeRingAreaM2(ring) < MIN_AREA_M2)) {
     return new AppError('fields.noArea', `A ring of boundary is under ${MIN_AREA_M2} m²`);
   }
-  if (polygons.some(hasProtrudingHole)) {
-    return new AppError('fields.holeOutside', 'A hole of boundary leaves its exterior ring');
+  try {
+    return findOverlapError(polygons);
+  } catch (cause) {
+    // polygon-clipping throws on some nearly coincident edges.
+    return new AppError('fields.edgesCoincide', `Cannot clip boundary: ${cause.message}`);
   }
-  if (polygons.some(hasOverlappingHoles) || hasOverlappingPair(polygons)) {
-    return new AppError('fields.ringsOverlap', 'Two parts or two holes of boundary overlap');
-  }
-  return null;
 }

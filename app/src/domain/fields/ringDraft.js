@@ -5,6 +5,7 @@ export const createRingDraft = (rings) => ({
   rings,
   activeIndex: 0,
   selectedIndex: null,
+  isDragging: false,
   undoSteps: [],
 });
 
@@ -39,9 +40,11 @@ export const RING_EDITS = {
     ]),
 
   moveVertex: (draft, index, position) =>
-    changeVertices(draft, (vertices) =>
+    changeVertices({ ...draft, isDragging: true }, (vertices) =>
       vertices.map((vertex, other) => (other === index ? position : vertex)),
     ),
+
+  endDrag: (draft) => ({ ...draft, isDragging: false }),
 
   toggleSelection: (draft, index) => ({
     ...draft,
@@ -71,10 +74,18 @@ export const RING_EDITS = {
     selectedIndex: null,
   }),
 
+  replaceRings: (draft, rings) => ({
+    ...addUndoStep(draft),
+    rings,
+    activeIndex: 0,
+    selectedIndex: null,
+  }),
+
   undoChange: (draft) => ({
     ...draft,
     ...draft.undoSteps[draft.undoSteps.length - 1],
     selectedIndex: null,
+    isDragging: false,
     undoSteps: draft.undoSteps.slice(0, -1),
   }),
 };

@@ -116,8 +116,9 @@ function findCrossingInLeaves(vertices, first, second) {
     const east = start[0] < end[0] ? end[0] : start[0];
     const south = start[1] < end[1] ? start[1] : end[1];
     const north = start[1] < end[1] ? end[1] : start[1];
-    // A segment cannot cross its neighbour, and the last segment is the neighbour of the first.
-    const endIndex = firstIndex === 0 ? Math.min(second.end, vertices.length - 2) : second.end;
+    // A segment cannot cross its neighbour, and a ring's last segment is the neighbour of its first.
+    const startsRing = firstIndex === 0 && isSamePoint(start, vertices[vertices.length - 1]);
+    const endIndex = startsRing ? Math.min(second.end, vertices.length - 2) : second.end;
     for (
       let index = firstIndex + 2 > second.start ? firstIndex + 2 : second.start;
       index < endIndex;
@@ -127,8 +128,8 @@ function findCrossingInLeaves(vertices, first, second) {
       const to = vertices[index + 1];
       if ((from[0] < west && to[0] < west) || (from[0] > east && to[0] > east)) continue;
       if ((from[1] < south && to[1] < south) || (from[1] > north && to[1] > north)) continue;
-      const crossing = findSegmentCrossing(vertices, firstIndex, index);
-      if (crossing) return crossing;
+      const point = findSegmentCrossing(vertices, firstIndex, index);
+      if (point) return { point, firstIndex, secondIndex: index };
     }
   }
   return null;
@@ -162,6 +163,14 @@ function findCrossingWithin(vertices, node) {
 }
 
 /**
+ * Returns `{point, firstIndex, secondIndex}` for two segments of the path through `vertices` that
+ * cross, or null. Segment i starts at vertex i; consecutive vertices must differ.
+ */
+export function findPathCrossing(vertices) {
+  return findCrossingWithin(vertices, buildBoxTree(vertices, 0, vertices.length - 1));
+}
+
+/**
  * Returns an [x, y] point at which `ring` (closed or not) crosses itself, or null.
  * A ring that only touches itself, as the outline of raster cells does, has no crossing.
  */
@@ -169,7 +178,7 @@ export function findSelfIntersection(ring) {
   const vertices = listDistinctVertices(ring);
   const segmentCount = vertices.length - 1;
   if (segmentCount < 4) return null;
-  return findCrossingWithin(vertices, buildBoxTree(vertices, 0, segmentCount));
+  return findPathCrossing(vertices)?.point ?? null;
 }
 
 /** Whether `ring`, an array of [x, y] points, crosses itself. */

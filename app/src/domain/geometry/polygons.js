@@ -42,6 +42,9 @@ export function isInBoundingBox(bbox, { lat, lon }) {
   return lon >= bbox[0] && lat >= bbox[1] && lon <= bbox[2] && lat <= bbox[3];
 }
 
+export const doBoundingBoxesIntersect = (first, second) =>
+  first[0] <= second[2] && first[2] >= second[0] && first[1] <= second[3] && first[3] >= second[1];
+
 /** Even-odd test of the point (x, y) against a ring of `[x, y]` vertices, closed or not. */
 export function isInRing(ring, x, y) {
   let isInside = false;

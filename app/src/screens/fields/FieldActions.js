@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { OptionDialog } from '../../components/dialogs/OptionDialog';
 import { TextPromptDialog } from '../../components/dialogs/TextPromptDialog';
+import { canResetCoverage, ResetCoverageDialog } from '../../components/farm/ResetCoverageDialog';
 import { useLeaveScreen } from '../../components/farm/useLeaveScreen';
 import { useFieldLines, useFieldPrescriptions, useFieldTasks } from '../../stores/farmSelectors';
 import { useServices } from '../../stores/servicesContext';
-import { ResetCoverageDialog } from './ResetCoverageDialog';
 
 function DeleteFieldDialog({ field, onDismiss }) {
   const { t } = useTranslation('fields');
@@ -45,9 +45,7 @@ export function FieldActions({ field, dialog, onChangeDialog }) {
   const { t } = useTranslation('fields');
   const navigation = useNavigation();
   const { fields } = useServices();
-  const resettableTasks = useFieldTasks(field.id).filter(
-    (task) => task.areaCoveredHa > 0 && task.status !== 'running',
-  );
+  const resettableTasks = useFieldTasks(field.id).filter(canResetCoverage);
   const closeDialog = () => onChangeDialog(null);
 
   const options = [

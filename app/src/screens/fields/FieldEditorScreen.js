@@ -1,5 +1,6 @@
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppButton } from '../../components/AppButton';
 import { DiscardGuard } from '../../components/dialogs/DiscardGuard';
 import { TextPromptDialog } from '../../components/dialogs/TextPromptDialog';
 import { useLeaveScreen } from '../../components/farm/useLeaveScreen';
@@ -8,13 +9,8 @@ import { MapSplitLayout } from '../../components/MapSplitLayout';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../components/useAction';
-import {
-  createBoundary,
-  listBoundaryRings,
-  MIN_VERTEX_COUNT,
-} from '../../domain/fields/boundaryRings';
-import { findBoundaryError } from '../../domain/fields/findBoundaryError';
-import { computeAreaHa } from '../../domain/geometry/geodesicArea';
+import { listBoundaryRings, MIN_VERTEX_COUNT } from '../../domain/fields/boundaryRings';
+import { MERGEABLE_ERROR_CODES, mergeRings } from '../../domain/fields/mergeRings';
 import { useField } from '../../stores/farmSelectors';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { usePositionFallback } from '../../stores/usePositionFallback';
@@ -22,6 +18,7 @@ import { DrawingMap } from './drawing/DrawingMap';
 import { DrawingPanel } from './drawing/DrawingPanel';
 import { RecordingControls } from './drawing/RecordingControls';
 import { AddRingButton, RingChooser } from './drawing/RingChooser';
+import { useBoundaryCheck } from './drawing/useBoundaryCheck';
 import { useEditorCamera } from './drawing/useEditorCamera';
 import { useRingDraft } from './drawing/useRingDraft';
 
@@ -54,11 +51,7 @@ export function FieldEditorScreen({ route }) {
   const camera = useEditorCamera({ field, otherFields, isDriving });
   usePositionFallback(!field);
 
-  const boundary = useMemo(() => createBoundary(draft.rings), [draft.rings]);
-  const error = useMemo(
-    () => (boundary && !isRecording ? findBoundaryError(boundary) : null),
-    [boundary, isRecording],
-  );
+  const { boundary, error, areaHa } = useBoundaryCheck(draft, isRecording);
   const { vertices } = draft.rings[draft.activeIndex];
   const hasIncompleteRing = draft.rings.some(
     (ring) => ring.vertices.length > 0 && ring.vertices.length < MIN_VERTEX_COUNT,
@@ -73,7 +66,15 @@ export function FieldEditorScreen({ route }) {
     leaveScreen();
   }
   const [saveBoundary, isSaving] = useAction(saveField);
+  const [mergeDraftRings] = useAction(() => edits.replaceRings(mergeRings(boundary)));
 
+  const mergeButton = MERGEABLE_ERROR_CODES.includes(error?.code) && (
+    <AppButton
+      variant="outline"
+      label={t(error.code.replace('fields', 'editor.merge'))}
+      onPress={mergeDraftRings}
+    />
+  );
   const map = (
     <DrawingMap
       draft={draft}
@@ -94,14 +95,15 @@ export function FieldEditorScreen({ route }) {
     >
       <MapSplitLayout map={map}>
         <DrawingPanel
-          areaHa={boundary && !error ? computeAreaHa(boundary) : null}
+          areaHa={areaHa}
           error={error}
+          errorAction={mergeButton}
           hint={!isDriving && t(hintKey)}
           canSave={Boolean(boundary) && !error && !isRecording && !hasIncompleteRing}
           isSaving={isSaving}
           onSave={() => (field ? saveBoundary() : setIsNaming(true))}
         >
-          {isLocationDenied && <PermissionNotice permission="location" />}
+          {isLocationDenied && !field && <PermissionNotice permission="location" />}
           {isDriving && (
             <RecordingControls
               edits={edits}

@@ -1,7 +1,10 @@
 import { createSquare } from '@drawbar/testing/fieldFixtures';
+import { createMemoryRecordStore } from '@drawbar/testing/memoryAdapters';
 import { createTestServices, renderWithServices } from '@drawbar/testing/renderWithServices';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { offsetPosition } from '../../domain/geometry/localProjection';
+import { createFieldRecord } from '../../domain/fields/createFieldRecord';
+import { createFieldRepository } from '../../storage/fieldRepository';
 import { FieldDetailScreen } from './FieldDetailScreen';
 import { FieldEditorScreen } from './FieldEditorScreen';
 import { FieldsScreen } from './FieldsScreen';
@@ -61,6 +64,38 @@ describe('Field detail', () => {
       expect([fields.store.getState().fields, tasks.store.getState().tasks]).toEqual([[], []]),
     );
   });
+
+  test('resetting the only worked task clears its area and closes the dialog', async () => {
+    const { services, fieldId } = await createFarm('Long Acre');
+    const { id: taskId } = await services.tasks.createTask({ fieldId });
+    await services.tasks.updateTask(taskId, { areaCoveredHa: 2 });
+    renderWithServices(FieldDetailScreen, {
+      services,
+      routeName: 'FieldDetail',
+      params: { fieldId },
+    });
+    await pressButton('More actions');
+    await pressButton('Reset coverage');
+    await pressButton('Reset');
+    await waitFor(() => expect(screen.queryByText('Reset coverage')).toBeNull());
+    expect(screen.getByText('Planned · 0.0 ha')).toBeTruthy();
+  });
+});
+
+test('the overlapping parts of an imported boundary can be merged and saved', async () => {
+  const recordStore = createMemoryRecordStore();
+  const coordinates = [0, 50].map((eastM) => createSquare(100, { eastM }).coordinates);
+  const field = { id: 'imported', name: 'Strips', boundary: { type: 'MultiPolygon', coordinates } };
+  await createFieldRepository(recordStore).put(createFieldRecord(field, '2027-01-01T00:00:00Z'));
+  const services = await createTestServices({ keyValueStore: recordStore.keyValueStore });
+  renderWithServices(FieldEditorScreen, {
+    services,
+    routeName: 'FieldEditor',
+    params: { fieldId: field.id },
+  });
+  await pressButton('Merge them');
+  await pressButton('Save');
+  await waitFor(() => expect(services.fields.getField(field.id).areaHa).toBeCloseTo(1.5, 3));
 });
 
 test('a driven boundary is recorded at the offset to the right of the antenna', async () => {

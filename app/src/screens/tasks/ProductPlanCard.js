@@ -8,7 +8,7 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useFieldPrescriptions } from '../../stores/farmSelectors';
 
 /** Chooses the prescription and default rate of the form's product number `index`. */
-export function ProductPlanCard({ control, index, product, fieldId }) {
+export function ProductPlanCard({ control, index, product, implementLabel, fieldId }) {
   const { t } = useTranslation('tasks');
   const { getUnitLabel, formatRange } = useFormatters();
   const { field: prescriptionField } = useController({
@@ -31,7 +31,7 @@ export function ProductPlanCard({ control, index, product, fieldId }) {
   return (
     <Card>
       <AppText variant="label" color="primaryText">
-        {product.name}
+        {[product.name, implementLabel].filter(Boolean).join(' · ')}
       </AppText>
       <SelectField
         label={t('editor.prescription')}

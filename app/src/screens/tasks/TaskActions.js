@@ -6,6 +6,7 @@ import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog';
 import { OptionDialog } from '../../components/dialogs/OptionDialog';
 import { TextPromptDialog } from '../../components/dialogs/TextPromptDialog';
 import { ExportDialog } from '../../components/export/ExportDialog';
+import { canResetCoverage, ResetCoverageDialog } from '../../components/farm/ResetCoverageDialog';
 import { useLeaveScreen } from '../../components/farm/useLeaveScreen';
 import { useTaskTexts } from '../../components/farm/useTaskTexts';
 import { openDestination } from '../../components/navigation/routes';
@@ -22,11 +23,12 @@ const BUTTON_ICONS = {
   pause: 'pause',
   finish: 'flag-checkered',
   export: 'export-variant',
+  edit: 'pencil-outline',
 };
 
 /** The main action first. */
 const BUTTONS_BY_STATUS = {
-  planned: ['start'],
+  planned: ['start', 'edit'],
   running: ['pause', 'finish'],
   paused: ['resume', 'finish'],
   done: ['export', 'reopen'],
@@ -34,6 +36,7 @@ const BUTTONS_BY_STATUS = {
 
 export function TaskButtons({ task, onChangeDialog }) {
   const { t } = useTranslation('tasks');
+  const navigation = useNavigation();
   const { tasks } = useServices();
   const [pauseTask] = useAction(() => tasks.pauseTask());
   const openStartDialog = () => onChangeDialog('start');
@@ -41,6 +44,7 @@ export function TaskButtons({ task, onChangeDialog }) {
     start: openStartDialog,
     resume: openStartDialog,
     reopen: openStartDialog,
+    edit: () => navigation.navigate('TaskEditor', { taskId: task.id }),
     pause: pauseTask,
     finish: () => onChangeDialog('finish'),
     export: () => onChangeDialog('export'),
@@ -79,6 +83,13 @@ export function TaskDialogs({ task, dialog, onChangeDialog }) {
     { value: 'rename', icon: 'pencil-outline', label: t('common:actions.rename') },
     { value: 'export', icon: 'export-variant', label: t('actions.export') },
     {
+      value: 'reset',
+      icon: 'eraser',
+      tone: 'warning',
+      label: t('fields:reset.title'),
+      disabled: !canResetCoverage(task),
+    },
+    {
       value: 'delete',
       icon: 'trash-can-outline',
       tone: 'danger',
@@ -105,6 +116,7 @@ export function TaskDialogs({ task, dialog, onChangeDialog }) {
       />
     ),
     export: <ExportDialog visible taskIds={[task.id]} onDismiss={onDismiss} />,
+    reset: <ResetCoverageDialog tasks={[task]} onDismiss={onDismiss} />,
     rename: (
       <TextPromptDialog
         title={t('common:actions.rename')}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -22,6 +23,7 @@ function Fact({ icon, text }) {
 
 /** A task in the list. With `isSelected` defined it is a checkbox. */
 export function TaskCard({ task, isSelected, onPress }) {
+  const { t } = useTranslation('tasks');
   const { formatArea } = useFormatters();
   const { describeImplements, describePeriod, getTaskTitle } = useTaskTexts();
   const field = useField(task.fieldId);
@@ -30,6 +32,7 @@ export function TaskCard({ task, isSelected, onPress }) {
   return (
     <Card
       label={[getTaskTitle(task), field?.name].join(', ')}
+      accessibilityHint={`${t(`status.${task.status}`)}, ${formatArea(task.areaCoveredHa)}`}
       onPress={onPress}
       style={styles.card}
       {...(isCheckbox && { role: 'checkbox', 'aria-checked': isSelected })}

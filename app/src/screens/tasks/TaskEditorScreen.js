@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/dialogs/DiscardGuard';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldSelect } from '../../components/farm/FieldSelect';
+import { useLeaveScreen } from '../../components/farm/useLeaveScreen';
 import { CheckboxRow } from '../../components/forms/CheckboxRow';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { InlineNotice } from '../../components/InlineNotice';
@@ -15,6 +16,7 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useAction } from '../../components/useAction';
 import { useFormatters } from '../../i18n/useFormatters';
+import { mergeProducts } from '../../services/tasks/taskSetup';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { ProductPlanCard } from './ProductPlanCard';
 import { createTaskFormSchema, createTaskFormValues, MAX_TASK_NAME_LENGTH } from './taskForm';
@@ -49,6 +51,7 @@ function ImplementChoice({ implementList, implementIds, onChange }) {
   );
 }
 
+/** Creates a task, on the field `fieldId` if one is given, or edits the planned task `taskId`. */
 export function TaskEditorScreen({ route, navigation }) {
   const { t } = useTranslation('tasks');
   const { tasks, implementRegistry } = useServices();
@@ -59,12 +62,16 @@ export function TaskEditorScreen({ route, navigation }) {
       .getState()
       .implementList.filter(({ hasTaskController }) => hasTaskController),
   );
+  const leaveScreen = useLeaveScreen('Tasks');
+  const task = tasks.getTask(route.params?.taskId);
+  const [defaultValues] = useState(() => {
+    const plan = task
+      ? { ...task, ...tasks.proposeTaskSetup({ taskId: task.id }) }
+      : { fieldId: route.params?.fieldId ?? null };
+    return createTaskFormValues({ plan, implementList, formatInput });
+  });
   const { control, handleSubmit, setValue, formState } = useForm({
-    defaultValues: createTaskFormValues({
-      fieldId: route.params?.fieldId ?? null,
-      implementList,
-      formatInput,
-    }),
+    defaultValues,
     resolver: zodResolver(createTaskFormSchema({ t, parseInput })),
   });
   const [fieldId, implementIds, products] = useWatch({
@@ -73,13 +80,22 @@ export function TaskEditorScreen({ route, navigation }) {
   });
   const isSavedRef = useRef(false);
 
-  const [createTask, isSaving] = useAction(async (plan) => {
-    const task = await tasks.createTask(plan);
+  async function createTask(plan) {
+    const { id } = await tasks.createTask(plan);
     isSavedRef.current = true;
-    navigation.replace('TaskDetail', { taskId: task.id });
-  });
+    navigation.replace('TaskDetail', { taskId: id });
+  }
+
+  async function updateTask(plan) {
+    await tasks.updateTask(task.id, { ...plan, products: mergeProducts(task, plan.products) });
+    isSavedRef.current = true;
+    leaveScreen();
+  }
+
+  const [saveTask, isSaving] = useAction(task ? updateTask : createTask);
 
   function changeField(id) {
+    if (id === fieldId) return;
     setValue('fieldId', id, { shouldDirty: true, shouldValidate: true });
     products.forEach((_, index) => setValue(`products.${index}.prescriptionId`, null));
   }
@@ -110,6 +126,7 @@ export function TaskEditorScreen({ route, navigation }) {
             control={control}
             index={index}
             product={product}
+            implementLabel={implementRegistry.getImplement(product.implementId)?.label}
             fieldId={fieldId}
           />
         ),
@@ -117,13 +134,13 @@ export function TaskEditorScreen({ route, navigation }) {
     .filter(Boolean);
   return (
     <Screen
-      title={t('list.newTask')}
+      title={t(task ? 'editor.editTitle' : 'list.newTask')}
       footer={
         <AppButton
           icon="check"
-          label={t('editor.create')}
+          label={t(task ? 'common:actions.save' : 'editor.create')}
           isLoading={isSaving}
-          onPress={handleSubmit(createTask)}
+          onPress={handleSubmit(saveTask)}
         />
       }
     >
@@ -133,6 +150,8 @@ export function TaskEditorScreen({ route, navigation }) {
             label={t('editor.field')}
             value={fieldId}
             onChange={changeField}
+            // An imported task goes back to the farm software with its own field.
+            disabled={Boolean(task?.origin)}
             error={formState.errors.fieldId?.message}
           />
           <FormTextField

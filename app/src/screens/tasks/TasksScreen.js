@@ -7,6 +7,7 @@ import { ExportDialog } from '../../components/export/ExportDialog';
 import { CardList } from '../../components/farm/CardList';
 import { sortTasks } from '../../components/farm/taskOrder';
 import { FloatingButton } from '../../components/FloatingButton';
+import { useBackButton } from '../../components/navigation/useBackButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -33,6 +34,11 @@ export function TasksScreen({ navigation }) {
     label: t('list.newTask'),
     onPress: () => navigation.navigate('TaskEditor'),
   };
+
+  useBackButton(() => {
+    setSelectedIds(null);
+    return selectedIds !== null;
+  });
 
   if (tasks.length === 0) {
     return (

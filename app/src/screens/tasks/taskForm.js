@@ -2,21 +2,33 @@ import { z } from 'zod';
 
 export const MAX_TASK_NAME_LENGTH = 60;
 
-/** Returns the form's starting values, with one entry per product of every implement. */
-export function createTaskFormValues({ fieldId, implementList, formatInput }) {
+/**
+ * Returns the form's starting values, with one entry per product of every implement. `plan` holds
+ * what is already decided: `fieldId`, and for an existing task `name`, `implementIds` and `products`.
+ */
+export function createTaskFormValues({ plan, implementList, formatInput }) {
+  const readyIds = implementList.filter(({ state }) => state === 'ready').map(({ id }) => id);
+
+  function createProductValues(implement, { id, name, unit, defaultRate }) {
+    const { defaultRate: plannedRate, ...plannedProduct } =
+      plan.products?.find(({ productId }) => productId === id) ?? {};
+    return {
+      implementId: implement.id,
+      productId: id,
+      name,
+      unit,
+      prescriptionId: null,
+      ...plannedProduct,
+      rateText: formatInput(plannedRate ?? defaultRate, unit),
+    };
+  }
+
   return {
-    name: '',
-    fieldId,
-    implementIds: implementList.filter(({ state }) => state === 'ready').map(({ id }) => id),
+    name: plan.name ?? '',
+    fieldId: plan.fieldId,
+    implementIds: plan.implementIds ?? readyIds,
     products: implementList.flatMap((implement) =>
-      implement.products.map(({ id, name, unit, defaultRate }) => ({
-        implementId: implement.id,
-        productId: id,
-        name,
-        unit,
-        prescriptionId: null,
-        rateText: formatInput(defaultRate, unit),
-      })),
+      implement.products.map((product) => createProductValues(implement, product)),
     ),
   };
 }
@@ -25,17 +37,27 @@ export function createTaskFormValues({ fieldId, implementList, formatInput }) {
 export function createTaskFormSchema({ t, parseInput }) {
   const isValidRate = ({ rateText, unit }) =>
     rateText.trim() === '' || (parseInput(rateText, unit) ?? -1) >= 0;
+
+  // The products of the other implements are hidden, so an error there could not be corrected.
+  function checkChosenRates({ implementIds, products }, context) {
+    products.forEach((product, index) => {
+      if (!implementIds.includes(product.implementId) || isValidRate(product)) return;
+      context.addIssue({
+        code: 'custom',
+        path: ['products', index, 'rateText'],
+        message: t('fields:prescription.rateError'),
+      });
+    });
+  }
+
   return z
     .object({
       name: z.string().trim(),
       fieldId: z.string({ error: t('editor.fieldRequired') }),
       implementIds: z.array(z.string()),
-      products: z.array(
-        z
-          .looseObject({})
-          .refine(isValidRate, { path: ['rateText'], error: t('fields:prescription.rateError') }),
-      ),
+      products: z.array(z.looseObject({})),
     })
+    .superRefine(checkChosenRates)
     .transform(({ name, fieldId, implementIds, products }) => ({
       name: name || null,
       fieldId,

@@ -1,13 +1,11 @@
 import { createSquare } from '@drawbar/testing/fieldFixtures';
 import { createTestServices, renderWithServices } from '@drawbar/testing/renderWithServices';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '@drawbar/testing/userActions';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TaskDetailScreen } from './TaskDetailScreen';
 import { TaskEditorScreen } from './TaskEditorScreen';
 import { createTaskFormSchema } from './taskForm';
 import { TasksScreen } from './TasksScreen';
-
-const pressControl = (role, name) =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 
 async function createFarm() {
   const services = await createTestServices();
@@ -73,4 +71,24 @@ test("a task's detail shows the applied total in the product's unit", async () =
   await services.tasks.updateTask(taskId, { totals: [{ productId: 'p', applied: 1250.4 }] });
   renderWithServices(TaskDetailScreen, { services, routeName: 'TaskDetail', params: { taskId } });
   expect(screen.getByText('1,250 kg')).toBeTruthy();
+});
+
+test('an invalid rate of an implement that is not chosen does not block the form', () => {
+  const schema = createTaskFormSchema({ t: String, parseInput: Number });
+  const products = [{ implementId: 'a', unit: 'l/ha', rateText: '-1' }];
+  const isAccepted = (implementIds) =>
+    schema.safeParse({ name: '', fieldId: 'f', implementIds, products }).success;
+  expect([isAccepted([]), isAccepted(['a'])]).toEqual([true, false]);
+});
+
+test('editing a planned task keeps its imported, unassigned products', async () => {
+  const { services, fieldId } = await createFarm();
+  const products = [{ implementId: null, productId: null, name: 'Urea', unit: 'kg/ha' }];
+  const { id: taskId } = await services.tasks.createTask({ fieldId, products });
+  renderWithServices(TaskEditorScreen, { services, routeName: 'TaskEditor', params: { taskId } });
+  fireEvent.changeText(screen.getByLabelText('Task name'), 'Top dressing');
+  await pressControl('button', 'Save');
+  await waitFor(() =>
+    expect(services.tasks.getTask(taskId)).toMatchObject({ name: 'Top dressing', products }),
+  );
 });

@@ -1,15 +1,18 @@
 import { createStore } from 'zustand/vanilla';
 import { createFieldRecord } from '../../domain/fields/createFieldRecord';
-import { findFieldNameError } from '../../domain/fields/fieldNames';
+import { findFieldNameError, getFieldSortKey } from '../../domain/fields/fieldNames';
 import { findBoundaryError } from '../../domain/fields/findBoundaryError';
 import { containsPosition, isInBoundingBox } from '../../domain/geometry/polygons';
 import { createSerialQueue } from '../../domain/time/createSerialQueue';
 import { getTimestamp } from '../../domain/time/getTimestamp';
 import { createFieldRepository } from '../../storage/fieldRepository';
 
-const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+// On Android, Intl.Collator calls into Java for every comparison.
 const sortByName = (fields) =>
-  fields.sort((first, second) => nameCollator.compare(first.name, second.name));
+  fields
+    .map((field) => ({ field, key: getFieldSortKey(field.name) }))
+    .sort((first, second) => (first.key > second.key) - (first.key < second.key))
+    .map(({ field }) => field);
 
 /** Keeps the farm's fields, sorted by name. */
 export function createFieldService({ recordStore, clock, createId }) {

@@ -46,6 +46,7 @@ export function DrawingMap({
             isInvalid={isInvalid}
             onDragStart={edits.beginChange}
             onMoveVertex={edits.moveVertex}
+            onDragEnd={edits.endDrag}
             onPressVertex={edits.toggleSelection}
             onInsertVertex={edits.insertVertex}
           />

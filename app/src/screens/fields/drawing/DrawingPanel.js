@@ -6,21 +6,39 @@ import { InlineNotice } from '../../../components/InlineNotice';
 import { useErrorDescription } from '../../../i18n/useErrorDescription';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles, spacing } from '../../../theme/theme';
+import { useKeyboardLayout } from '../../../theme/useKeyboardLayout';
 
-/** The controls beside a drawing: the `error` or the `hint`, then the live area and Save. */
-export function DrawingPanel({ areaHa, error, hint, canSave, isSaving, onSave, children }) {
+/**
+ * The controls beside a drawing, with the live area and Save. An `error` comes first, with the
+ * button `errorAction` if there is one; otherwise the `hint` comes last.
+ */
+export function DrawingPanel({
+  areaHa,
+  error,
+  errorAction,
+  hint,
+  canSave,
+  isSaving,
+  onSave,
+  children,
+}) {
   const { t } = useTranslation('fields');
   const styles = useStyles();
   const describeError = useErrorDescription();
   const { formatQuantity } = useFormatters();
+  const { isCompact } = useKeyboardLayout();
   return (
     <View style={styles.panel}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {error && (
+          <InlineNotice tone="danger" message={describeError(error)}>
+            {errorAction}
+          </InlineNotice>
+        )}
         {children}
-        {error && <InlineNotice tone="danger" message={describeError(error)} />}
         {!error && hint && <InlineNotice icon="gesture-tap" message={hint} />}
       </ScrollView>
-      <View style={styles.footer}>
+      <View style={[styles.footer, isCompact && styles.hidden]}>
         <View accessible style={styles.area}>
           <AppText variant="small" color="muted">
             {t('detail.area')}
@@ -52,5 +70,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  hidden: { display: 'none' },
   area: { flex: 1 },
 }));

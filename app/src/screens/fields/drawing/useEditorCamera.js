@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { offsetPosition } from '../../../domain/geometry/localProjection';
 import { mergeBoundingBoxes } from '../../../domain/geometry/polygons';
 import { useServices, useServiceState } from '../../../stores/servicesContext';
@@ -18,9 +18,9 @@ export function useEditorCamera({ field, otherFields, isDriving }) {
     positioning.getPose() ? null : mergeBoundingBoxes(otherFields.map(({ bbox }) => bbox)),
   );
   const hasPosition = useServiceState('positioning', ({ fix }) => Number.isFinite(fix?.lat));
-  const surroundingBbox = useMemo(
-    () => (hasPosition ? createSurroundingBox(positioning.getPose()) : null),
-    [hasPosition, positioning],
-  );
+  // Set once, so that a dropout of the fix does not move the map under a drawing.
+  const [surroundingBbox, setSurroundingBbox] = useState(null);
+  if (hasPosition && !surroundingBbox)
+    setSurroundingBbox(createSurroundingBox(positioning.store.getState().fix));
   return { followMachine: isDriving, fitBbox: field?.bbox ?? farmBbox ?? surroundingBbox };
 }
