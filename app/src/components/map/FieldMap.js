@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { mapColors } from '../../theme/mapColors';
 import { createThemedStyles, spacing } from '../../theme/theme';
-import { useMapCamera, usePoseStore } from './camera/useMapCamera';
+import { useMapCamera } from './camera/useMapCamera';
 import { useScene } from './camera/useScene';
 import { ImageryLayer } from './layers/ImageryLayer';
 import { MapAttribution } from './MapAttribution';
@@ -65,14 +65,13 @@ export function FieldMap({
   const [isPanned, setIsPanned] = useState(false);
   const insets = { ...NO_INSETS, ...givenInsets };
   const isFollowing = followMachine && !isPanned;
-  const poseStore = usePoseStore();
+
   const { registerDragHandler, getDragHandler } = useDragHandler();
-  const { camera, zoomBy, showTarget } = useMapCamera({
+  const { camera, poseStore, zoomBy, showTarget } = useMapCamera({
     size,
     insets,
     fitBbox,
     center,
-    poseStore,
     isFollowing,
     isHeadingUp,
     followSpanM,

@@ -1,25 +1,14 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
-import { createStore } from 'zustand/vanilla';
 
 import { useServices } from '../../../stores/servicesContext';
 import { createMachineFollower } from './createMachineFollower';
 import { clampZoom, createMapCamera } from './createMapCamera';
+import { usePoseStore } from './usePoseStore';
 
 const CENTER_ZOOM = 16.5;
 const ZOOM_DURATION_MS = 180;
 const VIEWPORT_REPORT_DELAY_MS = 150;
-
-/** Returns a store whose `snapshot` is the control loop's latest poses, or null. */
-export function usePoseStore() {
-  const { control } = useServices();
-  const [poseStore] = useState(() => createStore(() => ({ snapshot: null })));
-  useEffect(
-    () => control.subscribeToPose((snapshot) => poseStore.setState({ snapshot })),
-    [control, poseStore],
-  );
-  return poseStore;
-}
 
 function useAnimatedZoom(camera) {
   const [zoomValue] = useState(() => new Animated.Value(0));
@@ -73,10 +62,11 @@ function useViewportReports(camera, onViewportChange) {
  * `fitBbox` or `center`. A resize fits again only if the operator has not moved the map since.
  */
 export function useMapCamera(options) {
-  const { size, insets, fitBbox, center, poseStore, onViewportChange } = options;
+  const { size, insets, fitBbox, center, onViewportChange } = options;
   const { isFollowing, isHeadingUp, followSpanM, followZoom } = options;
   const { clock } = useServices().device;
   const [camera] = useState(createMapCamera);
+  const poseStore = usePoseStore(camera);
   const targetViewRef = useRef(null);
   const zoomBy = useAnimatedZoom(camera);
   useViewportReports(camera, onViewportChange);
@@ -111,5 +101,5 @@ export function useMapCamera(options) {
     return poseStore.subscribe(({ snapshot }) => followPose(snapshot.pose, isHeadingUp));
   }, [poseStore, followPose, isFollowing, isHeadingUp]);
 
-  return { camera, zoomBy, showTarget };
+  return { camera, poseStore, zoomBy, showTarget };
 }

@@ -1,4 +1,3 @@
-import { MAX_PASS_COUNT } from '../../../domain/coverage/CoverageTile';
 import { mapColors } from '../../../theme/mapColors';
 
 const TRANSPARENT = [0, 0, 0, 0];
@@ -15,22 +14,14 @@ export function createPalette(colors) {
   return [TRANSPARENT, ...colors.map(parseHexColor)];
 }
 
-function extendToAllPassCounts(palette) {
-  const lastIndex = palette.length - 1;
-  return Array.from(
-    { length: MAX_PASS_COUNT + 1 },
-    (_, count) => palette[Math.min(count, lastIndex)],
-  );
-}
-
 /** Returns the palette, indexed by pass count, that shows `color` and darkens it on overlaps. */
 export function createCoveragePalette(color) {
   const rgb = parseHexColor(color);
   const overlapRgb = rgb.map((channel) => Math.round(channel * OVERLAP_BRIGHTNESS));
-  return extendToAllPassCounts([TRANSPARENT, rgb, overlapRgb]);
+  return [TRANSPARENT, rgb, overlapRgb];
 }
 
-export const PASS_COUNT_PALETTE = extendToAllPassCounts(createPalette(mapColors.passCount));
+export const PASS_COUNT_PALETTE = createPalette(mapColors.passCount);
 
 /** Maps rates from `minRate` to `maxRate` to palette indexes; a rate of 0 has its own color. */
 export function createRateScale({ minRate, maxRate }) {

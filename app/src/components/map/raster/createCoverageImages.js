@@ -2,52 +2,62 @@ import {
   createCoverageRasterizer,
   RASTER_SIZE,
 } from '../../../domain/coverage/createCoverageRasterizer';
-import { encodeIndexedPng } from '../../../formats/png/encodeIndexedPng';
+import { encodePackedPng } from '../../../formats/png/encodeIndexedPng';
+import { packRaster } from './packRaster';
 
 export const REDRAW_INTERVAL_MS = 200;
 const CATCH_UP_INTERVAL_MS = 16;
-const MAX_ENCODED_IMAGES_PER_STEP = 2;
+const MAX_ENCODED_IMAGES_PER_STEP = 4;
 const SCREEN_PIXELS_PER_SAMPLE = 2;
 
 const getLevel = (images) => images[0]?.level;
 
 /**
  * Keeps the images (`{key, bbox, uri}`) of one coverage layer current, five times a second. A step
- * encodes only rasters that changed, and at most two; the rest follow on the next frames.
+ * encodes only rasters that changed, and at most four; the rest follow on the next frames.
  */
 export function createCoverageImages({ layer, palette, rateScale, clock, onChange }) {
   const rasterizer = createCoverageRasterizer(layer, { rateScale });
-  let imagesByKey = new Map();
+  let entriesByKey = new Map();
   let publishedImages = [];
   let view = null;
   let timer = null;
   let nextRedrawMs = 0;
   let drawnRevision = null;
 
+  /** A raster is redrawn when any coverage near it changes, often without a pixel of its own. */
   function encodeRaster({ key, level, bbox, revision, pixels }) {
-    const uri = encodeIndexedPng({ width: RASTER_SIZE, height: RASTER_SIZE, pixels, palette });
-    return { key, level, bbox, revision, uri };
+    const entry = entriesByKey.get(key);
+    const { bitDepth, scanlines, hasChanged } = packRaster(
+      pixels,
+      palette.length,
+      entry?.scanlines,
+    );
+    const size = { width: RASTER_SIZE, height: RASTER_SIZE };
+    const image = hasChanged
+      ? { key, level, bbox, uri: encodePackedPng({ ...size, bitDepth, scanlines, palette }) }
+      : entry?.image;
+    entriesByKey.set(key, { revision, scanlines, image });
   }
 
   /** Encodes the rasters whose images are oldest, and returns whether all are now current. */
   function encodeChangedRasters(rasters) {
-    const getImageRevision = ({ key }) => imagesByKey.get(key)?.revision ?? 0;
+    const getEncodedRevision = ({ key }) => entriesByKey.get(key)?.revision ?? 0;
     const changedRasters = rasters
-      .filter((raster) => getImageRevision(raster) !== raster.revision)
-      .sort((first, second) => getImageRevision(first) - getImageRevision(second));
-    for (const raster of changedRasters.slice(0, MAX_ENCODED_IMAGES_PER_STEP)) {
-      imagesByKey.set(raster.key, encodeRaster(raster));
-    }
+      .filter((raster) => getEncodedRevision(raster) !== raster.revision)
+      .sort((first, second) => getEncodedRevision(first) - getEncodedRevision(second));
+    changedRasters.slice(0, MAX_ENCODED_IMAGES_PER_STEP).forEach(encodeRaster);
     return changedRasters.length <= MAX_ENCODED_IMAGES_PER_STEP;
   }
 
   function publishImages(rasters, isViewDrawn) {
-    const images = rasters.map(({ key }) => imagesByKey.get(key)).filter(Boolean);
-    imagesByKey = new Map(images.map((image) => [image.key, image]));
+    const encodedRasters = rasters.filter(({ key }) => entriesByKey.has(key));
+    entriesByKey = new Map(encodedRasters.map(({ key }) => [key, entriesByKey.get(key)]));
     // After a zoom, the previous resolution stays on screen until the new one can replace it.
     const isNewLevel =
       publishedImages.length > 0 && getLevel(publishedImages) !== getLevel(rasters);
-    if (isNewLevel && !(isViewDrawn && images.length === rasters.length)) return;
+    if (isNewLevel && !(isViewDrawn && encodedRasters.length === rasters.length)) return;
+    const images = Array.from(entriesByKey.values(), ({ image }) => image).filter(Boolean);
     const publishedSet = new Set(publishedImages);
     if (images.length === publishedSet.size && images.every((image) => publishedSet.has(image))) {
       return;
