@@ -40,7 +40,11 @@ test.each([
 });
 
 test('keys that all fit 60 x 32 pixels were designed for that size', () => {
-  expect(estimateKeySize(...createParents([58, 20], [40, 32]))).toEqual({ width: 60, height: 32 });
+  expect(estimateKeySize(...createParents([58, 10], [10, 32]))).toEqual({ width: 60, height: 32 });
+});
+
+test('content that is centred on a full-size key stays where it is', () => {
+  expect(estimateKeySize(...createParents([22, 22], [68, 68]))).toEqual({ width: 80, height: 80 });
 });
 
 test('one large key gives all keys the full size', () => {
