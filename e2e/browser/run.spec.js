@@ -189,3 +189,32 @@ test('a drag moves the map with the finger, and Recentre returns to the tractor'
   await getButton(page, 'Recentre').click();
   await expect.poll(async () => Math.abs(await getShiftX())).toBeLessThan(2);
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a pinch zooms in and keeps following the tractor', async ({ session }) => {
+    const { page } = session;
+    await openRun(session, []);
+    await page.getByText('No implement').waitFor();
+    await expect(page.getByTestId('gnss-badge')).toContainText('RTK fixed');
+    const tractor = page.getByRole('img', { name: 'Tractor' });
+    const start = await tractor.boundingBox();
+    const devTools = await page.context().newCDPSession(page);
+    const sendTouch = (type, offsets) =>
+      devTools.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: offsets.map((offset, id) => ({ id, x: start.x + offset, y: start.y })),
+      });
+
+    await sendTouch('touchStart', [-40, 40]);
+    for (let offset = 45; offset <= 120; offset += 5)
+      await sendTouch('touchMove', [-offset, offset]);
+    await sendTouch('touchEnd', []);
+
+    await expect
+      .poll(async () => (await tractor.boundingBox()).width)
+      .toBeGreaterThan(start.width * 1.8);
+    await expect(getButton(page, 'Recentre')).toBeHidden();
+  });
+});

@@ -16,32 +16,30 @@ export function StopButton({ style }) {
     'bus',
     (state) => state.isStopActive || state.isRemoteStopActive,
   );
-  const touchRef = useRef({ isHeld: false, wasTouched: false });
+  const isHeldRef = useRef(false);
 
-  useEffect(() => {
-    const touch = touchRef.current;
-    return () => {
-      if (touch.isHeld) bus.releaseStop();
-    };
-  }, [bus]);
+  useEffect(
+    () => () => {
+      if (isHeldRef.current) bus.releaseStop();
+    },
+    [bus],
+  );
 
   function handlePressIn() {
-    Object.assign(touchRef.current, { isHeld: true, wasTouched: true });
+    isHeldRef.current = true;
     bus.pressStop();
   }
 
   function handlePressOut() {
-    touchRef.current.isHeld = false;
+    isHeldRef.current = false;
     bus.releaseStop();
   }
 
-  // A screen reader activates the button without a touch.
+  // A screen reader activates the button without a touch. After a touch, a second stop is harmless.
   function handlePress() {
-    if (!touchRef.current.wasTouched) {
-      bus.pressStop();
-      bus.releaseStop();
-    }
-    touchRef.current.wasTouched = false;
+    if (isHeldRef.current) return;
+    bus.pressStop();
+    bus.releaseStop();
   }
 
   const color = isActive ? 'onFill' : 'danger';

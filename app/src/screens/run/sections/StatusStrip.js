@@ -8,7 +8,7 @@ import { PanelText } from '../RunPanel';
 import { useRunLayout } from '../useRunLayout';
 
 /** By the control store's `offReason`, `warning` or, while sections work, `mode`. */
-const STATUS_LOOKS = {
+export const STATUS_LOOKS = {
   noGateway: ['lan-disconnect', 'warning'],
   linkLost: ['lan-disconnect', 'danger'],
   stopActive: ['alert-octagon', 'danger'],
@@ -17,6 +17,7 @@ const STATUS_LOOKS = {
   noTask: ['clipboard-alert-outline', 'warning'],
   noFix: ['crosshairs-off', 'danger'],
   staleFix: ['crosshairs-off', 'danger'],
+  trailerAligning: ['arrow-collapse-horizontal', 'warning'],
   insufficientFix: ['crosshairs-question', 'danger'],
   dgpsUnconfirmed: ['crosshairs-question', 'warning'],
   reversing: ['arrow-down-bold', 'warning'],

@@ -1,0 +1,16 @@
+import { OffReason } from '../../../domain/sectionControl/offReasons';
+import texts from '../../../i18n/locales/en/run.json';
+import { ControlWarning } from '../../../services/control/describeStep';
+import { STATUS_LOOKS } from './StatusStrip';
+
+test('every reason and warning of the control loop has an icon and a text', () => {
+  const expectedStatuses = [
+    ...Object.values(OffReason),
+    ...Object.values(ControlWarning),
+    'auto',
+    'manual',
+  ].sort();
+
+  expect(Object.keys(STATUS_LOOKS).sort()).toEqual(expectedStatuses);
+  expect(Object.keys(texts.status).sort()).toEqual(expectedStatuses);
+});
