@@ -1,5 +1,6 @@
 import { createOfflineAreaService } from '@drawbar/app/src/services/offlineAreas/createOfflineAreaService';
 import { createTileService } from '@drawbar/app/src/services/tiles/createTileService';
+import { createStore } from 'zustand/vanilla';
 import { createMemoryAdapters, createMemoryRecordStore } from './memoryAdapters';
 import { createMemoryTileServer, GOOGLE_TILE_SOURCE } from './memoryTileServer';
 import { createSimulatedClock } from './simulatedClock';
@@ -16,6 +17,7 @@ export async function createTileHarness(tileSource = GOOGLE_TILE_SOURCE) {
   const harness = {
     ...adapters,
     server,
+    control: { store: createStore(() => ({ isMasterOn: false })) },
     getArea: () => harness.offlineAreas.store.getState().areas[0],
     getDownload: () => harness.offlineAreas.store.getState().downloads[harness.getArea().id],
 
@@ -34,6 +36,7 @@ export async function createTileHarness(tileSource = GOOGLE_TILE_SOURCE) {
       harness.tiles = createTileService(adapters);
       harness.offlineAreas = createOfflineAreaService({
         ...adapters,
+        control: harness.control,
         recordStore,
         tiles: harness.tiles,
       });

@@ -33,6 +33,16 @@ export const scenes = [
       await session.page.getByText('Interrupted').waitFor();
     },
   },
+  {
+    name: 'offline-maps-suspended',
+    path: '/settings/maps',
+    async prepare(session) {
+      await session.page.getByText('No offline maps yet').waitFor();
+      await session.callServices(({ control }) => control.setMasterOn(true));
+      await downloadField(session, 0, 17);
+      await session.page.getByText(/when the master switch is off/).waitFor();
+    },
+  },
   { name: 'offline-area-frame', path: '/settings/maps/new', options: DISCONNECTED },
   {
     name: 'offline-area-field',

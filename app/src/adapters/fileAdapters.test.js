@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { deleteAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { filePicker } from './filePicker';
 import { fileSharer } from './fileSharer';
@@ -7,6 +8,7 @@ import { fileStore } from './fileStore';
 
 // expo-file-system runs on the in-memory native module that it ships for Jest.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system/legacy', () => ({ deleteAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const BYTES = Uint8Array.of(1, 2, 3);
@@ -34,10 +36,11 @@ describe('fileStore', () => {
     expect(await fileStore.listFiles('tiles/17')).toEqual(['1.jpg']);
   });
 
-  test('deleting a directory deletes its files', async () => {
-    await fileStore.writeFile('imports/1/TASKDATA.XML', BYTES);
-    await fileStore.deletePath('imports/1');
-    expect(await fileStore.listFiles('imports')).toEqual([]);
+  test('a directory is deleted off the JavaScript thread, and may be absent', async () => {
+    await fileStore.deletePath('tiles/1');
+    expect(deleteAsync).toHaveBeenCalledWith(new File(Paths.document, 'tiles/1').uri, {
+      idempotent: true,
+    });
   });
 });
 

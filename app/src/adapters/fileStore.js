@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { deleteAsync } from 'expo-file-system/legacy';
 
 const ROOT_URI = Paths.document.uri;
 
@@ -24,10 +25,8 @@ export const fileStore = {
     temporaryFile.moveSync(destination, { overwrite: true });
   },
 
-  async deletePath(path) {
-    const { exists, isDirectory } = Paths.info(getFileUri(path));
-    if (exists) (isDirectory ? openDirectory(path) : openFile(path)).delete();
-  },
+  // `Directory.delete` is synchronous: an offline area's tiles would stall section control.
+  deletePath: (path) => deleteAsync(getFileUri(path), { idempotent: true }),
 
   async listFiles(path) {
     const directory = openDirectory(path);

@@ -22,6 +22,7 @@ const PILL_BY_STATUS = {
   failed: { tone: 'danger', icon: 'alert-circle' },
   paused: { tone: 'warning', icon: 'pause' },
   queued: { tone: 'neutral', icon: 'clock-outline' },
+  suspended: { tone: 'neutral', icon: 'clock-outline' },
 };
 
 function getAreaStatus(area, download) {
@@ -93,7 +94,12 @@ export function OfflineAreaCard({ area }) {
       </View>
       <ErrorNotice error={download?.error} />
       {area.processedTileCount < area.tileCount && (
-        <DownloadProgress area={area} isActive={status === 'downloading' || status === 'queued'} />
+        <DownloadProgress area={area} isActive={Boolean(download) && !download.error} />
+      )}
+      {status === 'suspended' && (
+        <AppText variant="caption" color="muted">
+          {t('area.suspended')}
+        </AppText>
       )}
       {status === 'complete' && countMissingTiles(area) > 0 && (
         <AppText variant="caption" color="muted">

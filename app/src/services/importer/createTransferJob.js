@@ -1,4 +1,5 @@
 import { createTimeSlicer } from '../../domain/time/createTimeSlicer';
+import { waitForMasterOff } from '../control/waitForMasterOff';
 
 /** Nothing is being switched while a transfer runs, and on a phone each yield costs a frame. */
 const SLICE_MS = 80;
@@ -13,23 +14,10 @@ export function createTransferJob({ clock, control, onWaitingChange }) {
   const timeSlicer = createTimeSlicer(clock, { signal, sliceMs: SLICE_MS });
   const mustWait = () => control.store.getState().isMasterOn && !signal.aborted;
 
-  function waitForMasterOff() {
-    return new Promise((resolve) => {
-      const unsubscribe = control.store.subscribe(resumeIfAllowed);
-      signal.addEventListener('abort', resumeIfAllowed);
-      function resumeIfAllowed() {
-        if (mustWait()) return;
-        unsubscribe();
-        signal.removeEventListener('abort', resumeIfAllowed);
-        resolve();
-      }
-    });
-  }
-
   async function yieldIfDue() {
     if (mustWait()) {
       onWaitingChange(true);
-      await waitForMasterOff();
+      await waitForMasterOff(control, signal);
       onWaitingChange(false);
     }
     await timeSlicer.yieldIfDue();

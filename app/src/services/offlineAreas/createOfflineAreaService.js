@@ -9,6 +9,7 @@ import {
 import { createSerialQueue } from '../../domain/time/createSerialQueue';
 import { getTimestamp } from '../../domain/time/getTimestamp';
 import { createOfflineAreaRepository } from '../../storage/offlineAreaRepository';
+import { waitForMasterOff } from '../control/waitForMasterOff';
 import { assertFreeSpace, downloadArea } from './downloadArea';
 
 const sortNewestFirst = (areas) =>
@@ -16,9 +17,11 @@ const sortNewestFirst = (areas) =>
 
 /**
  * Downloads and deletes offline map areas, one download at a time. `downloads[areaId]` is
- * `{status: 'queued' | 'downloading' | 'failed', error?}`; a paused or complete area has none.
+ * `{status: 'queued' | 'downloading' | 'suspended' | 'failed', error?}`; a paused or complete area
+ * has none.
  */
-export function createOfflineAreaService({ clock, createId, fileStore, recordStore, tiles }) {
+export function createOfflineAreaService(dependencies) {
+  const { clock, control, createId, fileStore, recordStore, tiles } = dependencies;
   const repository = createOfflineAreaRepository(recordStore);
   const store = createStore(() => ({ areas: [], downloads: {} }));
   const enqueueDownload = createSerialQueue();
@@ -47,14 +50,28 @@ export function createOfflineAreaService({ clock, createId, fileStore, recordSto
     if (!tiles.source) throw new AppError('offlineMaps.noSource', 'config.tileSource is null');
   }
 
+  // A phone writes files on the JavaScript thread, which would delay section commands.
+  async function suspendWhileMasterOn(areaId, signal) {
+    if (!control.store.getState().isMasterOn || signal.aborted) return;
+    publishDownload(areaId, { status: 'suspended' });
+    await waitForMasterOff(control, signal);
+    if (!signal.aborted) publishDownload(areaId, { status: 'downloading' });
+  }
+
   async function runDownload(areaId, signal) {
     let outcome = null;
     try {
       assertSource();
       publishDownload(areaId, { status: 'downloading' });
-      const area = findArea(areaId);
-      const { source } = tiles;
-      await downloadArea({ area, clock, fileStore, source, signal, saveProgress: saveArea });
+      await downloadArea({
+        area: findArea(areaId),
+        clock,
+        fileStore,
+        source: tiles.source,
+        signal,
+        saveProgress: saveArea,
+        waitBeforeBatch: () => suspendWhileMasterOn(areaId, signal),
+      });
     } catch (error) {
       outcome = { status: 'failed', error };
     }

@@ -130,3 +130,46 @@ test('deleting an area keeps the tiles of an overlapping one', async () => {
   await offlineAreas.deleteArea(getArea().id);
   expect(fileStore.files.size).toBe(TILE_COUNT);
 });
+
+test('a download is suspended for as long as the master switch is on', async () => {
+  const harness = await createTileHarness();
+  const { clock, control, fileStore, getDownload, offlineAreas } = harness;
+  runDuringDownload(harness, () => control.store.setState({ isMasterOn: true }));
+  await offlineAreas.createArea(TEST_AREA);
+  await clock.advanceAsync(5000, 100);
+  expect([getDownload().status, fileStore.files.size]).toEqual(['suspended', 12]);
+
+  control.store.setState({ isMasterOn: false });
+  await harness.waitForDownloadEnd();
+  expect(fileStore.files.size).toBe(TILE_COUNT);
+});
+
+test('deleting an area does not wait for a request that gets no answer', async () => {
+  const { clock, offlineAreas, tiles } = await createTileHarness();
+  tiles.source.fetchTile = () => new Promise(() => undefined);
+  const areaId = await offlineAreas.createArea(TEST_AREA);
+  await clock.advanceAsync(100);
+  offlineAreas.deleteArea(areaId);
+  await clock.advanceAsync(100);
+  expect(offlineAreas.store.getState().areas).toEqual([]);
+});
+
+test('a download that the end of the process interrupts resumes from its checkpoint', async () => {
+  const harness = await createTileHarness();
+  const { clock, keyValueStore, server } = harness;
+  // The rate limit spreads the download over time, so that a checkpoint falls inside it.
+  server.failTile = (requestCount) => [3, 12].includes(requestCount) && [429, 'rateLimitExceeded'];
+  await harness.offlineAreas.createArea(TEST_AREA);
+  await clock.advanceAsync(3000, 100);
+  const storedEntries = [...keyValueStore.entries];
+  await harness.waitForDownloadEnd();
+  harness.fileStore.files.clear();
+  storedEntries.forEach(([key, text]) => keyValueStore.entries.set(key, text));
+  await harness.restartApp();
+
+  harness.offlineAreas.resumeDownload(harness.getArea().id);
+  await harness.waitForDownloadEnd();
+
+  expect(harness.fileStore.files.size).toBe(TILE_COUNT - 6);
+  expect(harness.getArea().sizeMb).toBeCloseTo((TILE_COUNT * server.tileBytes.length) / 1e6, 9);
+});

@@ -26,17 +26,28 @@ export async function assertFreeSpace(fileStore, requiredBytes) {
 }
 
 function createRequestRunner(clock, signal) {
-  const cancellation = new Promise((resolve) => signal.addEventListener('abort', resolve));
+  /** Settles as `startOperation()` does, or rejects as soon as `signal` is aborted. */
+  function runUnlessAborted(startOperation) {
+    return new Promise((resolve, reject) => {
+      const abort = () => reject(new AppError('common.cancelled', 'The download was aborted'));
+      if (signal.aborted) {
+        abort();
+        return;
+      }
+      signal.addEventListener('abort', abort);
+      startOperation()
+        .then(resolve, reject)
+        .finally(() => signal.removeEventListener('abort', abort));
+    });
+  }
 
   return async function runRequest(sendRequest, attemptIndex = 0) {
-    if (signal.aborted) throw new AppError('common.cancelled', 'The download was aborted');
     try {
-      return await sendRequest();
+      return await runUnlessAborted(sendRequest);
     } catch (error) {
       const delayMs = RETRY_DELAYS_MS[error.code]?.[attemptIndex];
       if (delayMs === undefined) throw error;
-      const delay = new Promise((resolve) => clock.setTimeout(resolve, delayMs));
-      await Promise.race([delay, cancellation]);
+      await runUnlessAborted(() => new Promise((resolve) => clock.setTimeout(resolve, delayMs)));
       return runRequest(sendRequest, attemptIndex + 1);
     }
   };
@@ -44,9 +55,17 @@ function createRequestRunner(clock, signal) {
 
 /**
  * Downloads the rest of `area`. `saveProgress(area)` is awaited about once a second and once more
- * when the download ends, also by an error or through `signal`.
+ * when the download ends, also by an error or through `signal`. `waitBeforeBatch()` can suspend it.
  */
-export async function downloadArea({ area, clock, fileStore, source, signal, saveProgress }) {
+export async function downloadArea({
+  area,
+  clock,
+  fileStore,
+  source,
+  signal,
+  saveProgress,
+  waitBeforeBatch,
+}) {
   const pyramid = createTilePyramid(area);
   const slicer = createTimeSlicer(clock, { signal, sliceMs: SLICE_MS });
   const runRequest = createRequestRunner(clock, signal);
@@ -96,6 +115,7 @@ export async function downloadArea({ area, clock, fileStore, source, signal, sav
         await assertFreeSpace(fileStore, 0);
         await saveProgress({ ...progress });
       }
+      await waitBeforeBatch();
       await downloadBatch();
     }
   } finally {
