@@ -7,7 +7,8 @@ const REDACTION = '<redacted>';
 
 /** The engine words these messages from identifiers; any other message may quote farm data. */
 const ENGINE_ERROR_NAMES = ['RangeError', 'ReferenceError', 'TypeError'];
-const VALUE_PATTERN = /"[^"]*"|-?\d+[.,]\d+/g;
+/** Quoted text, decimal numbers, and long words with a digit, such as geohashes and tile numbers. */
+const VALUE_PATTERN = /"[^"]*"|-?\d+[.,]\d+|\b(?=\w*\d)\w{4,}/g;
 const STACK_FRAME_PATTERN = /^\s+at /;
 
 const escapePattern = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');

@@ -9,6 +9,8 @@ test("keeps an engine error's message and stack frames", () => {
 
 test.each([
   ['a position', new RangeError('Invalid lat=48.1173 lon=-1,6778'), /48\.1|6778/],
+  ['a geohash', new TypeError("Cannot read property 'gbwc9z8kp' of undefined"), /gbwc/],
+  ['tile numbers', new RangeError('No tile 18/139082/90964'), /139082|90964/],
   ['a field name', new TypeError('müller (north) is not a function'), /müller/i],
   ['a quoted value', new TypeError('Unknown name "Brook Side"'), /Brook/],
   ["an AppError's values", new AppError('fields.nameTaken', 'name=Brook Side'), /Brook/],
