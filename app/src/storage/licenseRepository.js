@@ -11,7 +11,12 @@ const licenseSchema = z.object({
   lastCheckedAt: z.iso.datetime().nullable(),
 });
 
-const trustedTimeSchema = z.object({ id: z.string(), trustedMs: z.number(), wallMs: z.number() });
+const trustedTimeSchema = z.object({
+  id: z.string(),
+  trustedMs: z.number(),
+  wallMs: z.number(),
+  beforeYearStepMs: z.number().nullish(),
+});
 
 export const createLicenseRepository = (recordStore) =>
   createRepository({ recordStore, collection: 'licenses', schema: licenseSchema });

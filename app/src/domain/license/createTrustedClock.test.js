@@ -37,3 +37,25 @@ test("follows the server's time when the wall clock is years ahead", () => {
   clock.advance(DAY_MS);
   expect(trustedClock.getEpochMs()).toBe(START_MS + DAY_MS);
 });
+
+test('does not count the correction of a reset wall clock to a slightly early time', () => {
+  const { clock, trustedClock } = createClocks(0);
+  trustedClock.synchronize(START_MS);
+  clock.setEpochMs(START_MS - DAY_MS);
+  expect(trustedClock.getEpochMs()).toBe(START_MS);
+});
+
+test.each([
+  [[365, 367, 2], 2],
+  [[730, 365, 0], 0],
+  [[365, -100], 0],
+  [[365, 0, 5, 370, -50], 5],
+  [[200, 0], 200],
+])('a wall clock set to the days %j leaves it at day %i', (wallDays, expectedDay) => {
+  const { clock, trustedClock } = createClocks();
+  for (const wallDay of wallDays) {
+    clock.setEpochMs(START_MS + wallDay * DAY_MS);
+    trustedClock.getEpochMs();
+  }
+  expect(trustedClock.getEpochMs()).toBe(START_MS + expectedDay * DAY_MS);
+});

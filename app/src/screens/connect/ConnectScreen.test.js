@@ -7,6 +7,7 @@ import { renderWithServices } from '@drawbar/testing/renderWithServices';
 import { pressButton, typeText } from '@drawbar/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 import { ConnectScreen } from './ConnectScreen';
+import { WIFI_POLL_INTERVAL_MS } from './useWifiConnection';
 
 const ONE_CANDIDATE = { listGatewayCandidates: async () => [GATEWAY_ADDRESS] };
 
@@ -67,6 +68,21 @@ test('says when there is no Wi-Fi, and searches once there is', async () => {
   expect(harness.sockets).toHaveLength(1);
 });
 
+test('notices a Wi-Fi that is joined without a network event', async () => {
+  const harness = await createLicenseHarness(ONE_CANDIDATE);
+  harness.adapters.network.setState({ isWifiConnected: false });
+  await renderConnect(harness);
+  harness.adapters.network.getState = async () => ({ isWifiConnected: true });
+  await act(() => harness.clock.advanceAsync(WIFI_POLL_INTERVAL_MS, 500));
+  expect(harness.sockets).toHaveLength(1);
+});
+
+test('searches again on returning from the permission prompt', async () => {
+  const { adapters, sockets } = await renderConnect(await createLicenseHarness(ONE_CANDIDATE));
+  await act(async () => adapters.appState.emit('active'));
+  expect(sockets).toHaveLength(2);
+});
+
 test('names mobile data as a cause on Android when nothing is found', async () => {
   await renderConnect(await createLicenseHarness({ config: { platform: 'android' } }));
   expect(screen.getByText('No gateway found')).toBeOnTheScreen();
@@ -99,13 +115,20 @@ test('names a typed address that does not answer', async () => {
   expect(screen.getByText(/^Nothing answered at 127\.0\.0\.1:11783/)).toBeOnTheScreen();
 });
 
-test('opens Run when the last gateway is rejoined', async () => {
+test.each([
+  [TEST_SERIAL, 'Run'],
+  ['DB-OTHER', 'Connect'],
+])('a rejoin that %s answers leads to %s', async (serial, expectedRouteName) => {
   const harness = await createLicenseHarness();
   await harness.joinGateway();
   await harness.restartApp();
   const rejoinSocket = harness.sockets.at(-1);
   const { navigation } = await renderConnect(harness);
   expect(screen.getByText(`Waiting for ${TEST_SERIAL}`)).toBeOnTheScreen();
-  await act(async () => rejoinSocket.receiveJson({ type: 'gnss', fix: 'none' }));
-  expect(navigation.getCurrentRoute().name).toBe('Run');
+  await act(async () => {
+    rejoinSocket.receiveJson({ type: 'hello', serial, firmware: '2.4.0', protocolVersion: 1 });
+    rejoinSocket.receiveJson({ type: 'gnss', fix: 'none' });
+    await harness.settle();
+  });
+  expect(navigation.getCurrentRoute().name).toBe(expectedRouteName);
 });

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
@@ -41,7 +41,7 @@ function StatusCard({ status, children }) {
 /** Searches the Wi-Fi whenever it is joined or changes, and lists the gateways that answer. */
 export function DiscoverySection({ attempt, onSelect }) {
   const { t } = useTranslation('connect');
-  const { gateway: gatewayService, notices } = useServices();
+  const { device, gateway: gatewayService, notices } = useServices();
   const { isScanning, hasScanned, gateways } = useServiceState(
     'gateway',
     (state) => state.discovery,
@@ -52,10 +52,23 @@ export function DiscoverySection({ attempt, onSelect }) {
   const listedGateways = hasNoWifi ? [] : gateways;
   const hasFoundNothing = !hasNoWifi && !isSearching && gateways.length === 0;
 
+  const searchForGateways = useCallback(
+    () => gatewayService.discoverGateways().catch(notices.showError),
+    [gatewayService, notices],
+  );
+
   useEffect(() => {
-    if (isWifiConnected) gatewayService.discoverGateways().catch(notices.showError);
-    return gatewayService.cancelDiscovery;
-  }, [gatewayService, notices, isWifiConnected, ipAddress]);
+    if (!isWifiConnected) return undefined;
+    searchForGateways();
+    // iOS fails every probe until its local network prompt, or Settings, has been left.
+    const unsubscribe = device.appState.subscribe((state) => {
+      if (state === 'active') searchForGateways();
+    });
+    return () => {
+      unsubscribe();
+      gatewayService.cancelDiscovery();
+    };
+  }, [device, gatewayService, searchForGateways, isWifiConnected, ipAddress]);
 
   const isPendingFor = ({ host, port }) =>
     attempt?.error === null && attempt.host === host && attempt.port === port;
@@ -65,7 +78,7 @@ export function DiscoverySection({ attempt, onSelect }) {
       icon="refresh"
       label={t(isSearching ? 'discovery.searching.title' : 'discovery.searchAgain')}
       isLoading={isSearching}
-      onPress={() => gatewayService.discoverGateways().catch(notices.showError)}
+      onPress={searchForGateways}
     />
   );
 

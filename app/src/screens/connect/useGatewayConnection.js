@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { findUsableLicense } from '../../domain/license/computeAccess';
 import { useServices } from '../../stores/servicesContext';
 
 /**
@@ -21,8 +22,9 @@ export function useGatewayConnection(onConnected) {
     () =>
       license.store.subscribe((state, previousState) => {
         const hasRejoinEnded = previousState.isRejoining && !state.isRejoining;
-        const isConnected = gateway.store.getState().status === 'connected';
-        if (hasRejoinEnded && isConnected) onConnectedRef.current?.();
+        const { status, gateway: joinedGateway } = gateway.store.getState();
+        if (!hasRejoinEnded || status !== 'connected') return;
+        if (findUsableLicense(state.licenses, joinedGateway.serial)) onConnectedRef.current?.();
       }),
     [gateway, license],
   );

@@ -49,7 +49,8 @@ export function createLicenseRegistry({ recordStore, clock, config, onChange }) 
         entryBySerial.set(record.id, { record, claims: isAuthentic ? claims : null });
       }
       trustedClock = createTrustedClock(clock, await timeRepository.get(TRUSTED_TIME_ID));
-      trustedClock.synchronize(Math.max(trustedClock.getEpochMs(), getLatestIssueMs()));
+      const latestIssueMs = getLatestIssueMs();
+      if (trustedClock.getEpochMs() < latestIssueMs) trustedClock.synchronize(latestIssueMs);
     },
 
     applyVerdict(gatewaySerial, { claims, ...verdict }) {

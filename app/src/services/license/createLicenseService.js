@@ -19,15 +19,13 @@ const retainIfEqual = (previous, next) => (shallow(previous, next) ? previous : 
  * online. It also admits gateways: one whose serial has no usable license is disconnected.
  */
 export function createLicenseService(dependencies) {
-  const { appState, auth, clock, control, gateway, tasks } = dependencies;
+  const { appState, auth, clock, control, gateway, notices, tasks } = dependencies;
   const store = createStore(() => ({
     licenses: [],
     access: NO_ACCESS,
     /** `{reason: 'expiry' | 'offline', dayCount}`, `{reason: 'lapsed'}` or null. */
     warning: null,
     dismissedWarning: null,
-    /** The serial of the gateway that was last refused. */
-    unlicensedSerial: null,
     isRejoining: false,
   }));
   const api = createLicenseApi(dependencies);
@@ -70,9 +68,6 @@ export function createLicenseService(dependencies) {
 
   function evaluateLicenses() {
     store.setState({ licenses: registry.listLicenses() });
-    if (isSerialLicensed(store.getState().unlicensedSerial)) {
-      store.setState({ unlicensedSerial: null });
-    }
     updateAccess();
     rejoin.startIfIdle();
   }
@@ -86,12 +81,21 @@ export function createLicenseService(dependencies) {
     return isAdmitted ? null : joinedGateway;
   }
 
+  /** Disconnects a refused gateway and returns the reason as an AppError; otherwise null. */
   function disconnectRefusedGateway() {
     const refusedGateway = findRefusedGateway();
     if (!refusedGateway) return null;
     gateway.disconnect();
-    store.setState({ unlicensedSerial: refusedGateway.serial });
-    return refusedGateway;
+    const serial = refusedGateway.serial ?? refusedGateway.host;
+    return new AppError('connect.notLicensed', `No usable license for serial=${serial}`, {
+      serial,
+    });
+  }
+
+  // A rejoin can reach another machine's gateway at the same address, on any screen.
+  function reportRefusedGateway() {
+    const refusal = disconnectRefusedGateway();
+    if (refusal) notices.showError(refusal);
   }
 
   function handleGatewayChange({ status, gateway: joinedGateway }) {
@@ -99,7 +103,7 @@ export function createLicenseService(dependencies) {
     if (status === 'connected') {
       rejoin.stop();
       // Deferred, so that the gateway service first finishes announcing the connection.
-      if (findRefusedGateway()) clock.setTimeout(disconnectRefusedGateway, 0);
+      if (findRefusedGateway()) clock.setTimeout(reportRefusedGateway, 0);
       else session = { serial: joinedGateway.serial };
     }
     updateAccess();
@@ -149,14 +153,9 @@ export function createLicenseService(dependencies) {
     /** Connects as `gateway.connect` does, and also rejects with `connect.notLicensed`. */
     async connectGateway({ host, port }) {
       rejoin.stop();
-      store.setState({ unlicensedSerial: null });
       await gateway.connect({ host, port });
-      disconnectRefusedGateway();
-      const serial = store.getState().unlicensedSerial;
-      if (!serial) return;
-      throw new AppError('connect.notLicensed', `No usable license for serial=${serial}`, {
-        serial,
-      });
+      const refusal = disconnectRefusedGateway();
+      if (refusal) throw refusal;
     },
 
     async signOut() {

@@ -59,6 +59,16 @@ describe('rejoin', () => {
     expect(getGatewayStatus(harness)).toBe('connected');
   });
 
+  test('an unlicensed gateway at the same address is refused with a notice', async () => {
+    const harness = await createRestartedHarness();
+    harness.answerAsGateway({ serial: 'DB-OTHER' });
+    await harness.settle();
+    expect(getGatewayStatus(harness)).toBe('disconnected');
+    expect(harness.services.notices.store.getState().notices).toMatchObject([
+      { code: 'connect.notLicensed', error: { details: { serial: 'DB-OTHER' } } },
+    ]);
+  });
+
   test('a deliberate disconnect is not undone', async () => {
     const harness = await createRestartedHarness();
     harness.answerAsGateway();

@@ -59,6 +59,14 @@ describe('offline', () => {
     expect(getState().access.canUseRun).toBe(false);
   });
 
+  test('correcting a wrong year unlocks the app, also after a restart', async () => {
+    const { getState, shiftWallClock, restartApp } = await createLicenseHarness();
+    await shiftWallClock(365);
+    await restartApp();
+    await shiftWallClock(-365);
+    expect(getState().licenses).toMatchObject([{ isUsable: true, offlineDaysLeft: 30 }]);
+  });
+
   test('days keep counting after the clock was set back', async () => {
     const { getState, shiftWallClock } = await createLicenseHarness();
     await shiftWallClock(20);
@@ -120,10 +128,10 @@ describe('refresh', () => {
     ]);
   });
 
-  test('a check repairs a lock from a clock that was set years ahead', async () => {
+  test('a check repairs a lock from a clock that was set months ahead', async () => {
     const { functions, getState, setOnline, shiftWallClock } = await createLicenseHarness();
-    await shiftWallClock(900);
-    await shiftWallClock(-899);
+    await shiftWallClock(90);
+    await shiftWallClock(-89);
     await functions.replyWithGrant();
     await setOnline();
     expect(getState().access.canUseRun).toBe(true);
@@ -162,6 +170,17 @@ describe('refresh', () => {
     await clock.advanceAsync(100);
     expect(functions.requests[0].signal.aborted).toBe(true);
     expect(getState().access.canUseRun).toBe(true);
+  });
+
+  test.each([
+    [0.1, 1],
+    [10, 2],
+  ])('waking after %d days online makes %i requests in all', async (dayCount, expectedCount) => {
+    const { functions, setOnline, shiftWallClock } = await createLicenseHarness();
+    await functions.replyWithGrant();
+    await setOnline();
+    await shiftWallClock(dayCount);
+    expect(functions.requests).toHaveLength(expectedCount);
   });
 
   test('a failed refresh is repeated after five minutes', async () => {
