@@ -28,17 +28,17 @@ export const mapColors = {
   },
   /** One pass, two passes, three or more. */
   passCount: ['#38B6FF', '#FFD23F', '#FF4438'],
-  /** Lowest to highest rate (Viridis), which stays ordered for color-blind readers. */
+  /** Lowest to highest rate (Plasma): distinct from crops, and ordered for color-blind readers. */
   rateScale: [
-    '#FDE725',
-    '#B5DE2B',
-    '#6ECE58',
-    '#35B779',
-    '#1F9E89',
-    '#26828E',
-    '#31688E',
-    '#3E4989',
-    '#482878',
+    '#F0F921',
+    '#FCD225',
+    '#FDAE32',
+    '#F68D45',
+    '#E76F5A',
+    '#D5546E',
+    '#C03A83',
+    '#A62098',
+    '#8606A6',
   ],
   zeroRate: '#D9DEE7',
 };

@@ -21,6 +21,8 @@ import { useRunView } from './useRunView';
 
 /** From this width the guidance bar has room to stand centered over the tractor. */
 const CENTERED_GUIDANCE_MIN_WIDTH = 700;
+const MAX_NOTICE_WIDTH = 560;
+const ATTRIBUTION_HEIGHT = 14;
 const UNMEASURED = { y: 0, width: 0, height: 0 };
 
 /**
@@ -40,7 +42,7 @@ export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
   const subjectsByLayer = useLayerSubjects(work);
   const mapLayer = resolveMapLayer(view, subjectsByLayer);
   const cellPosition = work.task && selectedPosition;
-  const hasRoomForLegend = isTablet || !(isNudgeOpen || range);
+  const hasRoomForLegend = isTablet || !(isNudgeOpen || range || cellPosition);
   const closeSheet = () => onChangeSheet(null);
 
   const paddingRight = sideColumn ? padding.right : margin;
@@ -96,7 +98,9 @@ export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
             testID="map-free-area"
             onLayout={({ nativeEvent }) => setFreeLayout(nativeEvent.layout)}
           >
-            <View style={[styles.notices, { gap }]}>
+            <View style={styles.notices}>
+              {/* The gap after this view clears the attribution, and only when something follows. */}
+              <View />
               {isNudgeOpen && <NudgeBar onClose={() => setIsNudgeOpen(false)} />}
               <RunNotices />
               {cellPosition && (
@@ -106,8 +110,8 @@ export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
                   onClose={() => setSelectedPosition(null)}
                 />
               )}
+              {hasRoomForLegend && <MapLegend mapLayer={mapLayer} />}
             </View>
-            {hasRoomForLegend && <MapLegend mapLayer={mapLayer} />}
             <MapButtons
               isFollowing={isFollowing}
               mapRef={mapRef}
@@ -153,9 +157,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', pointerEvents: 'box-none' },
   side: { pointerEvents: 'box-none' },
   notices: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 460,
+    maxWidth: MAX_NOTICE_WIDTH,
+    gap: ATTRIBUTION_HEIGHT,
     pointerEvents: 'box-none',
   },
 });

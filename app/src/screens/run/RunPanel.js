@@ -25,6 +25,10 @@ export function PanelText({ variant = 'small', ...props }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  panel: { borderRadius: radius.lg, backgroundColor: colors.surface, ...shadows.card },
+const useStyles = createThemedStyles(({ colors, dark }) => ({
+  panel: {
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface, // A shadow does not show on the night map, so a ring takes its place.
+    ...(dark ? { boxShadow: `0 0 0 1px ${colors.border}` } : shadows.card),
+  },
 }));

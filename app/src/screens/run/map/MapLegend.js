@@ -7,7 +7,6 @@ import { radius, spacing } from '../../../theme/theme';
 import { PanelText, RunPanel } from '../RunPanel';
 import { useRunLayout } from '../useRunLayout';
 
-const ATTRIBUTION_CLEARANCE = 15;
 const PASS_COUNT_LABELS = ['1', '2', '3+'];
 
 /** Explains the colors of the map layer. Coverage needs none: each section bar shows its color. */
@@ -42,7 +41,7 @@ export function MapLegend({ mapLayer: { layer, subject } }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { alignSelf: 'flex-start', marginTop: ATTRIBUTION_CLEARANCE, maxWidth: 260 },
+  legend: { alignSelf: 'flex-start', maxWidth: 260 },
   passCounts: {
     flexDirection: 'row',
     gap: spacing.sm,
