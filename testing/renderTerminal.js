@@ -7,10 +7,8 @@ import { createTestServices, renderWithServices } from './renderWithServices';
 import { createSimulatedClock } from './simulatedClock';
 
 const BUS_SETTLE_TIME_MS = 100;
-const LAYOUTS_BY_TEST_ID = {
-  'terminal-frame': { width: 752, height: 374 },
-  'working-set-selector': { width: 240, height: 300 },
-};
+const PHONE_FRAME_SIZE = { width: 752, height: 374 };
+const SELECTOR_SIZE = { width: 240, height: 300 };
 
 function TerminalApp() {
   return (
@@ -22,18 +20,20 @@ function TerminalApp() {
 }
 
 /** The test renderer lays nothing out, so this reports the sizes of a phone in landscape. */
-function reportLayouts() {
-  for (const [testId, layout] of Object.entries(LAYOUTS_BY_TEST_ID)) {
+function reportLayouts(frameSize) {
+  const layoutsByTestId = { 'terminal-frame': frameSize, 'working-set-selector': SELECTOR_SIZE };
+  for (const [testId, layout] of Object.entries(layoutsByTestId)) {
     for (const view of screen.queryAllByTestId(testId, { includeHiddenElements: true })) {
       act(() => view.props.onLayout({ nativeEvent: { layout } }));
     }
   }
 }
 
-/** Puts a finger on `view` at `position`, and returns functions that move and lift it. */
-export function touchDown(view, { x, y } = { x: 5, y: 5 }) {
+/** Puts the last of `fingerCount` fingers on `view`, and returns functions that move and lift it. */
+export function touchDown(view, { x = 5, y = 5, fingerCount = 1 } = {}) {
+  const touches = Array(fingerCount).fill({});
   fireEvent(view, 'responderGrant', {
-    nativeEvent: { pageX: x, pageY: y, locationX: x, locationY: y },
+    nativeEvent: { touches, pageX: x, pageY: y, locationX: x, locationY: y },
   });
   return {
     moveTo: (pageX, pageY) => fireEvent(view, 'responderMove', { nativeEvent: { pageX, pageY } }),
@@ -42,7 +42,10 @@ export function touchDown(view, { x, y } = { x: 5, y: 5 }) {
 }
 
 /** Renders the terminal and the alarm overlay on the real services, with one ECU for each pool. */
-export async function renderTerminal(pools, { isConnected = true } = {}) {
+export async function renderTerminal(
+  pools,
+  { isConnected = true, frameSize = PHONE_FRAME_SIZE } = {},
+) {
   const clock = createSimulatedClock();
   const simulator = createSimulator({ clock, implementList: pools.map(createPoolConfig) });
   const services = await createTestServices({ clock, createWebSocket: simulator.createWebSocket });
@@ -55,11 +58,11 @@ export async function renderTerminal(pools, { isConnected = true } = {}) {
     ),
   );
   const view = renderWithServices(TerminalApp, { services, routeName: 'VirtualTerminal' });
-  reportLayouts();
+  reportLayouts(frameSize);
 
   async function advance(durationMs = BUS_SETTLE_TIME_MS) {
     await act(() => clock.advanceAsync(durationMs, BUS_SETTLE_TIME_MS));
-    reportLayouts();
+    reportLayouts(frameSize);
   }
 
   return {

@@ -1,5 +1,6 @@
 import { ActivationCode } from '@drawbar/app/src/isobus/virtualTerminal/functionCode';
 import { createSprayerConfig } from '@drawbar/dev/simulator/implements/implementConfigs';
+import { VIEWPORTS } from '../support/browserSettings';
 import { expect, test } from '../support/fixtures';
 
 const CONNECTION_TIMEOUT_MS = 30_000;
@@ -78,3 +79,33 @@ test('a held soft key repeats until the finger slides off it', async ({ session 
   await page.mouse.move(300, 200);
   await expect.poll(() => listKeyCodes(sprayer, ActivationCode.ABORTED)).toHaveLength(1);
 });
+
+for (const [name, viewport] of Object.entries({
+  'a phone in portrait': VIEWPORTS.portrait,
+  'a 4:3 tablet': { width: 1024, height: 768 },
+})) {
+  test(`notices leave Stop and the master switch free on ${name}`, async ({ session }) => {
+    const { page } = session;
+    await session.openApp('/terminal', SPRAYER_ONLY);
+    await selectImplement(page, 'Sprayer');
+    await page.setViewportSize(viewport);
+    async function expectControlsBelowNotices(parent) {
+      for (const control of [
+        parent.getByRole('button', { name: 'Stop' }),
+        parent.getByRole('switch', { name: 'Master switch' }),
+      ]) {
+        await control.click({ trial: true });
+        await expect
+          .poll(async () => (await control.boundingBox()).y)
+          .toBeGreaterThan(viewport.height / 2);
+      }
+    }
+
+    await session.callServices(({ notices }) =>
+      notices.showNotice({ code: 'virtualTerminal.unnamedImplementLost', tone: 'warning' }),
+    );
+    await expectControlsBelowNotices(page.getByTestId('terminal-frame'));
+    session.simulator.getImplement('sprayer').raiseAlarm('high');
+    await expectControlsBelowNotices(page.getByRole('alertdialog'));
+  });
+}

@@ -55,6 +55,21 @@ export const scenes = [
   createScene('objects', showShowcase, attachPools(SHOWCASE_POOL)),
   createShowcaseScene('number-editor', 'button', 'Edit number'),
   createShowcaseScene('text-editor', 'button', 'Edit text'),
+  createScene(
+    'text-editor-unrestricted',
+    async ({ page }) => {
+      await page.getByRole('button', { name: 'Edit text' }).click();
+      await page.getByRole('button', { name: 'Small letters' }).click();
+    },
+    attachPools(
+      buildPool({
+        children: [{ id: 20 }],
+        objects: [
+          defineText(20, 'Home Field north    ', { type: ObjectType.INPUT_STRING, enabled: 1 }),
+        ],
+      }),
+    ),
+  ),
   createShowcaseScene('list-editor', 'button', 'Choose from list'),
   createShowcaseScene('windows', 'tab', /Overview/),
   createScene(

@@ -18,7 +18,8 @@ import { MIN_CONTROL_ROW_WIDTH, PANE_GAP } from './terminalLayout';
 import { useTerminalPadding } from './useTerminalPadding';
 import { useWorkingSetLabel } from './useWorkingSetLabel';
 
-const BAR_HEIGHT = 240;
+const BANNER_HEIGHT = 96;
+const CONTROLS_HEIGHT = 2 * MASTER_SWITCH_HEIGHT + PANE_GAP;
 const MIN_TABLET_BAR_WIDTH = 260;
 const MIN_WIDE_BAR_WIDTH = 220;
 
@@ -42,35 +43,42 @@ function selectAppearance({ hasEnded, priority }) {
     : (PRIORITY_APPEARANCES[priority] ?? PRIORITY_APPEARANCES.at(-1));
 }
 
-function AlarmBar({ alarm, layout }) {
+function AlarmBanner({ alarm, layout: { isStacked, bar } }) {
   const { t } = useTranslation('virtualTerminal');
-  const { virtualTerminal } = useServices();
   const { colors } = useAppTheme();
+  const label = useWorkingSetLabel(alarm.name);
   const { key, icon, fill, content } = selectAppearance(alarm);
-  const isWide = layout.bar.width >= MIN_WIDE_BAR_WIDTH;
-  const isSpacious = isWide && !layout.isBarOnTop;
+  const isSpacious = !isStacked && bar.width >= MIN_WIDE_BAR_WIDTH;
   const textProps = {
     color: content,
     align: 'center',
     maxFontSizeMultiplier: 1.2,
-    numberOfLines: 2,
+    numberOfLines: isStacked ? 1 : 3,
   };
   return (
-    <View style={styles.bar}>
-      <View role="alert" style={[styles.banner, { backgroundColor: colors[fill] }]}>
-        <Icon name={icon} size={isSpacious ? 56 : 28} color={content} />
-        <AppText variant={isSpacious ? 'headline' : 'title'} {...textProps}>
-          {t(`alarm.${key}`)}
+    <View role="alert" style={[styles.banner, { backgroundColor: colors[fill] }]}>
+      <Icon name={icon} size={isStacked ? 28 : 56} color={content} />
+      <AppText variant={isSpacious ? 'headline' : 'title'} {...textProps}>
+        {t(`alarm.${key}`)}
+      </AppText>
+      <AppText variant={isSpacious ? 'label' : 'caption'} {...textProps}>
+        {label}
+      </AppText>
+      {alarm.hasEnded && isSpacious && (
+        <AppText variant="caption" {...textProps}>
+          {t('alarm.endedMessage')}
         </AppText>
-        <AppText variant={isSpacious ? 'label' : 'caption'} {...textProps}>
-          {useWorkingSetLabel(alarm.name)}
-        </AppText>
-        {alarm.hasEnded && isSpacious && (
-          <AppText variant="caption" {...textProps}>
-            {t('alarm.endedMessage')}
-          </AppText>
-        )}
-      </View>
+      )}
+    </View>
+  );
+}
+
+function AlarmControls({ layout }) {
+  const { t } = useTranslation('virtualTerminal');
+  const { virtualTerminal } = useServices();
+  const isWide = layout.bar.width >= MIN_WIDE_BAR_WIDTH;
+  return (
+    <View style={styles.controls}>
       <AppButton
         isLarge={isWide}
         icon={isWide ? 'check' : undefined}
@@ -78,7 +86,7 @@ function AlarmBar({ alarm, layout }) {
         onPress={() => virtualTerminal.acknowledgeAlarm()}
         style={styles.acknowledge}
       />
-      <MasterControls isVertical={layout.bar.width < MIN_CONTROL_ROW_WIDTH} />
+      <MasterControls />
     </View>
   );
 }
@@ -95,6 +103,9 @@ function AlarmPage({ alarm }) {
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(() => true);
 
+  const renderBanner = (layout) => <AlarmBanner alarm={alarm} layout={layout} />;
+  const renderControls = (layout) => <AlarmControls layout={layout} />;
+
   return (
     <View
       role="alertdialog"
@@ -104,9 +115,17 @@ function AlarmPage({ alarm }) {
       style={[StyleSheet.absoluteFill, padding, { backgroundColor }]}
     >
       <TerminalFrame
-        minBarWidth={isTablet ? MIN_TABLET_BAR_WIDTH : MIN_CONTROL_ROW_WIDTH}
-        barHeight={BAR_HEIGHT}
-        renderBar={(layout) => <AlarmBar alarm={alarm} layout={layout} />}
+        sideBar={{
+          minWidth: isTablet ? MIN_TABLET_BAR_WIDTH : MIN_CONTROL_ROW_WIDTH,
+          render: (layout) => (
+            <View style={styles.bar}>
+              {renderBanner(layout)}
+              {renderControls(layout)}
+            </View>
+          ),
+        }}
+        header={{ height: BANNER_HEIGHT, render: renderBanner }}
+        footer={{ height: CONTROLS_HEIGHT, render: renderControls }}
         renderStage={(layout) => (
           <>
             <MaskView
@@ -137,6 +156,7 @@ export function AlarmOverlay() {
 
 const styles = StyleSheet.create({
   bar: { flex: 1, gap: PANE_GAP },
+  controls: { gap: PANE_GAP },
   banner: {
     flex: 1,
     alignItems: 'center',

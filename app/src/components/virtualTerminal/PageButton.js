@@ -5,7 +5,15 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 /** Shows the page number, and turns to the next page or from the last to the first. */
-export function PageButton({ labelKey, pageIndex, pageCount, hasAlarm, isNarrow, onChange }) {
+export function PageButton({
+  labelKey,
+  pageIndex,
+  pageCount,
+  hasAlarm,
+  isNarrow,
+  onChange,
+  style,
+}) {
   const { t } = useTranslation('virtualTerminal');
   const styles = useStyles();
   const values = { page: pageIndex + 1, pageCount };
@@ -14,7 +22,7 @@ export function PageButton({ labelKey, pageIndex, pageCount, hasAlarm, isNarrow,
     <Touchable
       label={t(labelKey, values)}
       onPress={() => onChange((pageIndex + 1) % pageCount)}
-      style={[styles.button, !isNarrow && styles.row]}
+      style={[styles.button, !isNarrow && styles.row, style]}
     >
       <AppText variant="label" color={color} allowFontScaling={false}>
         {t('pageNumber', values)}

@@ -36,7 +36,6 @@ export function PoolCanvas({
       pool,
       colours,
       scale,
-
       isInteractive,
       keyStyle,
       parentId,

@@ -189,15 +189,31 @@ test('flashing text disappears for every other phase', async () => {
   expect(counts).toEqual([0, 1]);
 });
 
-test('an animation shows its next child after the refresh interval', async () => {
-  const animation = {
-    ...defineContainer(20, [21, 22]),
-    type: ObjectType.ANIMATION,
-    enabled: 1,
-    refreshIntervalMs: 300,
-    lastChildIndex: 1,
-  };
-  await renderObjects(animation, defineText(21, 'Open'), defineText(22, 'Shut'));
-  act(() => jest.advanceTimersByTime(300));
-  expect(screen.getByLabelText('Shut')).toBeOnTheScreen();
+describe('a single-shot animation', () => {
+  const REFRESH_INTERVAL_MS = 300;
+
+  async function playAnimation() {
+    const animation = {
+      ...defineContainer(20, [21, 22]),
+      type: ObjectType.ANIMATION,
+      enabled: 1,
+      refreshIntervalMs: REFRESH_INTERVAL_MS,
+      lastChildIndex: 1,
+    };
+    const terminal = await renderObjects(animation, defineText(21, 'Open'), defineText(22, 'Shut'));
+    act(() => jest.advanceTimersByTime(REFRESH_INTERVAL_MS));
+    return terminal;
+  }
+
+  test('shows its next child and stores that index after the refresh interval', async () => {
+    const { services, ecus } = await playAnimation();
+    expect(screen.getByLabelText('Shut')).toBeOnTheScreen();
+    expect(services.virtualTerminal.getPool(ecus[0].name).getObject(20).value).toBe(1);
+  });
+
+  test('starts again when the implement sets its first value', async () => {
+    const { sendCommands } = await playAnimation();
+    await sendCommands(encodeChangeNumericValue(20, 0));
+    expect(screen.getByLabelText('Open')).toBeOnTheScreen();
+  });
 });

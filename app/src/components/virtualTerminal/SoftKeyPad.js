@@ -7,12 +7,12 @@ import {
 } from '../../isobus/virtualTerminal/capabilities';
 import { resolvePointers } from '../../isobus/virtualTerminal/presentation/objectSizes';
 import { useServices } from '../../stores/servicesContext';
-import { createThemedStyles, radius, TOUCH_TARGET_SIZE } from '../../theme/theme';
+import { createThemedStyles, radius } from '../../theme/theme';
 import { IconButton } from '../IconButton';
 import { useColourTable, usePool, usePoolObject, usePoolQuery } from './drawing/poolHooks';
 import { PageButton } from './PageButton';
 import { SoftKey } from './SoftKey';
-import { computeKeySize, KEY_GAP, KEY_LANE_COUNT, KEYS_PER_LANE } from './terminalLayout';
+import { computeKeyPaging, KEY_GAP, KEY_LANE_COUNT, KEYS_PER_LANE } from './terminalLayout';
 import { useDesignedKeySize } from './useDesignSize';
 
 /** Lists the id in each position; a null pointer keeps its position, unless it is at the end. */
@@ -54,12 +54,28 @@ function KeyPages({
   const backgroundIndex = usePoolObject(pool, softKeyMaskId)?.backgroundColour;
   const backgroundColor = useColourTable(pool).styles[backgroundIndex];
   const [chosenPageIndex, setChosenPageIndex] = useState(0);
-  const pageCount = Math.max(1, Math.ceil(keyIds.length / PHYSICAL_SOFT_KEY_COUNT));
+  const { keySize: size, pageSize } = computeKeyPaging(maskSize, keyIds.length);
+  const pageCount = Math.max(1, Math.ceil(keyIds.length / pageSize));
   const pageIndex = Math.min(chosenPageIndex, pageCount - 1);
-  const size = computeKeySize(pageCount > 1 ? maskSize - TOUCH_TARGET_SIZE - KEY_GAP : maskSize);
+  const isPageButtonInLane = pageSize < PHYSICAL_SOFT_KEY_COUNT;
+
+  const renderPageButton = (props) => (
+    <PageButton
+      key="pageButton"
+      labelKey="keys.nextPage"
+      pageIndex={pageIndex}
+      pageCount={pageCount}
+      onChange={setChosenPageIndex}
+      {...props}
+    />
+  );
 
   function renderPosition(index) {
-    const id = keyIds[pageIndex * PHYSICAL_SOFT_KEY_COUNT + index] ?? null;
+    if (index >= pageSize)
+      return (
+        index === pageSize && renderPageButton({ isNarrow: !areKeysBelow, style: styles.fill })
+      );
+    const id = keyIds[pageIndex * pageSize + index] ?? null;
     if (id !== null) {
       return (
         <SoftKey
@@ -72,7 +88,7 @@ function KeyPages({
         />
       );
     }
-    if (offersAcknowledge && index === PHYSICAL_SOFT_KEY_COUNT - 1)
+    if (offersAcknowledge && index === pageSize - 1)
       return <AcknowledgeKey key={index} size={size} />;
     return (
       <View key={index} style={[styles.emptyKey, { width: size, height: size }]}>
@@ -87,7 +103,7 @@ function KeyPages({
       testID="soft-keys"
       style={[
         styles.group,
-        styles.pad,
+        styles.fill,
         areKeysBelow && styles.row,
         !isInteractive && styles.disabled,
       ]}
@@ -101,26 +117,18 @@ function KeyPages({
           </View>
         ))}
       </View>
-      {pageCount > 1 && (
-        <PageButton
-          labelKey="keys.nextPage"
-          pageIndex={pageIndex}
-          pageCount={pageCount}
-          isNarrow={areKeysBelow}
-          onChange={setChosenPageIndex}
-        />
-      )}
+      {pageCount > 1 && !isPageButtonInLane && renderPageButton({ isNarrow: areKeysBelow })}
     </View>
   );
 }
 
-/** Draws a soft key mask, twelve keys a page. A new mask starts on its first page. */
+/** Draws a soft key mask in pages. A new mask starts on its first page. */
 export function SoftKeyPad(props) {
   return <KeyPages key={`${props.name}:${props.softKeyMaskId}`} {...props} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pad: { flex: 1 },
+  fill: { flex: 1 },
   group: { gap: KEY_GAP },
   lanes: { justifyContent: 'space-around' },
   row: { flexDirection: 'row' },

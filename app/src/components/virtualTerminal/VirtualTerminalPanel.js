@@ -80,16 +80,19 @@ export function VirtualTerminalPanel({ renderControls }) {
     return () => virtualTerminal.setVisible(false);
   }, [virtualTerminal]);
 
+  const renderBar = (layout) => (
+    <View style={[styles.bar, layout.isStacked && styles.row]}>
+      <TerminalSelector selection={selection} isRow={layout.isStacked} />
+      {renderControls?.(layout)}
+    </View>
+  );
+  const stackedBar = { height: ENTRY_HEIGHT, render: renderBar };
+
   return (
     <TerminalFrame
-      minBarWidth={MIN_BAR_WIDTH}
-      barHeight={ENTRY_HEIGHT}
-      renderBar={(layout) => (
-        <View style={[styles.bar, layout.isBarOnTop && styles.row]}>
-          <TerminalSelector selection={selection} isRow={layout.isBarOnTop} />
-          {renderControls?.(layout)}
-        </View>
-      )}
+      sideBar={{ minWidth: MIN_BAR_WIDTH, render: renderBar }}
+      header={!renderControls && stackedBar}
+      footer={renderControls && stackedBar}
       renderStage={(layout) => (
         <>
           <TerminalStage selection={selection} layout={layout} />

@@ -10,16 +10,16 @@ import { createThemedStyles } from '../../theme/theme';
 /** A narrow bar holds the guidance chip or a third tab, and the tab matters more here. */
 const MAX_TABS_BESIDE_CHIP = 2;
 
-function MachineControls({ layout: { isBarOnTop, bar } }) {
+function MachineControls({ layout: { isStacked, bar } }) {
   const styles = useStyles();
   const workingSetCount = useServiceState('virtualTerminal', (state) => state.workingSets.length);
   const isNarrow = bar.width < MIN_CONTROL_ROW_WIDTH;
   return (
     <>
       {(!isNarrow || workingSetCount <= MAX_TABS_BESIDE_CHIP) && (
-        <GuidanceChip style={isBarOnTop && styles.chipInRow} />
+        <GuidanceChip style={isStacked && styles.chipInRow} />
       )}
-      <MasterControls isVertical={isNarrow} style={isBarOnTop && styles.controlsInRow} />
+      <MasterControls isVertical={isNarrow} style={isStacked && styles.controlsInRow} />
     </>
   );
 }

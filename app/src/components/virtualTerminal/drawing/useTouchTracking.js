@@ -7,7 +7,7 @@ const RETENTION_MARGIN = 16;
  * Tracks one finger on a view of `width` x `height` points, and returns `{isPressed, handlers}`.
  * Every `onPress` is followed by exactly one `onRelease` or `onAbort`, each given the position.
  * Unlike Pressable there is no delay, and sliding back in does not press again: a held key may be
- * moving a boom. Unmounting and a second finger abort the press.
+ * moving a boom. Unmounting and a second finger abort the press, and a second finger starts none.
  */
 export function useTouchTracking({ width, height, onPress, onMove, onRelease, onAbort }) {
   const [isPressed, setIsPressed] = useState(false);
@@ -21,7 +21,8 @@ export function useTouchTracking({ width, height, onPress, onMove, onRelease, on
     [],
   );
 
-  function beginTouch({ nativeEvent: { pageX, pageY, locationX, locationY } }) {
+  function beginTouch({ nativeEvent: { touches, pageX, pageY, locationX, locationY } }) {
+    if (touches.length > 1) return;
     const position = { x: locationX, y: locationY };
     const origin = { x: pageX - locationX, y: pageY - locationY };
     touchRef.current = { origin, position, onRelease, onAbort };

@@ -20,19 +20,24 @@ const EDITOR_PADDING = spacing.md;
 export const EDITOR_MAX_WIDTH = 560;
 /** What the padding, the border and the top row take from an editor's height. */
 export const EDITOR_CHROME_HEIGHT = 3 * EDITOR_PADDING + TOUCH_TARGET_SIZE + 2;
+/** What the padding and the border take from an editor's width. */
+export const EDITOR_CHROME_WIDTH = 2 * EDITOR_PADDING + 2;
 const LABEL_GRAPHIC_SIZE = 40;
 
-/**
- * Covers the mask and its keys with an editor. The title and both buttons are in the top row, so
- * they stay above the keyboard of a phone in landscape.
- */
+const renderPlainTitle = (title) => (
+  <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.1}>
+    {title}
+  </AppText>
+);
+
+/** Covers the mask and its keys, but never Stop or the master switch, with an editor. */
 export function EditorFrame({
   name,
   object,
   titleKey,
   onConfirm,
   canConfirm = true,
-  usesKeyboard,
+  renderTitle = renderPlainTitle,
   children,
 }) {
   const { t } = useTranslation('virtualTerminal');
@@ -48,7 +53,7 @@ export function EditorFrame({
   });
 
   return (
-    <View style={[styles.backdrop, !usesKeyboard && styles.centred]}>
+    <View style={styles.backdrop}>
       <View role="dialog" aria-label={title} style={styles.card}>
         <View style={styles.header}>
           <FittedObject
@@ -57,9 +62,7 @@ export function EditorFrame({
             maxWidth={LABEL_GRAPHIC_SIZE}
             maxHeight={LABEL_GRAPHIC_SIZE}
           />
-          <AppText variant="title" role="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </AppText>
+          <View style={styles.title}>{renderTitle(title)}</View>
           <AppButton
             variant="outline"
             label={t('common:actions.cancel')}
@@ -85,10 +88,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
-    borderRadius: spacing.xs,
+    justifyContent: 'center',
+    borderRadius: radius.sm,
     backgroundColor: colors.backdrop,
   },
-  centred: { justifyContent: 'center' },
+
   card: {
     width: '100%',
     maxWidth: EDITOR_MAX_WIDTH,

@@ -10,8 +10,8 @@ import { useColourTable, usePool, usePoolObject, usePoolQuery } from '../drawing
 import { FittedObject } from '../FittedObject';
 import { EDITOR_CHROME_HEIGHT, EDITOR_MAX_WIDTH, EditorFrame } from './EditorFrame';
 
-const ITEM_HEIGHT = 60;
-const ITEM_PITCH = ITEM_HEIGHT + spacing.xs;
+const ITEM_GAP = spacing.xs;
+const PREFERRED_ITEM_PITCH = 64;
 const ITEM_CHROME_WIDTH = 100;
 const MAX_ITEM_SCALE = 1.5;
 
@@ -27,7 +27,13 @@ function listChoices(getObject, listId) {
   );
 }
 
-function ListChoice({ name, choice, isSelected, maxWidth, backgroundColor }) {
+/** A list that scrolls ends on half an item, since iOS shows no scroll bar at rest. */
+function computeItemPitch(itemCount, listHeight) {
+  if (itemCount * PREFERRED_ITEM_PITCH <= listHeight) return PREFERRED_ITEM_PITCH;
+  return listHeight / (Math.round(listHeight / PREFERRED_ITEM_PITCH - 0.5) + 0.5);
+}
+
+function ListChoice({ name, choice, isSelected, height, maxWidth, backgroundColor }) {
   const { t } = useTranslation('virtualTerminal');
   const { virtualTerminal } = useServices();
   const styles = useStyles();
@@ -38,7 +44,7 @@ function ListChoice({ name, choice, isSelected, maxWidth, backgroundColor }) {
       label={text || t('editor.item', { number: choice.index + 1 })}
       aria-checked={isSelected}
       onPress={() => virtualTerminal.commitNumericValue(choice.index)}
-      style={[styles.choice, isSelected && styles.selectedChoice]}
+      style={[styles.choice, { height }, isSelected && styles.selectedChoice]}
     >
       <Icon
         name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
@@ -49,7 +55,7 @@ function ListChoice({ name, choice, isSelected, maxWidth, backgroundColor }) {
           name={name}
           objectId={choice.id}
           maxWidth={maxWidth}
-          maxHeight={ITEM_HEIGHT - spacing.md}
+          maxHeight={height - spacing.md}
           maxScale={MAX_ITEM_SCALE}
         />
       </View>
@@ -70,7 +76,9 @@ export function ListEditor({ name, object, layout }) {
   const backgroundIndex = usePoolObject(pool, maskId)?.backgroundColour;
   const backgroundColor = useColourTable(pool).styles[backgroundIndex];
   const maxWidth = Math.min(layout.stage.width, EDITOR_MAX_WIDTH) - ITEM_CHROME_WIDTH;
-  const visibleCount = Math.floor((layout.stage.height - EDITOR_CHROME_HEIGHT) / ITEM_PITCH);
+  const listHeight = layout.stage.height - EDITOR_CHROME_HEIGHT;
+  const itemPitch = computeItemPitch(choices.length, listHeight);
+  const visibleCount = Math.floor(listHeight / itemPitch);
   const selectedPosition = choices.findIndex(({ index }) => index === selectedIndex);
   return (
     <EditorFrame name={name} object={object} titleKey="editor.listTitle">
@@ -78,7 +86,7 @@ export function ListEditor({ name, object, layout }) {
         role="radiogroup"
         data={choices}
         keyExtractor={({ index }) => String(index)}
-        getItemLayout={(_, index) => ({ length: ITEM_PITCH, offset: index * ITEM_PITCH, index })}
+        getItemLayout={(_, index) => ({ length: itemPitch, offset: index * itemPitch, index })}
         initialScrollIndex={Math.max(0, selectedPosition + 1 - visibleCount)}
         windowSize={3}
         persistentScrollbar
@@ -88,6 +96,7 @@ export function ListEditor({ name, object, layout }) {
             name={name}
             choice={item}
             isSelected={item.index === selectedIndex}
+            height={itemPitch - ITEM_GAP}
             maxWidth={maxWidth}
             backgroundColor={backgroundColor}
           />
@@ -100,8 +109,7 @@ export function ListEditor({ name, object, layout }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   list: { flexGrow: 0 },
   choice: {
-    height: ITEM_HEIGHT,
-    marginBottom: ITEM_PITCH - ITEM_HEIGHT,
+    marginBottom: ITEM_GAP,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,69 +1,97 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { View } from 'react-native';
 import { describeStringInput } from '../../../isobus/virtualTerminal/presentation/stringInput';
 import { useServices } from '../../../stores/servicesContext';
-import { FormTextField } from '../../forms/FormTextField';
+import {
+  createThemedStyles,
+  fonts,
+  radius,
+  spacing,
+  TOUCH_TARGET_SIZE,
+} from '../../../theme/theme';
+import { AppText } from '../../AppText';
 import { usePool } from '../drawing/poolHooks';
-import { EditorFrame } from './EditorFrame';
+import { CharacterKeypad } from './CharacterKeypad';
+import {
+  EDITOR_CHROME_HEIGHT,
+  EDITOR_CHROME_WIDTH,
+  EDITOR_MAX_WIDTH,
+  EditorFrame,
+} from './EditorFrame';
 
-const MAX_LISTED_CHARACTER_COUNT = 40;
-const DIGITS_PATTERN = /^\d+$/;
+const NO_BREAK_SPACE = '\u00a0';
 
-function createSchema(input, t) {
-  const text = z.string().superRefine((value, context) => {
-    const characters = input
-      .findRefusedCharacters(value)
-      .map((character) => character.trim() || t('editor.space'));
-    if (characters.length > 0)
-      context.addIssue(t('editor.refusedCharacters', { characters: characters.join(' ') }));
-  });
-  return z.object({ text });
+function EditedText({ title, text, maxLength }) {
+  const { t } = useTranslation('virtualTerminal');
+  const styles = useStyles();
+  const textProps = { numberOfLines: 1, allowFontScaling: false };
+  const captionProps = { ...textProps, variant: 'small', color: 'muted' };
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <AppText role="heading" {...captionProps} style={styles.title}>
+          {title}
+        </AppText>
+        <AppText {...captionProps}>
+          {t('editor.length', { length: text.length, maxLength })}
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        <AppText
+          testID="edited-text"
+          aria-live="polite"
+          ellipsizeMode="head"
+          {...textProps}
+          style={styles.text}
+        >
+          {text.replace(/ /g, NO_BREAK_SPACE)}
+        </AppText>
+        <View style={styles.cursor} />
+      </View>
+    </View>
+  );
 }
 
 /** Edits an Input String within its length, its encoding and its input attributes. */
-export function TextEditor({ name, object }) {
-  const { t } = useTranslation('virtualTerminal');
+export function TextEditor({ name, object, layout: { stage } }) {
   const { virtualTerminal } = useServices();
   const pool = usePool(name);
-  const [input] = useState(() => describeStringInput(pool.getObject, object));
-  const { control, handleSubmit } = useForm({
-    mode: 'onChange',
-    defaultValues: { text: input.text },
-    resolver: zodResolver(createSchema(input, t)),
-  });
-  const { length } = useWatch({ control, name: 'text' });
-  const submit = handleSubmit(({ text }) => virtualTerminal.commitStringValue(text));
-  const { allowedCharacters: characters, maxLength } = input;
-  const listsCharacters = characters.length > 0 && characters.length <= MAX_LISTED_CHARACTER_COUNT;
-  const allowsOnlyCapitals = characters !== '' && characters === characters.toUpperCase();
-  const hints = [
-    t('editor.length', { length, maxLength }),
-    listsCharacters && t('editor.allowedCharacters', { characters }),
-  ];
+  const [{ text: initialText, maxLength, characters }] = useState(() =>
+    describeStringInput(pool.getObject, object),
+  );
+  const [text, setText] = useState(initialText);
   return (
     <EditorFrame
       name={name}
       object={object}
       titleKey="editor.textTitle"
-      usesKeyboard
-      onConfirm={submit}
+      renderTitle={(title) => <EditedText title={title} text={text} maxLength={maxLength} />}
+      onConfirm={() => virtualTerminal.commitStringValue(text)}
     >
-      <FormTextField
-        control={control}
-        name="text"
-        label={t('editor.textLabel')}
-        hint={hints.filter(Boolean).join(' · ')}
+      <CharacterKeypad
+        text={text}
         maxLength={maxLength}
-        inputMode={DIGITS_PATTERN.test(characters) ? 'numeric' : 'text'}
-        autoCapitalize={allowsOnlyCapitals ? 'characters' : 'none'}
-        autoCorrect={false}
-        autoFocus
-        selectTextOnFocus
-        onSubmitEditing={submit}
+        characters={characters}
+        width={Math.min(stage.width, EDITOR_MAX_WIDTH) - EDITOR_CHROME_WIDTH}
+        maxHeight={stage.height - EDITOR_CHROME_HEIGHT}
+        onChangeText={setText}
       />
     </EditorFrame>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: {
+    height: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.md,
+    borderWidth: 2,
+    borderColor: colors.primaryText,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  text: { flexShrink: 1, fontFamily: fonts.mono, fontSize: 18, lineHeight: 24 },
+  cursor: { width: 2, height: 20, marginVertical: 2, backgroundColor: colors.primaryText },
+}));

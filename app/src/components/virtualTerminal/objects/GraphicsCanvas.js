@@ -104,7 +104,6 @@ export function GraphicsCanvas({ context, frame, left, top, zoom }) {
     () => ({
       ...canvas,
       scale: canvas.scale * zoom,
-
       isInteractive: false,
     }),
     [canvas, zoom],

@@ -1,5 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
-import { getAnimationFrameIndex } from '../../../isobus/virtualTerminal/presentation/animations';
+import { useEffect, useMemo } from 'react';
+import {
+  computeNextAnimationValue,
+  getAnimationFrameIndex,
+} from '../../../isobus/virtualTerminal/presentation/animations';
 import { WindowOption } from '../../../isobus/virtualTerminal/presentation/windowMasks';
 import { useServices, useServiceState } from '../../../stores/servicesContext';
 import { CanvasContext, useCanvas } from '../drawing/canvasContext';
@@ -55,24 +58,23 @@ export function AuxiliaryDesignatorView({ object, frame }) {
   );
 }
 
-function AnimationFrames({ object, frame }) {
-  const [stepCount, setStepCount] = useState(0);
-  const intervalMs = object.enabled ? object.refreshIntervalMs : 0;
+/** Draws an Animation's current child. It advances only while it is displayed. */
+export function AnimationView({ object, frame }) {
+  const { virtualTerminal } = useServices();
+  const { name } = useCanvas();
+  const { id, value } = object;
+  const isAdvancing = computeNextAnimationValue(object) !== value;
+  const intervalMs = Math.max(object.refreshIntervalMs, MIN_ANIMATION_INTERVAL_MS);
   useEffect(() => {
-    if (intervalMs === 0) return undefined;
+    if (!isAdvancing) return undefined;
     const interval = setInterval(
-      () => setStepCount((count) => count + 1),
-      Math.max(intervalMs, MIN_ANIMATION_INTERVAL_MS),
+      () => virtualTerminal.advanceAnimation(name, id, value),
+      intervalMs,
     );
     return () => clearInterval(interval);
-  }, [intervalMs]);
-  const child = object.children[getAnimationFrameIndex(object, stepCount)];
+  }, [virtualTerminal, name, id, value, isAdvancing, intervalMs]);
+  const child = object.children[getAnimationFrameIndex(object)];
   return child ? <PoolObject id={child.id} x={child.x} y={child.y} parent={frame} /> : null;
-}
-
-/** Steps through an Animation's children, starting again when the implement sets its value. */
-export function AnimationView({ object, frame }) {
-  return <AnimationFrames key={object.value} object={object} frame={frame} />;
 }
 
 function ExternalObject({ name, objectId, frame }) {

@@ -65,11 +65,6 @@ export function decodeString(bytes, fontType = LATIN_1_FONT_TYPE) {
   return text;
 }
 
-/** Returns whether the 8-bit encoding of `fontType` holds `character`. */
-export function canEncodeCharacter(character, fontType = LATIN_1_FONT_TYPE) {
-  return getCharacterTable(fontType).includes(character);
-}
-
 /** Encodes text as a string value. A character that the 8-bit encoding lacks becomes "?". */
 export function encodeString(text, { fontType = LATIN_1_FONT_TYPE, isWide = false } = {}) {
   if (isWide) {

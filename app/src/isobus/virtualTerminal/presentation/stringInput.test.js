@@ -16,13 +16,16 @@ function describeInput(value, attributes) {
   return describeStringInput(getObject, input);
 }
 
+const filterOffered = (input, text) =>
+  Array.from(text).filter((character) => input.characters.includes(character));
+
 test('padding counts towards the length but is not edited', () => {
   expect(describeInput(encodeString('ab   '))).toMatchObject({ text: 'ab', maxLength: 5 });
 });
 
 test.each([
-  ['valid', 0, ['c']],
-  ['invalid', 1, ['a']],
+  ['valid', 0, ['a']],
+  ['invalid', 1, ['c']],
 ])('input attributes list the %s characters', (_, validationType, expectedCharacters) => {
   const attributes = {
     type: ObjectType.INPUT_ATTRIBUTES,
@@ -30,16 +33,20 @@ test.each([
     value: encodeString('ab'),
   };
   const input = describeInput(encodeString('   '), attributes);
-  expect(input.findRefusedCharacters('acc')).toEqual(expectedCharacters);
+  expect(filterOffered(input, 'ac')).toEqual(expectedCharacters);
 });
 
-test('a character that the 8-bit encoding lacks is refused', () => {
-  expect(describeInput(encodeString('  ')).findRefusedCharacters('äЖ')).toEqual(['Ж']);
+test('a character that the 8-bit encoding lacks is not offered', () => {
+  expect(filterOffered(describeInput(encodeString('  ')), 'äЖ')).toEqual(['ä']);
+});
+
+test('control characters are not offered', () => {
+  expect(filterOffered(describeInput(encodeString('  ')), '\n\u007f\u00ad ')).toEqual([' ']);
 });
 
 test('extended input attributes limit a wide string to their ranges', () => {
   const codePlanes = [{ plane: 0, ranges: [{ first: 0x0400, last: 0x04ff }] }];
   const attributes = { type: ObjectType.EXTENDED_INPUT_ATTRIBUTES, codePlanes };
   const input = describeInput(encodeString('  ', { isWide: true }), attributes);
-  expect(input.findRefusedCharacters('Жa')).toEqual(['a']);
+  expect(filterOffered(input, 'Жa')).toEqual(['Ж']);
 });

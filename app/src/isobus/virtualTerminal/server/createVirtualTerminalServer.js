@@ -5,6 +5,7 @@ import { FunctionCode } from '../functionCode';
 import { toUint16Bytes } from '../messageBytes';
 import { MacroEvent, NULL_OBJECT_ID } from '../objects/objectType';
 import { resolveExternalObject } from '../pool/resolveExternalObject';
+import { advanceAnimation } from './advanceAnimation';
 import { createAlarms } from './createAlarms';
 import { createAudio } from './createAudio';
 import { createDisplay } from './createDisplay';
@@ -114,6 +115,7 @@ function createOperatorActions(terminal) {
     commitNumericValue: createAction(inputs.commitNumericValue),
     commitStringValue: createAction(inputs.commitStringValue),
     cancelInput: createAction(inputs.cancelInput),
+    advanceAnimation: createPoolAction(advanceAnimation),
     /** Takes `(name, objectId, isShown)` for a window mask or key group. */
     setUserLayoutObjectShown: createPoolAction(sendUserLayoutVisibility),
   };
