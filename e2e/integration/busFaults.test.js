@@ -1,4 +1,5 @@
 import { createServices } from '@drawbar/app/src/services/createServices';
+import { RECORDING_PERIOD_MINUTES } from '@drawbar/app/src/services/diagnostics/createDiagnosticsService';
 import {
   createSprayerConfig,
   createSpreaderConfig,
@@ -6,6 +7,9 @@ import {
 import { createMemoryAdapters } from '@drawbar/testing/memoryAdapters';
 
 import { startSimulatedCab } from '../support/startSimulatedCab';
+
+const RECORDING_PERIOD_MS = RECORDING_PERIOD_MINUTES * 60_000;
+const REPLAYED_DURATION_MS = 20_000;
 
 const createCanText = (pgn, dst, data) => JSON.stringify({ type: 'can', pgn, src: 200, dst, data });
 const startCab = (...implementList) =>
@@ -126,13 +130,65 @@ test('disconnecting sends "off" before the socket closes', async () => {
   expect(sprayer.getState().commandedSectionStates).not.toContain(1);
 });
 
-test('a shared recording, replayed by the fake gateway, brings the implement back', async () => {
-  const recorded = await startCab(createSprayerConfig());
-  await recorded.clock.advanceUntilSettled(recorded.services.diagnostics.shareRecording());
-  const [[, { bytes }]] = recorded.adapters.fileSharer.calls;
+describe('a shared recording, replayed to another terminal, brings the implement back', () => {
+  async function shareRecording({ clock, services, adapters }) {
+    await clock.advanceUntilSettled(services.diagnostics.shareRecording());
+    const [[, { bytes }]] = adapters.fileSharer.calls;
+    return new TextDecoder().decode(bytes);
+  }
 
-  const { clock, simulator, services } = await startCab();
-  simulator.player.start(new TextDecoder().decode(bytes));
-  await clock.advanceUntil(() => !simulator.player.getState().isPlaying);
-  expect(listImplements(services)).toEqual(listImplements(recorded.services));
+  /** The control loop and the position broadcast would only slow the ten minutes down. */
+  function advancePastRecordingPeriod({ clock, services }) {
+    services.control.dispose();
+    services.navigationBroadcast.dispose();
+    clock.advance(RECORDING_PERIOD_MS);
+  }
+
+  async function replayRecording(text) {
+    const { clock, simulator, services } = await startCab();
+    simulator.player.start(text);
+    await clock.advanceUntil(() => !simulator.player.getState().isPlaying);
+    return services;
+  }
+
+  const listConnections = (services) => ({
+    implementList: listImplements(services).map(({ id, state, profile }) => ({
+      id,
+      state,
+      profile,
+    })),
+    workingSets: services.virtualTerminal.store
+      .getState()
+      .workingSets.map(({ state, activeMaskId }) => ({ state, activeMaskId })),
+  });
+
+  test('when it holds the upload', async () => {
+    const recorded = await startCab(createSprayerConfig());
+    const services = await replayRecording(await shareRecording(recorded));
+    expect(listImplements(services)).toEqual(listImplements(recorded.services));
+  });
+
+  test('when the upload is older than the recording', async () => {
+    const recorded = await startSimulatedCab({ implementList: [createSprayerConfig()] });
+    advancePastRecordingPeriod(recorded);
+    const firstLines = (await shareRecording(recorded))
+      .split('\n')
+      .filter((line) => line && JSON.parse(line).t < REPLAYED_DURATION_MS);
+    const services = await replayRecording(firstLines.join('\n'));
+    expect(listConnections(services)).toEqual(listConnections(recorded.services));
+  });
+
+  test('when the implement used its stored pool and descriptor', async () => {
+    const recorded = await startSimulatedCab({ implementList: [createSprayerConfig()] });
+    const { clock, simulator, services: recordedServices, waitForImplements } = recorded;
+    const { gateway } = recordedServices.gateway.store.getState();
+    simulator.detachImplement('sprayer');
+    recordedServices.gateway.disconnect();
+    advancePastRecordingPeriod(recorded);
+    simulator.attachImplement(createSprayerConfig());
+    await clock.advanceUntilSettled(recordedServices.gateway.connect(gateway));
+    await waitForImplements();
+    const services = await replayRecording(await shareRecording(recorded));
+    expect(listConnections(services)).toEqual(listConnections(recordedServices));
+  });
 });

@@ -1,7 +1,7 @@
 import {
   FunctionCode,
   convertBytesToName,
-  decodeName,
+  getGenericFunctionCode,
 } from '@drawbar/app/src/isobus/network/isoName';
 import { Pgn } from '@drawbar/app/src/isobus/network/pgn';
 import { decodeFrame } from '@drawbar/app/src/services/gateway/frameCodec';
@@ -20,7 +20,7 @@ function parseLine(line, lineIndex) {
 function isServerClaim({ pgn, data }) {
   return (
     pgn === Pgn.ADDRESS_CLAIM &&
-    SERVER_FUNCTION_CODES.includes(decodeName(convertBytesToName(data)).functionCode)
+    SERVER_FUNCTION_CODES.includes(getGenericFunctionCode(convertBytesToName(data)))
   );
 }
 

@@ -8,7 +8,7 @@ export const FunctionCode = Object.freeze({
   TRACTOR_ECU: 134,
 });
 
-export const AGRICULTURE_INDUSTRY_GROUP = 2;
+const AGRICULTURE_INDUSTRY_GROUP = 2;
 export const MAX_IDENTITY_NUMBER = 2 ** 21 - 1;
 
 const TRACTOR_DEVICE_CLASS = 1;

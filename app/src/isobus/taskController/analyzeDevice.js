@@ -1,7 +1,7 @@
 import { buildElementTree, listInheritedVariables, listLineage } from './buildElementTree';
 import { Ddi, ElementType, RATE_QUANTITIES } from './dataDictionary';
 
-export const SectionControlMethod = Object.freeze({
+const SectionControlMethod = Object.freeze({
   SETPOINT_CONDENSED: 'setpointCondensed',
   ACTUAL_CONDENSED: 'actualCondensed',
   SETPOINT_PER_SECTION: 'setpointPerSection',

@@ -176,6 +176,7 @@ export function createDeviceSession(options) {
     enableAutomaticControl,
     receiveRefusal,
     getProfile: () => profile,
+    listDescriptionVariables: () => measurements.descriptionVariables,
     isInManualMode: () => sectionControlStates.some(({ value }) => value === ControlState.MANUAL),
     isRateInManualMode: () => rateChannels.some((channel) => channel.isInManualMode()),
     /** Requests one value, to learn whether the client is still connected. */
@@ -192,6 +193,7 @@ export function createDeviceSession(options) {
     commandAllSectionsOff: () => sectionChannel.commandAllOff(),
     getActualSectionStates: () => actualSectionStates,
     setRate: (productIndex, rate) => rateChannels[productIndex]?.setRate(rate),
+    stopRate: (productIndex) => rateChannels[productIndex]?.stop(),
     getActualRate: (productIndex) => rateChannels[productIndex]?.getActualRate() ?? null,
     /** Returns the implement's own counters; `applied` is in l, kg or seeds by product index. */
     getTotals: () => ({

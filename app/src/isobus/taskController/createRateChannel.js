@@ -37,6 +37,12 @@ export function createRateChannel({ clock, product, sendValue }) {
       else pendingDeadline.restart(MIN_SETPOINT_INTERVAL_MS - elapsedMs);
     },
 
+    /** Sends a rate of 0 now: timers may not run again once the app is in the background. */
+    stop() {
+      requestedValue = 0;
+      sendSetpoint();
+    },
+
     getActualRate() {
       const value = actual?.value ?? null;
       return value === null || value < 0 ? null : value / quantity.countsPerUnit;

@@ -16,7 +16,7 @@ import {
 } from './transportProtocol';
 
 /** The largest transfer accepted, and the most that concurrent transfers may allocate. */
-export const MAX_TRANSFER_BYTE_COUNT = 16 * 1024 * 1024;
+const MAX_TRANSFER_BYTE_COUNT = 16 * 1024 * 1024;
 const MAX_BUFFERED_BYTE_COUNT = 4 * MAX_TRANSFER_BYTE_COUNT;
 
 /** One sender may have a BAM, a TP and an ETP transfer open at the same time. */

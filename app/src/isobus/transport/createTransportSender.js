@@ -1,5 +1,5 @@
 import { createDeadline } from '../network/createDeadline';
-import { encodeInteger, FRAME_BYTE_COUNT, NOT_AVAILABLE, readUnsigned } from '../network/frameData';
+import { encodeInteger, FRAME_BYTE_COUNT, readUnsigned } from '../network/frameData';
 import { GLOBAL_ADDRESS, Pgn } from '../network/pgn';
 import {
   AbortReason,
@@ -7,10 +7,10 @@ import {
   countPackets,
   encodeAbort,
   encodeControlData,
+  encodePacket,
   encodeTransferSize,
   getControlPgn,
   MAX_TP_BYTE_COUNT,
-  PACKET_BYTE_COUNT,
   TimeoutMs,
 } from './transportProtocol';
 
@@ -18,16 +18,6 @@ const BROADCAST_INTERVAL_MS = 50;
 /** A window is handed over at once, and then waits for its turn on a bus that may be busy. */
 const QUEUEING_ALLOWANCE_MS_PER_PACKET = 5;
 const MAX_QUEUE_LENGTH = 1024;
-
-function encodePacket(data, packetIndex, sequenceNumber) {
-  const packet = new Uint8Array(FRAME_BYTE_COUNT);
-  const offset = packetIndex * PACKET_BYTE_COUNT;
-  packet[0] = sequenceNumber;
-  for (let index = 0; index < PACKET_BYTE_COUNT; index += 1) {
-    packet[index + 1] = offset + index < data.length ? data[offset + index] : NOT_AVAILABLE;
-  }
-  return packet;
-}
 
 /** Creates the sending side of TP, BAM and ETP. Messages to one destination keep their order. */
 export function createTransportSender({ clock, sendSingleFrame, sendTransportFrame, onAbort }) {

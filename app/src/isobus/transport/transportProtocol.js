@@ -1,4 +1,4 @@
-import { encodeInteger, NOT_AVAILABLE } from '../network/frameData';
+import { encodeInteger, FRAME_BYTE_COUNT, NOT_AVAILABLE } from '../network/frameData';
 import { Pgn } from '../network/pgn';
 
 export const PACKET_BYTE_COUNT = 7;
@@ -58,4 +58,15 @@ export function encodeAbort(reason, pgn) {
 export function encodeTransferSize({ isExtended, data }) {
   if (isExtended) return encodeInteger(data.length, 4);
   return [...encodeInteger(data.length, 2), countPackets(data.length), NOT_AVAILABLE];
+}
+
+/** Returns the data packet that carries the seven bytes of `data` at `packetIndex`. */
+export function encodePacket(data, packetIndex, sequenceNumber) {
+  const packet = new Uint8Array(FRAME_BYTE_COUNT);
+  const offset = packetIndex * PACKET_BYTE_COUNT;
+  packet[0] = sequenceNumber;
+  for (let index = 0; index < PACKET_BYTE_COUNT; index += 1) {
+    packet[index + 1] = offset + index < data.length ? data[offset + index] : NOT_AVAILABLE;
+  }
+  return packet;
 }

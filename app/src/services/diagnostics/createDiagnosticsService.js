@@ -6,7 +6,9 @@ import { AppError } from '../../domain/AppError';
 import { getTimestamp } from '../../domain/time/getTimestamp';
 import { decodeName } from '../../isobus/network/isoName';
 import { createFrameRecorder } from './createFrameRecorder';
+import { createImplementSnapshots } from './createImplementSnapshots';
 import { encodeRecording } from './encodeRecording';
+import { generateConnectionFrames } from './generateConnectionFrames';
 
 export const RECORDING_PERIOD_MINUTES = 10;
 export const HISTORY_LENGTH = 60;
@@ -18,7 +20,9 @@ const MAX_ERROR_COUNT = 30;
 const MS_PER_MINUTE = 60_000;
 
 /** Measures the bus once a second, keeps recent protocol errors, and records frames for sharing. */
-export function createDiagnosticsService({ clock, gateway, bus, fileSharer }) {
+export function createDiagnosticsService(dependencies) {
+  const { clock, gateway, bus, fileSharer } = dependencies;
+  const snapshots = createImplementSnapshots(dependencies);
   const recorder = createFrameRecorder({ clock });
   const store = createStore(() => ({
     devices: [],
@@ -45,6 +49,7 @@ export function createDiagnosticsService({ clock, gateway, bus, fileSharer }) {
       .listDevices()
       .map((device) => ({ ...decodeName(device.name), ...device }));
     if (!isEqual(devices, lastDevices)) lastDevices = devices;
+    snapshots.update();
     store.setState(({ frameRateHistory }) => ({
       devices: lastDevices,
       canFramesPerSecond,
@@ -111,7 +116,11 @@ export function createDiagnosticsService({ clock, gateway, bus, fileSharer }) {
     // Measured from the last frame, so that a recording outlasts the drive back to the yard.
     const endMs = timer === null ? sampleStartMs : clock.getMonotonicMs();
     const readEntry = recorder.createReader(endMs - RECORDING_PERIOD_MINUTES * MS_PER_MINUTE);
-    const bytes = await encodeRecording({ clock, readEntry, devices: lastDevices });
+    const connectionFrames = generateConnectionFrames({
+      devices: lastDevices,
+      ...snapshots.listClients(lastDevices),
+    });
+    const bytes = await encodeRecording({ clock, connectionFrames, readEntry });
     if (bytes === null) throw new AppError('diagnostics.noFrames', 'No frame has been recorded');
     const fileName = `drawbar-bus-${format(clock.getEpochMs(), 'yyyyMMdd-HHmmss')}.jsonl`;
     await fileSharer.shareFile({ fileName, mimeType: 'text/plain', bytes });

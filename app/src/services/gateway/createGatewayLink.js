@@ -3,7 +3,7 @@ import { createDeadline } from '../../isobus/network/createDeadline';
 import { isGatewayCompatible } from './gatewayCompatibility';
 import { openGatewaySocket } from './openGatewaySocket';
 
-export const LINK_TIMEOUT_MS = 2000;
+const LINK_TIMEOUT_MS = 2000;
 const FIRST_FRAME_TIMEOUT_MS = 5000;
 
 /**

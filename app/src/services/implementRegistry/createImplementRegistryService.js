@@ -178,6 +178,7 @@ export function createImplementRegistryService(dependencies) {
     getActualSectionStates: (id) => getSession(id)?.getActualSectionStates() ?? null,
     setRateSetpoint: (id, productId, rate) =>
       getSession(id)?.setRate(findProductIndex(id, productId), rate),
+    stopRate: (id, productId) => getSession(id)?.stopRate(findProductIndex(id, productId)),
     getActualRate: (id, productId) =>
       getSession(id)?.getActualRate(findProductIndex(id, productId)) ?? null,
     /** Takes section control back after the operator switched the implement to manual. */
@@ -195,6 +196,14 @@ export function createImplementRegistryService(dependencies) {
           applied: applied[index],
         })),
       };
+    },
+
+    /** Returns a connected client's `{clientName, bytes, variables}`: its DDOP and its geometry. */
+    getDescriptorUpload(id) {
+      if (getSession(id) === null) return null;
+      const { name, structureLabel, session } = clientsById.get(id);
+      const stored = descriptorStore.findDescriptor(name, structureLabel);
+      return stored && { ...stored, variables: session.listDescriptionVariables() };
     },
 
     async loadDeviceDescriptor(id) {
