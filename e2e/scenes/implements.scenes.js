@@ -82,6 +82,9 @@ export const scenes = [
     await page.getByLabel('Section 2', { exact: true }).fill('0');
     await page.getByRole('button', { name: 'Save' }).click();
   }),
+  createEditorScene('implement-editor-counters', createSprayer(), (page) =>
+    page.getByRole('heading', { name: 'Counters' }).evaluate((heading) => heading.scrollIntoView()),
+  ),
   createEditorScene('implement-editor-delays', createSprayer(), (page) =>
     page
       .getByRole('heading', { name: 'Switching on' })

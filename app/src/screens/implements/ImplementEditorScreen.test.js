@@ -1,5 +1,6 @@
 import { createTestServices, renderWithServices } from '@drawbar/testing/renderWithServices';
 import { createStoreWithImplement, STORED_IMPLEMENT_ID } from '@drawbar/testing/storedImplement';
+import { typeText } from '@drawbar/testing/userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ImplementEditorScreen } from './ImplementEditorScreen';
@@ -21,11 +22,9 @@ async function renderEditor({ edits, units = 'metric', implementId = STORED_IMPL
   };
 }
 
-const typeText = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const pressControl = (role, name) =>
-  act(async () => fireEvent.press(screen.getAllByRole(role, { name })[0]));
-const saveForm = () => pressControl('button', 'Save');
+/** By text, because a query by role takes several times as long on this large form. */
+const pressText = (text) => act(async () => fireEvent.press(screen.getAllByText(text)[0]));
+const saveForm = () => pressText('Save');
 
 test('saves a decimal comma and returns to the list', async () => {
   const { getImplement, navigation } = await renderEditor();
@@ -58,14 +57,14 @@ test.each([
 test('stores an offset to the left as a negative one', async () => {
   const { getImplement } = await renderEditor();
   await typeText('Antenna offset', '0.3');
-  await pressControl('radio', 'Left');
+  await pressText('Left');
   await saveForm();
   expect(getImplement().hitchToAntenna).toEqual({ x: 1.5, y: -0.3 });
 });
 
 test('moves the boom and the antenna to the other side for a front hitch', async () => {
   const { getImplement } = await renderEditor();
-  await pressControl('radio', 'Front');
+  await pressText('Front');
   await saveForm();
   expect(getImplement()).toMatchObject({
     mounting: 'front',
@@ -81,11 +80,41 @@ test('changes nothing when an untouched form is saved in imperial units', async 
   expect(getImplement()).toBe(implement);
 });
 
+test('follows a change of an untouched value and keeps what was typed', async () => {
+  const { services, getImplement } = await renderEditor();
+  await typeText('Overlap', '80');
+  await act(() =>
+    services.implementRegistry.updateImplement(STORED_IMPLEMENT_ID, { sectionWidthsM: [2, 2, 2] }),
+  );
+  await saveForm();
+  expect(getImplement()).toMatchObject({ overlapPct: 80, workingWidthM: 6 });
+});
+
+test('shows the counters that the implement reports, and no others', async () => {
+  const { services } = await renderEditor();
+  services.implementRegistry.getReportedTotals = () => ({
+    areaHa: 12.5,
+    distanceM: null,
+    timeS: 3900,
+    products: [],
+  });
+  act(() => services.device.clock.advance(1000));
+  expect(screen.getByText('12.5 ha')).toBeOnTheScreen();
+  expect(screen.queryByText('Distance')).toBeNull();
+});
+
+test('restores a value that was typed', async () => {
+  await renderEditor();
+  await typeText('Overlap', '80');
+  await pressText('Restore original values');
+  expect(screen.getByLabelText('Overlap')).toHaveDisplayValue('50');
+});
+
 test('restores the values of the implement', async () => {
   const { getImplement } = await renderEditor({
     edits: { label: 'Old', onDelayS: 2, sectionWidthsM: [1, 1, 1] },
   });
-  await pressControl('button', 'Restore original values');
+  await pressText('Restore original values');
   await saveForm();
   expect(getImplement()).toMatchObject({
     label: 'Sprayer',
@@ -107,8 +136,8 @@ test('keeps the typed values when saving fails', async () => {
 
 test('removes an offline implement after a confirmation', async () => {
   const { getImplement } = await renderEditor();
-  await pressControl('button', 'Remove implement');
-  await pressControl('button', 'Remove');
+  await pressText('Remove implement');
+  await pressText('Remove');
   expect(getImplement()).toBeNull();
 });
 

@@ -12,9 +12,10 @@ import { Screen, ScrollContent } from '../../../components/Screen';
 import { useAction } from '../../../components/useAction';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useServices, useServiceState } from '../../../stores/servicesContext';
-import { createThemedStyles } from '../../../theme/theme';
+import { createThemedStyles, spacing } from '../../../theme/theme';
 import { useLayout } from '../../../theme/useLayout';
 import { GeometryDrawing } from '../drawings/GeometryDrawing';
+import { CountersCard } from './CountersCard';
 import { DeviceCard } from './DeviceCard';
 import { createImplementForm } from './implementForm';
 import { MountingCards } from './MountingCards';
@@ -45,7 +46,9 @@ export function ImplementEditor({ implement }) {
   );
   const form = useForm({
     mode: 'onTouched',
-    defaultValues: implementForm.getSavedValues(),
+    // An untouched field follows the implement, or Save would store its old value as an edit.
+    values: implementForm.getSavedValues(),
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
     resolver: zodResolver(implementForm.schema),
   });
 
@@ -73,10 +76,11 @@ export function ImplementEditor({ implement }) {
 
   const saveButton = (
     <AppButton
+      variant={isLandscape ? 'secondary' : 'primary'}
       icon="check"
       label={t('common:actions.save')}
       isLoading={isSaving}
-      style={styles.saveButton}
+      style={[styles.saveButton, isLandscape && styles.headerButton]}
       onPress={() => form.handleSubmit(saveValues)()}
     />
   );
@@ -103,10 +107,15 @@ export function ImplementEditor({ implement }) {
             <SectionWidthsCard implement={implement} />
             {implement.products.length > 0 && <ProductsCard products={implement.products} />}
             <SwitchingCards implementForm={implementForm} />
+            <CountersCard implement={implement} />
             <DeviceCard
               implement={implement}
               onRestore={() =>
-                form.reset(implementForm.getBaselineValues(), { keepDefaultValues: true })
+                form.reset(implementForm.getBaselineValues(), {
+                  keepDefaultValues: true,
+                  keepDirtyValues: false,
+                  keepErrors: false,
+                })
               }
               onRemove={removeImplement}
             />
@@ -125,4 +134,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   sideForm: { flexGrow: 0, flexShrink: 0, width: '50%', minWidth: 350, maxWidth: 460 },
   topDrawing: { borderBottomWidth: 1, borderBottomColor: colors.border },
   saveButton: { alignSelf: 'flex-end', minWidth: 140 },
+  headerButton: { marginRight: spacing.sm },
 }));
