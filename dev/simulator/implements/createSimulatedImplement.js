@@ -96,6 +96,8 @@ export function createSimulatedImplement({ clock, bus, tractor, config, preferre
     /** Shows the alarm mask of `priority`: 'high', 'medium' (the default) or 'low'. */
     raiseAlarm: (priority) => changePanel(() => panel.raiseAlarm(priority)),
     clearAlarm: () => changePanel(() => panel.clearAlarm()),
+    /** Shows the data mask 'work', 'tank', 'totals' or 'settings'. */
+    showMask: (maskName) => changePanel(() => panel.showMask(maskName)),
 
     /** Holds a product's actual rate whatever its setpoint; null releases it. */
     holdActualRate(rate, productIndex = 0) {

@@ -208,7 +208,7 @@ export function buildSprayerPool(machine) {
   });
 
   const settingRows = [
-    { label: 'Boom cm', addInput: addNumberInput, key: 'boomHeightCm', ...BOOM_HEIGHT_CM },
+    { label: 'Height cm', addInput: addNumberInput, key: 'boomHeightCm', ...BOOM_HEIGHT_CM },
     {
       label: 'Nozzle',
       addInput: addListInput,

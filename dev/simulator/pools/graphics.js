@@ -57,7 +57,7 @@ export function addPolygon(pool, { x = 0, y = 0, points: pairs, ...style }) {
 }
 
 /** Adds an ellipse. */
-export function addEllipse(pool, { x, y, width, height = width, ...style }) {
+function addEllipse(pool, { x, y, width, height = width, ...style }) {
   const attributes = { width, height, ellipseType: CLOSED_ELLIPSE, ...addStyle(pool, style) };
   return { id: pool.addSharedObject(ObjectType.OUTPUT_ELLIPSE, attributes), x, y };
 }

@@ -3,7 +3,7 @@ import { createNoise4D } from 'simplex-noise';
 
 import { createRandom } from './random';
 
-export const NOISE_SIZE_PX = 256;
+const NOISE_SIZE_PX = 256;
 
 const NOISE_OCTAVES = [
   [0.8, 0.42],

@@ -1,4 +1,4 @@
-export const WORKING_SPEED_KMH = 12;
+const WORKING_SPEED_KMH = 12;
 
 const POLL_INTERVAL_MS = 250;
 
