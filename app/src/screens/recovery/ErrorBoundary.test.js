@@ -47,3 +47,9 @@ test('reopening renders the app again', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Reopen Drawbar' }));
   expect(screen.getByText('The app')).toBeOnTheScreen();
 });
+
+test('Stop works on the recovery screen', async () => {
+  const { services } = await renderBoundary({ isPresent: true });
+  fireEvent(screen.getByRole('button', { name: 'Stop' }), 'pressIn');
+  expect(services.bus.store.getState().isStopActive).toBe(true);
+});

@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconChip } from '../../components/IconChip';
 import { InlineNotice } from '../../components/InlineNotice';
+import { StopButton } from '../../components/machineControls/StopButton';
 import { useServiceState } from '../../stores/servicesContext';
 import { createThemedStyles, radius, spacing } from '../../theme/theme';
 
@@ -25,6 +26,7 @@ export function RecoveryScreen({ onReopen }) {
             <AppText variant="headline" role="heading" style={styles.title}>
               {t('title')}
             </AppText>
+            {hasMachine && <StopButton />}
           </View>
           {hasMachine && (
             <InlineNotice tone="danger" title={t('sectionsOff')} message={t('checkMachine')} />

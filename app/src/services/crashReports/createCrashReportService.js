@@ -6,6 +6,7 @@ import { redactError } from './redactError';
 /** Reports unhandled errors. A fatal one switches the sections off and sets `fatalReport`. */
 export function createCrashReportService(dependencies) {
   const { clock, config, control, createId, errorSource, fields, implementRegistry } = dependencies;
+  const { virtualTerminal } = dependencies;
   const store = createStore(() => ({ fatalReport: null }));
   const queue = createCrashReportQueue(dependencies);
   const reportedSignatures = new Set();
@@ -32,14 +33,15 @@ export function createCrashReportService(dependencies) {
     queue.addReport(report);
   }
 
-  function switchSectionsOff() {
+  function stopMachine() {
     // The control loop may be what has failed, so the implements are also commanded directly.
-    for (const switchOff of [
+    for (const sendCommand of [
       () => control.shutDown(),
       () => implementRegistry.commandAllSectionsOff(),
+      () => virtualTerminal.releaseAllKeys(),
     ]) {
       try {
-        switchOff();
+        sendCommand();
       } catch (error) {
         queueOnce(createReport({ error, kind: 'exception', isFatal: true }));
       }
@@ -49,7 +51,7 @@ export function createCrashReportService(dependencies) {
   /** `kind` is `exception`, `rejection` or `render`. */
   function reportError({ error, kind, isFatal }) {
     const isFirstFatalError = isFatal && !store.getState().fatalReport;
-    if (isFirstFatalError) switchSectionsOff();
+    if (isFirstFatalError) stopMachine();
     const report = createReport({ error, kind, isFatal });
     queueOnce(report);
     if (isFirstFatalError) store.setState({ fatalReport: report });

@@ -95,3 +95,10 @@ test('a fatal error commands the sections off even if the control service throws
   await emitError(new TypeError('first'), { isFatal: true });
   expect(commandAllSectionsOff).toHaveBeenCalledTimes(1);
 });
+
+test('a fatal error releases a held key, which may be moving a boom', async () => {
+  const { harness, emitError } = await createCrashHarness();
+  const releaseAllKeys = jest.spyOn(harness.services.virtualTerminal, 'releaseAllKeys');
+  await emitError(new TypeError('first'), { isFatal: true });
+  expect(releaseAllKeys).toHaveBeenCalled();
+});
