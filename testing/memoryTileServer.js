@@ -29,7 +29,7 @@ export function createMemoryTileServer(clock) {
   function createSession() {
     server.sessionCount += 1;
     sessionToken = `session${server.sessionCount}`;
-    const expiry = String(Math.floor(clock.getEpochMs() / 1000) + SESSION_LIFETIME_S);
+    const expiry = String(Math.floor(clock.getEpochMs() / 1000) + server.sessionLifetimeS);
     return createJsonResponse(200, { session: sessionToken, expiry });
   }
 
@@ -47,6 +47,7 @@ export function createMemoryTileServer(clock) {
     maxZoom: 20,
     failTile: null,
     sessionCount: 0,
+    sessionLifetimeS: SESSION_LIFETIME_S,
     tileBytes: Uint8Array.of(0xff, 0xd8, 0xff, 0xd9),
     tileUrls: [],
 

@@ -56,6 +56,20 @@ const licenseScenes = [
     options: { license: { issuedAt: daysFromNow(-12), expiresAt: daysFromNow(-2) } },
   },
   {
+    name: 'license-wrong-year',
+    path: '/license',
+    options: { license: { issuedAt: daysFromNow(-370) } },
+  },
+  {
+    name: 'license-locked-while-connected',
+    path: '/license',
+    async prepare(session) {
+      await session.page.getByText('Active', { exact: true }).waitFor();
+      await session.page.getByText('Continue to Connect').waitFor({ state: 'detached' });
+      await session.callServices(({ license }) => license.signOut());
+    },
+  },
+  {
     name: 'license-warning-on-run',
     path: '/run',
     isLandscapeOnly: true,
@@ -73,6 +87,17 @@ const connectScenes = [
       await pressButton(session.page, `Connect to ${DEMO_GATEWAY_SERIAL}`);
       await session.page.getByRole('tab', { name: 'More' }).click();
       await session.page.getByLabel('Connect', { exact: true }).click();
+    },
+  },
+  {
+    name: 'connect-lost',
+    path: '/run',
+    async prepare({ page, simulator }) {
+      await page.getByRole('tab', { name: 'More' }).click();
+      await page.getByLabel('Connect', { exact: true }).click();
+      await page.getByText('Strong signal').waitFor();
+      simulator.gateway.setReachable(false);
+      await page.getByText('Reconnecting…').first().waitFor();
     },
   },
   {

@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 const WALL_CLOCK_TOLERANCE_MS = millisecondsInHour;
 /** A step of the wall clock this long may be a wrong year rather than time that has passed. */
-const YEAR_STEP_MS = 360 * millisecondsInDay;
+export const YEAR_STEP_MS = 360 * millisecondsInDay;
 
 /**
  * Creates a clock that advances by the time that passes, also while the wall clock is wrong. Only

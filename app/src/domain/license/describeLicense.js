@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { YEAR_STEP_MS } from './createTrustedClock';
 
 export const OFFLINE_LIMIT_DAYS = 30;
 
@@ -17,6 +18,7 @@ function describeRefusedLicense(record) {
     lastCheckedAt: record.lastCheckedAt,
     isUsable: false,
     isCheckRequired: false,
+    isYearSuspect: false,
     daysUntilExpiry: 0,
     offlineDaysLeft: 0,
   };
@@ -38,6 +40,7 @@ export function describeLicense({ record, claims }, nowMs) {
     lastCheckedAt: new Date(claims.issuedAtMs).toISOString(),
     isUsable: isActive && !isCheckRequired,
     isCheckRequired,
+    isYearSuspect: nowMs - claims.issuedAtMs >= YEAR_STEP_MS,
     daysUntilExpiry: countDaysUntil(claims.expiresAtMs, nowMs),
     offlineDaysLeft: countDaysUntil(offlineLimitMs, nowMs),
   };

@@ -56,7 +56,7 @@ function UsableLicenseDetails({ license }) {
 export function LicenseCard({ license }) {
   const { t } = useTranslation('license');
   const { formatDate } = useFormatters();
-  const { license: licenseService, notices } = useServices();
+  const { device, license: licenseService, notices } = useServices();
   const isSignedIn = useServiceState('auth', ({ user }) => user !== null);
   const [removeLicense] = useAction(() => licenseService.removeLicense(license.gatewaySerial));
   const [checkLicenses, isChecking] = useAction(async () => {
@@ -75,7 +75,7 @@ export function LicenseCard({ license }) {
           <AppText variant="title">{license.gatewaySerial}</AppText>
           <StatusPill tone={tone} label={t(`status.${state}`)} />
         </View>
-        {license.status !== 'active' && (
+        {license.status !== 'active' && !license.isYearSuspect && (
           <IconButton icon="close" color="muted" label={t('card.remove')} onPress={removeLicense} />
         )}
       </View>
@@ -85,6 +85,12 @@ export function LicenseCard({ license }) {
         <AppText variant="caption" color="muted">
           {t(`card.help.${state}`, { date: formatDate(license.expiresAt) })}
         </AppText>
+      )}
+      {license.isYearSuspect && (
+        <InlineNotice
+          icon="calendar-alert"
+          message={t('card.checkDate', { date: formatDate(device.clock.getEpochMs()) })}
+        />
       )}
       {shouldOfferCheck && (
         <AppButton

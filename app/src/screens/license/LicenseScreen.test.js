@@ -78,6 +78,12 @@ test('one online check unlocks a license that has passed the offline limit', asy
   expect(await screen.findByText('Active')).toBeOnTheScreen();
 });
 
+test("points to the device's date when a wrong year has locked the app", async () => {
+  const { shiftWallClock } = await renderLicense();
+  await act(() => shiftWallClock(365));
+  expect(screen.getByText(/If the year is wrong/)).toBeOnTheScreen();
+});
+
 test('signs out after a confirmation', async () => {
   await renderLicense();
   await pressButton('Sign out');

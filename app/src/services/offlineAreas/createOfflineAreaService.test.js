@@ -49,6 +49,13 @@ test('a session that expires during the download is renewed once', async () => {
   expect([harness.fileStore.files.size, harness.server.sessionCount]).toEqual([TILE_COUNT, 2]);
 });
 
+test("one session serves a device whose clock is past the session's expiry", async () => {
+  const { downloadArea, server } = await createTileHarness();
+  server.sessionLifetimeS = -1;
+  await downloadArea();
+  expect(server.sessionCount).toBe(1);
+});
+
 test('waits out the rate limit', async () => {
   const { clock, downloadArea, fileStore, server } = await createTileHarness();
   server.failTile = () => clock.getMonotonicMs() < 5000 && [429, 'rateLimitExceeded'];

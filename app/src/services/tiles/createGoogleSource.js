@@ -7,6 +7,7 @@ const PROVIDER_NAME = 'Google Maps';
 const MAX_ZOOM = 22;
 const SESSION_REQUEST = { mapType: 'satellite', language: 'en-US', region: 'US' };
 const SESSION_RENEWAL_MARGIN_MS = millisecondsInHour;
+const MIN_SESSION_USE_MS = millisecondsInHour;
 
 const sessionSchema = z.object({ session: z.string(), expiry: z.coerce.number() });
 const viewportSchema = z.object({
@@ -53,7 +54,12 @@ export function createGoogleSource({ baseUrl, apiKey, headers }, transport, onSe
       body: JSON.stringify(SESSION_REQUEST),
     };
     const reply = await requestImagery(transport, request, parseJsonWith(sessionSchema));
-    session = { token: reply.session, renewAtMs: reply.expiry * 1000 - SESSION_RENEWAL_MARGIN_MS };
+    // A device clock that is ahead of the expiry must not open a session for every request.
+    const renewAtMs = Math.max(
+      reply.expiry * 1000 - SESSION_RENEWAL_MARGIN_MS,
+      transport.clock.getEpochMs() + MIN_SESSION_USE_MS,
+    );
+    session = { token: reply.session, renewAtMs };
     onSessionChange();
     return session.token;
   }
