@@ -15,6 +15,7 @@ const VARIANTS = {
   day: { theme: 'day', language: 'en', units: 'metric' },
   night: { theme: 'night', language: 'en', units: 'metric' },
   german: { theme: 'day', language: 'de', units: 'imperial' },
+  french: { theme: 'day', language: 'fr', units: 'metric' },
 };
 
 const listScenes = () =>
@@ -50,7 +51,7 @@ runWithCleanup(async (addResource) => {
     allowPositionals: true,
     options: {
       sizes: { type: 'string', default: Object.keys(VIEWPORTS).join() },
-      variants: { type: 'string', default: Object.keys(VARIANTS).join() },
+      variants: { type: 'string', default: 'day,night,german' },
       scale: { type: 'string', default: '1' },
     },
   });
