@@ -13,6 +13,7 @@ import {
   createSprayerConfig,
   createSpreaderConfig,
 } from '../../dev/simulator/implements/implementConfigs';
+import { createAppProcess } from './createAppProcess';
 
 const GATEWAY_ADDRESS = { host: '127.0.0.1', port: 11783 };
 /** Far from the demo farm, so that the simulator centres its plane on the test field. */
@@ -33,29 +34,6 @@ export const listBoxCorners = (westM, southM, eastM, northM) => [
   [eastM, northM],
   [westM, northM],
 ];
-
-/** Cancels an app's timers at once, as the end of its process does. */
-function createProcessClock(clock) {
-  let isAlive = true;
-  const intervals = new Set();
-  return {
-    ...clock,
-    setTimeout: (callback, delayMs) => clock.setTimeout(() => isAlive && callback(), delayMs),
-    setInterval(callback, intervalMs) {
-      const timer = clock.setInterval(() => isAlive && callback(), intervalMs);
-      intervals.add(timer);
-      return timer;
-    },
-    clearInterval(timer) {
-      intervals.delete(timer);
-      clock.clearInterval(timer);
-    },
-    kill() {
-      isAlive = false;
-      intervals.forEach(clock.clearInterval);
-    },
-  };
-}
 
 /**
  * Connects the real services to the simulator on a simulated clock, and creates a field from
@@ -78,18 +56,12 @@ export async function createPortableFieldRig({
   const settle = (promise) => clock.advanceUntilSettled(promise);
   const getImplement = (id = implementList[0].id) =>
     rig.services.implementRegistry.getImplement(simulator.getImplement(id).name);
-  let processClock;
-  let sockets;
+  let appProcess;
 
   function createPolygon(...pointRings) {
     const toCoordinates = (ring) =>
       [...ring, ring[0]].map((point) => locate(...point)).map(({ lat, lon }) => [lon, lat]);
     return { type: 'Polygon', coordinates: pointRings.map(toCoordinates) };
-  }
-
-  function createWebSocket(url) {
-    sockets.push(simulator.createWebSocket(url));
-    return sockets[sockets.length - 1];
   }
 
   const rig = {
@@ -119,9 +91,8 @@ export async function createPortableFieldRig({
       ),
 
     async launchApp() {
-      processClock = createProcessClock(clock);
-      sockets = [];
-      const overrides = { clock: processClock, keyValueStore, fileStore, createWebSocket };
+      appProcess = createAppProcess({ clock, simulator });
+      const overrides = { ...appProcess.adapters, keyValueStore, fileStore };
       const adapters = createMemoryAdapters({ ...overrides, controlPeriodMs: DISPLAY_FRAME_MS });
       adapters.config.licensePublicKey = license.publicKey;
       rig.services = createServices(adapters);
@@ -133,14 +104,8 @@ export async function createPortableFieldRig({
       await rig.waitForImplements();
     },
 
-    /** Ends the app's process without letting it save or send anything. */
-    killApp() {
-      processClock.kill();
-      for (const socket of sockets) {
-        Object.assign(socket, { onopen: null, onmessage: null, onerror: null, onclose: null });
-        socket.close();
-      }
-    },
+    killApp: () => appProcess.kill(),
+    stallApp: (durationMs) => appProcess.stall(durationMs),
 
     /** Starts a task with the proposed setup, as changed by `changeProduct`, and the master on. */
     async startWork({ changeProduct = () => ({ defaultRate: 150 }), implementIds } = {}) {

@@ -95,6 +95,39 @@ test('a fix that arrives late keeps its true age', () => {
   expect(drive.getPose(1800).ageMs).toBeCloseTo(1800, 0);
 });
 
+test("fixes are current after the receiver's clock was set back during a silence", () => {
+  const drive = createDrive();
+  drive.repeat(10);
+  drive.nowMs += 30_000;
+  drive.step({ timestampMs: 5e6 + drive.nowMs - 18_000 });
+  expect(drive.getPose().ageMs).toBe(0);
+});
+
+test('without timestamps, a fix that arrives late keeps its true age', () => {
+  const drive = createDrive();
+  drive.repeat(100, { timestampMs: null });
+  drive.step({ timestampMs: null, delayMs: 800 });
+  expect(drive.getPose(800).ageMs).toBeCloseTo(800, -2);
+});
+
+test('without timestamps, the fix after dropped ones is current', () => {
+  const drive = createDrive();
+  drive.repeat(100, { timestampMs: null });
+  drive.nowMs += 800;
+  drive.position = offsetPosition(drive.position, 0, 1.6);
+  drive.step({ timestampMs: null });
+  expect(drive.getPose().ageMs).toBe(0);
+});
+
+test('without timestamps, an overstated speed does not age the fixes', () => {
+  const drive = createDrive();
+  for (let index = 0; index < 200; index += 1) {
+    drive.position = offsetPosition(drive.position, 180, 0.05);
+    drive.step({ timestampMs: null });
+  }
+  expect(drive.getPose().ageMs).toBe(0);
+});
+
 test.each([
   ['a jump of 3 m', (drive) => (drive.position = offsetPosition(drive.position, 90, 3))],
   ['a gap of 2 s', (drive) => (drive.nowMs += 2000)],
@@ -106,4 +139,12 @@ test.each([
   disturb(drive);
   drive.step();
   expect(drive.getPose().trackId).toBe(trackId + 1);
+});
+
+test('a heading that jumps by 90° starts a new track', () => {
+  const drive = createDrive();
+  drive.repeat(10);
+  const { trackId } = drive.getPose();
+  drive.step({ hdg: 90, courseDeg: 0 });
+  expect(drive.getPose()).toMatchObject({ trackId: trackId + 1, headingDeg: 90 });
 });
