@@ -15,6 +15,7 @@ const CAUSE_ICONS = {
   linkRestored: 'lan-connect',
   background: 'pause-circle-outline',
   implementLost: 'power-plug-off-outline',
+  implementConnected: 'power-plug-outline',
 };
 
 /** Tells the operator on every screen that work was stopped, and offers the one way to resume. */

@@ -1,5 +1,3 @@
-import { projectImplementPoint } from '../kinematics/createImplementKinematics';
-
 /** Returns the indexes of the sections through which the product leaves the implement. */
 export function listProductSectionIndexes(implement, product) {
   return implement.sections
@@ -19,15 +17,15 @@ export function computeApplicationCentre(implement, product) {
   return { xM, yM: (leftM + rightM) / 2 };
 }
 
-/**
- * Returns `{target, source}`: the prescription's rate at `centre` projected over `latencyS`, else
- * the default rate, else nulls.
- */
-export function resolveTargetRate({ implementPose, centre, latencyS, rateLookup, defaultRate }) {
-  if (rateLookup && implementPose) {
-    const { lat, lon } = projectImplementPoint(implementPose, centre.xM, centre.yM, latencyS);
-    const mapRate = rateLookup.getRate(lat, lon);
-    if (mapRate !== null) return { target: mapRate, source: 'map' };
-  }
+/** Tells whether closing sections stops the product. If not, only a rate of 0 does. */
+export const hasSwitchableSections = (implement, product) =>
+  implement.booms.some(
+    ({ index, controlMethod }) => product.boomIndexes.includes(index) && controlMethod !== null,
+  );
+
+/** Returns `{target, source}`: the map's rate at `position`, else the default rate, else nulls. */
+export function resolveTargetRate({ position, rateLookup, defaultRate }) {
+  const mapRate = rateLookup && position ? rateLookup.getRate(position.lat, position.lon) : null;
+  if (mapRate !== null) return { target: mapRate, source: 'map' };
   return { target: defaultRate, source: defaultRate === null ? null : 'default' };
 }

@@ -73,6 +73,8 @@ export function createBoundaryIndex(boundary) {
     x <= tree.maxX && findCrossings(x, y, 1, 0, tree.maxX - x + 1).length % 2 === 1;
 
   return {
+    containsPosition: ({ lat, lon }) => isInside(convertLonToX(lon), convertLatToY(lat)),
+
     /**
      * Returns `[start, end, start, end, …]`: the parts outside the field, in metres, of the line
      * (originX, originY) + offsetM × direction for offsets from `fromM` to `toM`.

@@ -95,6 +95,8 @@ export function createControlService(dependencies) {
   /** Sends "off" before anything else, and without the control step, which may be what failed. */
   function switchMasterOff() {
     implementRegistry.commandAllSectionsOff();
+    controllerSet.stopMetering();
+    failSafe.cancelResume();
     store.setState({ isMasterOn: false });
     nextPublishMs = 0;
   }

@@ -1,12 +1,15 @@
 import { MAX_FIX_AGE_MS } from '../../domain/positioning/createPositionTracker';
 import { createBoundaryIndex } from '../../domain/sectionControl/createBoundaryIndex';
 import { OffReason, findOffReason, isPoseCurrent } from '../../domain/sectionControl/offReasons';
+import { controlRates } from './controlRates';
 
 /** A stall is not the period to come, so it counts for no more than this. */
 const MAX_PERIOD_MS = 100;
 const PERIOD_SMOOTHING = 0.2;
 
 const hasSectionOn = (controller) => controller.state.commandedStates.includes(1);
+const isStoppedByRate = ({ products }) =>
+  products.length > 0 && products.every((product) => product.isStopped());
 
 /**
  * Returns `runStep({isMasterOn, mode})`, which takes one position through coverage, section
@@ -103,38 +106,6 @@ export function createControlStep(dependencies, controllerSet, nominalPeriodMs) 
     return step.offReason ?? (step.controllers.some(hasSectionOn) ? null : sectionReason);
   }
 
-  /** A product without sections, as in a front tank, flows through those of the other implement. */
-  function describeSharedOutlet(step, implement, sweptAreaM2) {
-    const outlet = step.controllers.find((controller) => controller.implement.sections.length > 0);
-    if (outlet) return { isApplying: outlet.getAppliedStates().includes(1), areaM2: sweptAreaM2 };
-    const isApplying = step.offReason === null;
-    const speedMps = isApplying && step.isLocated ? Math.max(0, step.pose.speedMps) : 0;
-    const distanceM = (speedMps * Math.min(step.elapsedMs, MAX_FIX_AGE_MS)) / 1000;
-    return { isApplying, areaM2: (implement.workingWidthM ?? 0) * distanceM };
-  }
-
-  function controlRates(step, controller, sweptAreaM2) {
-    const { session, implement } = controller;
-    const isActive = session === step.session;
-    for (const product of controller.products) {
-      const outlet =
-        product.hasSections || !isActive
-          ? null
-          : describeSharedOutlet(step, implement, sweptAreaM2);
-      product.updateRate({
-        implementPose: step.isLocated ? controller.getPose() : null,
-        rateLookup: session?.rateLookups.get(product.productId),
-        taskProduct: step.task?.products.find(({ productId }) => productId === product.productId),
-        isSending: isActive && (session !== null || step.offReason === null),
-        isApplying: outlet
-          ? outlet.isApplying
-          : product.isAnySectionOn(controller.getAppliedStates()),
-        nowMs: step.nowMs,
-      });
-      if (session && outlet?.areaM2 > 0) product.addTreatedArea(session, outlet.areaM2);
-    }
-  }
-
   function logSample({ session, pose, isLocated, controllers, nowMs }) {
     if (!isLocated || !session?.timeLog.isSampleDue(nowMs)) return;
     const rates = {};
@@ -157,8 +128,10 @@ export function createControlStep(dependencies, controllerSet, nominalPeriodMs) 
     const step = beginStep(switches);
     step.allControllers.forEach((controller) => controller.updatePose(step));
     const sweptAreaM2 = recordCoverage(step);
-    step.displayedOffReason = commandSections(step);
+    const offReason = commandSections(step);
     step.allControllers.forEach((controller) => controlRates(step, controller, sweptAreaM2));
+    step.displayedOffReason =
+      offReason ?? (step.controllers.every(isStoppedByRate) ? OffReason.OUTSIDE_FIELD : null);
     logSample(step);
     return step;
   };

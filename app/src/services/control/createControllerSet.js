@@ -1,6 +1,13 @@
 import { SectionOverride } from '../../domain/sectionControl/createRowController';
+import { createValveModel } from '../../domain/sectionControl/createValveModel';
 import { isImplementControllable } from '../tasks/taskSetup';
 import { createImplementController, createImplementState } from './createImplementController';
+
+/** An implement connects with its sections off, whatever it was commanded before it left. */
+function resetValves(state) {
+  state.commandedStates.fill(0);
+  state.valveModel = createValveModel(state.commandedStates.length);
+}
 
 /** Keeps one implement controller for each controllable implement, and the operator's overrides. */
 export function createControllerSet({ implementRegistry }) {
@@ -22,6 +29,7 @@ export function createControllerSet({ implementRegistry }) {
     const state = getState(implement);
     const controller = createImplementController({ implement, state, session, implementRegistry });
     if (previous) controller.takeOver(previous);
+    else resetValves(state);
     return controller;
   }
 
@@ -53,6 +61,9 @@ export function createControllerSet({ implementRegistry }) {
     /** Returns `{overrides, commandedStates}` of an implement, also while it is off the bus. */
     getState,
     endSwaths: () => controllers.forEach((controller) => controller.endSwaths()),
+
+    stopMetering: () =>
+      controllers.flatMap(({ products }) => products).forEach((product) => product.stopMetering()),
 
     /** Forces the section off, or removes whichever override it has. */
     toggleForcedOff: (implementId, index) =>

@@ -1,4 +1,10 @@
 import { AppError } from '../../domain/AppError';
+import { isImplementControllable } from '../tasks/taskSetup';
+
+const listCommandableIds = ({ implementList }) =>
+  implementList
+    .filter((implement) => implement.hasTaskController && isImplementControllable(implement))
+    .map(({ id }) => id);
 
 /**
  * Stops the work whenever control cannot be trusted, and restarts it only through `resume`. It
@@ -8,10 +14,9 @@ export function createFailSafe(dependencies, { store, switchOff, setMasterOn, so
   const { gateway, bus, implementRegistry, positioning, tasks, appState } = dependencies;
   /** What was running when the first of the present interruptions came. */
   let suspended = null;
-  let stopCount = 0;
+  let cancelCount = 0;
 
   function stopWork() {
-    stopCount += 1;
     switchOff();
     tasks.pauseTask();
   }
@@ -54,17 +59,30 @@ export function createFailSafe(dependencies, { store, switchOff, setMasterOn, so
     if (suspended === null) clearInterruption();
   }
 
-  function handleImplementLost(implementId) {
+  function isInUse(implementId) {
     const task = tasks.getTask(tasks.getSession()?.taskId);
-    const isInUse = task
+    return task
       ? task.implementIds.includes(implementId)
       : store.getState().isMasterOn &&
-        implementRegistry.getImplement(implementId)?.hasTaskController;
-    if (isInUse) interrupt('implementLost', implementId);
+          implementRegistry.getImplement(implementId)?.hasTaskController;
+  }
+
+  function handleImplementLost(implementId) {
+    if (isInUse(implementId)) interrupt('implementLost', implementId);
+  }
+
+  /** Manual would open the sections at a standstill, beside the person who plugged the cable in. */
+  function handleImplementChange(registryState, previousRegistryState) {
+    const { isMasterOn, mode } = store.getState();
+    if (!isMasterOn || mode !== 'manual') return;
+    const previousIds = listCommandableIds(previousRegistryState);
+    const connectedId = listCommandableIds(registryState).find(
+      (id) => !previousIds.includes(id) && isInUse(id),
+    );
+    if (connectedId) interrupt('implementConnected', connectedId);
   }
 
   function handleStop() {
-    stopCount += 1;
     switchOff();
     // After Stop, Resume must not switch the sections on.
     if (suspended) suspended = { ...suspended, isMasterOn: false };
@@ -95,6 +113,7 @@ export function createFailSafe(dependencies, { store, switchOff, setMasterOn, so
   bus.events.on('stop', handleStop);
   const unsubscribers = [
     tasks.store.subscribe(handleTaskChange),
+    implementRegistry.store.subscribe(handleImplementChange),
     gateway.store.subscribe(({ status }, previous) => {
       if (status === 'disconnected' && previous.status === 'lost') clearInterruption();
     }),
@@ -105,6 +124,11 @@ export function createFailSafe(dependencies, { store, switchOff, setMasterOn, so
     stopWork,
     clearInterruption,
 
+    /** Keeps a `resume` that is still loading its task from switching the master on. */
+    cancelResume() {
+      cancelCount += 1;
+    },
+
     /** Restores the task and the master switch to what they were before the interruption. */
     async resume() {
       const { status } = gateway.store.getState();
@@ -113,9 +137,9 @@ export function createFailSafe(dependencies, { store, switchOff, setMasterOn, so
       }
       if (suspended === null) return;
       const { taskId, isMasterOn } = suspended;
-      const expectedStopCount = stopCount;
+      const expectedCancelCount = cancelCount;
       if (taskId !== null) await tasks.startTask(taskId);
-      if (stopCount !== expectedStopCount) return;
+      if (cancelCount !== expectedCancelCount) return;
       clearInterruption();
       if (isMasterOn) setMasterOn(true);
     },

@@ -17,6 +17,7 @@ export function createImplementState(sectionCount) {
     valveModel: createValveModel(sectionCount),
     overrides: new Uint8Array(sectionCount),
     commandedStates: new Uint8Array(sectionCount),
+    controlledProductIds: new Set(),
   };
 }
 
@@ -25,9 +26,9 @@ export function createImplementState(sectionCount) {
  * is null, without a task. It is replaced when either changes.
  */
 export function createImplementController({ implement, state, session, implementRegistry }) {
-  const { overrides, commandedStates } = state;
+  const { overrides, commandedStates, controlledProductIds } = state;
   const products = implement.products.map((product) =>
-    createProductController({ implement, product, implementRegistry }),
+    createProductController({ implement, product, controlledProductIds, implementRegistry }),
   );
   const rows = listSectionRows(implement).map(createRow);
   let frame = null;

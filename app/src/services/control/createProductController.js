@@ -1,15 +1,23 @@
 import { SQUARE_METRES_PER_HECTARE } from '../../domain/geometry/geodesicArea';
+import { projectImplementPoint } from '../../domain/kinematics/createImplementKinematics';
 import { createDeviationMonitor } from '../../domain/rateControl/createDeviationMonitor';
 import {
   computeApplicationCentre,
+  hasSwitchableSections,
   listProductSectionIndexes,
   resolveTargetRate,
 } from '../../domain/rateControl/targetRate';
 
-/** Controls the rate of one product and adds what it applies to the task's total. */
-export function createProductController({ implement, product, implementRegistry }) {
+/**
+ * Controls the rate of one product and adds what it applies to the task's total. A product that no
+ * section can shut off is stopped by a setpoint of 0, but only once the app has taken control of
+ * its rate, which `controlledProductIds` records.
+ */
+export function createProductController(options) {
+  const { implement, product, controlledProductIds, implementRegistry } = options;
   const centre = computeApplicationCentre(implement, product);
   const sectionIndexes = listProductSectionIndexes(implement, product);
+  const isSwitchable = hasSwitchableSections(implement, product);
   const latencyS = product.latencyS ?? implement.onDelayS;
   const deviationMonitor = createDeviationMonitor();
   const { id: productId, name, unit } = product;
@@ -25,8 +33,10 @@ export function createProductController({ implement, product, implementRegistry 
     source: null,
     defaultRate: null,
   };
+  let lookAheadPosition = null;
+  let isStopped = false;
 
-  const getAppliedRate = () => Math.max(0, reading.actual ?? reading.target ?? 0);
+  const getAppliedRate = () => Math.max(0, reading.actual ?? (isStopped ? 0 : reading.target) ?? 0);
 
   return {
     productId,
@@ -34,29 +44,46 @@ export function createProductController({ implement, product, implementRegistry 
     reading,
     hasSections: sectionIndexes.length > 0,
     getAppliedRate,
+    isStopped: () => isStopped,
     isAnySectionOn: (states) => sectionIndexes.some((index) => states[index] === 1),
 
     /** `implementPose` is null while the position is unknown; a map's last rate then holds. */
-    updateRate({ implementPose, rateLookup, taskProduct, isSending, isApplying, nowMs }) {
+    updateTarget({ implementPose, rateLookup, taskProduct }) {
       const defaultRate = taskProduct?.defaultRate ?? product.defaultRate;
-      const isHoldingMapRate = rateLookup && !implementPose && reading.source === 'map';
-      if (!isHoldingMapRate) {
-        Object.assign(
-          reading,
-          resolveTargetRate({ implementPose, centre, latencyS, rateLookup, defaultRate }),
-        );
-      }
-      const { target } = reading;
-      if (isSending && target !== null)
-        implementRegistry.setRateSetpoint(implement.id, productId, target);
-      const actual = implementRegistry.getActualRate(implement.id, productId);
-      const { deviation, isAlarm } = deviationMonitor.evaluate({
-        target,
-        actual,
-        isApplying,
-        nowMs,
-      });
-      Object.assign(reading, { actual, deviation, isAlarm, defaultRate });
+      const position =
+        implementPose && (rateLookup || !isSwitchable)
+          ? projectImplementPoint(implementPose, centre.xM, centre.yM, latencyS)
+          : null;
+      lookAheadPosition = position;
+      reading.defaultRate = defaultRate;
+      if (rateLookup && !position && reading.source === 'map') return;
+      Object.assign(reading, resolveTargetRate({ position, rateLookup, defaultRate }));
+    },
+
+    /** The product may flow while `isEnabled` and inside `boundary`, which may be null. */
+    sendSetpoint({ isSending, isEnabled, boundary }) {
+      isStopped =
+        !isSwitchable &&
+        !(isEnabled && (boundary === null || boundary.containsPosition(lookAheadPosition)));
+      const hasSetpoint = isSending && reading.target !== null;
+      if (hasSetpoint) controlledProductIds.add(productId);
+      if (isStopped ? controlledProductIds.has(productId) : hasSetpoint)
+        implementRegistry.setRateSetpoint(implement.id, productId, isStopped ? 0 : reading.target);
+    },
+
+    stopMetering() {
+      if (isSwitchable || isStopped || !controlledProductIds.has(productId)) return;
+      isStopped = true;
+      implementRegistry.stopRate(implement.id, productId);
+    },
+
+    readActualRate(isApplying, nowMs) {
+      reading.actual = implementRegistry.getActualRate(implement.id, productId);
+      const { target, actual } = reading;
+      Object.assign(
+        reading,
+        deviationMonitor.evaluate({ target, actual, isApplying: isApplying && !isStopped, nowMs }),
+      );
     },
 
     addTreatedArea({ totals }, areaM2) {

@@ -64,6 +64,11 @@ export function createTaskService(dependencies) {
     if (task && isAffected(task)) throw new AppError(code, `Task id=${task.id} is running`);
   }
 
+  function requireField(fieldId) {
+    if (!fields.getField(fieldId))
+      throw new AppError('tasks.fieldMissing', `No field has id=${fieldId}`);
+  }
+
   function proposeTaskSetup({ fieldId, taskId = null }) {
     const task = catalog.getTask(taskId);
     return proposeSetup({
@@ -94,6 +99,8 @@ export function createTaskService(dependencies) {
   async function beginSession(id, givenSetup, expectedPauseCount) {
     if (isRunning(id)) return;
     const task = catalog.requireTask(id);
+    // Without its boundary, Auto would apply beyond the field.
+    requireField(task.fieldId);
     const setup = resolveSetup(task, givenSetup);
     endSession();
     const nextSession = await sessions.openSession(task, listActiveProducts(setup));
@@ -145,8 +152,7 @@ export function createTaskService(dependencies) {
 
     createTask: ({ fieldId, name, implementIds, products }) =>
       enqueue(async () => {
-        if (!fields.getField(fieldId))
-          throw new AppError('tasks.fieldMissing', `No field has id=${fieldId}`);
+        requireField(fieldId);
         const createdAt = getTimestamp(clock);
         const task = taskSchema.parse({
           id: createId(),
