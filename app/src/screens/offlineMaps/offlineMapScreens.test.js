@@ -44,10 +44,10 @@ describe('OfflineMapsScreen', () => {
     expect(screen.getByText('Ready offline')).toBeOnTheScreen();
   });
 
-  test('stops a download that is waiting for the rate limit', async () => {
+  test('pauses a download that is waiting for the rate limit', async () => {
     await renderWithArea(() => [429, 'rateLimitExceeded']);
-    await pressControl('button', 'Stop');
-    expect(screen.getByText('Stopped')).toBeOnTheScreen();
+    await pressControl('button', 'Pause');
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
 
   test('deletes an area after a confirmation', async () => {
