@@ -124,7 +124,7 @@ export function createTerminalFixture(adapterOverrides) {
   const attachLanguageCommand = ({ events }) => {
     terminalEvents = events;
   };
-  const bus = { network, attachLanguageCommand };
+  const bus = { network, attachLanguageCommand, events: new EventEmitter() };
   const terminal = createVirtualTerminalService({ ...adapters, bus, gateway, notices });
   clock.advance(CLAIM_DURATION_MS);
   let clientCount = 0;
@@ -133,6 +133,7 @@ export function createTerminalFixture(adapterOverrides) {
     ...adapters,
     memoryBus,
     network,
+    bus,
     gateway,
     notices,
     terminal,

@@ -15,5 +15,5 @@ export const MAX_DRAWN_OBJECT_COUNT = 50000;
 export const MAX_MACRO_DEPTH = 16;
 /** Macro commands that one message or one operator action can cause. */
 export const MAX_MACRO_COMMAND_COUNT = 2000;
-export const MAX_MACRO_DURATION_MS = 500;
+export const MAX_MACRO_DURATION_MS = 50;
 export const MAX_DRAWING_OPERATION_COUNT = 2000;

@@ -52,6 +52,7 @@ export function createVirtualTerminalService({
   bus.attachLanguageCommand(controlFunction);
   // A held key may be moving a boom, so it never outlasts the operator's view of the machine.
   gateway.events.on('linkDown', terminal.releaseAllKeys);
+  bus.events.on('stop', terminal.releaseAllKeys);
   const unsubscribeFromAppState = appState.subscribe((state) => {
     if (state !== 'active') terminal.releaseAllKeys();
   });

@@ -3,6 +3,7 @@ import { FunctionCode } from '../functionCode';
 import { readUint16, toUint16Bytes } from '../messageBytes';
 import { ByteReader } from '../objects/ByteReader';
 import { ByteWriter } from '../objects/ByteWriter';
+import { FieldKind } from '../objects/fields';
 import { OBJECT_TABLE } from '../objects/objectTable';
 import { MacroEvent, MASK_TYPES, NULL_OBJECT_ID, ObjectType } from '../objects/objectType';
 import { isSupportedFontType } from '../objects/strings';
@@ -52,8 +53,9 @@ function getAttributeValue({ pool }, data) {
   }
   const writer = new ByteWriter();
   writer.writeBytes(data.subarray(0, ATTRIBUTE_VALUE_OFFSET));
-  if (field) field.valueType.write(writer, object[field.key]);
-  else writer.writeUint8(object.type);
+  if (!field) writer.writeUint8(object.type);
+  else if (field.kind === FieldKind.COUNT) field.valueType.write(writer, object[field.key].length);
+  else field.valueType.write(writer, object[field.key]);
   while (writer.length < FRAME_BYTE_COUNT) writer.writeUint8(0);
   return writer.toBytes();
 }

@@ -40,6 +40,7 @@ test.each([
   ['Change Priority', 'b0 0200 02', 'b0 02 00 02 00', Id.ALARM_MASK, { priority: 2 }],
   ['Change List Item', 'b1 0a00 01 0d00', 'b1 0a 00 01 0d 00 00', Id.INPUT_LIST, { itemIds: [11, 13] }],
   ['Change List Item on an animation', 'b1 2c00 00 0e00', 'b1 2c 00 00 0e 00 00', Id.ANIMATION, { children: [{ id: 14, x: 10 }] }],
+  ['Change String Value with a longer string', 'b3 1600 0400 78797a21', 'b3 ff ff 16 00 00', Id.STRING_VARIABLE, { value: encodeString('xyz!') }],
   ['Change String Value', 'b3 0b00 0200 4869', 'b3 ff ff 0b 00 00', Id.OUTPUT_STRING, { value: encodeString('Hi   ') }],
   ['Change Object Label', 'b5 0900 1600 00 1400', 'b5 00', Id.OBJECT_LABEL_REFERENCE_LIST, { labels: [{ stringId: 22, graphicId: 20 }] }],
   ['Change Polygon Point', 'b6 1000 00 0500 0600', 'b6 10 00 00', Id.OUTPUT_POLYGON, { points: [{ x: 5, y: 6 }, { x: 100 }, { x: 50 }] }],
@@ -87,7 +88,7 @@ test.each([
   ['a list index past the end', 'b1 0a00 02 0b00', 'b1 0a 00 02 0b 00 02'],
   ['a list that contains itself', 'b1 0a00 00 0a00', 'b1 0a 00 00 0a 00 04'],
   ['a string for a number', 'b3 1500 0100 41', 'b3 ff ff 15 00 02'],
-  ['a string that is too long', 'b3 1600 0400 41424344', 'b3 ff ff 16 00 04'],
+  ['a string that would grow beyond 255 bytes', `b3 1600 0001 ${'41'.repeat(256)}`, 'b3 ff ff 16 00 04'],
   ['a string shorter than its length field', 'b3 0b00 0500 41', 'b3 ff ff 0b 00 08'],
   ['a label for an unlisted object', 'b5 0800 ffff 00 ffff', 'b5 01'],
   ['a polygon point past the end', 'b6 1000 03 0000 0000', 'b6 10 00 02'],
@@ -112,6 +113,7 @@ test.each([
 test.each([
   ['the type', 'b9 0300 00', 'b9 03 00 00 03 00 00 00'],
   ['a 16-bit value', 'b9 0300 01', 'b9 03 00 01 64 00 00 00'],
+  ['the number of labels', 'b9 2800 01', 'b9 28 00 01 01 00 00 00'],
   ['a float', 'b9 0c00 08', 'b9 0c 00 08 00 00 00 3f'],
 ])('Get Attribute Value reads %s', (_, command, expectedResponse) => {
   expect(client.send(command)).toBe(expectedResponse);

@@ -11,6 +11,8 @@ import { INVALID_OBJECT, INVALID_PARAMETER, NO_ERROR } from './errorBits';
 
 const NUMERIC_VALUE_OFFSET = 4;
 export const STRING_VALUE_OFFSET = 5;
+/** The largest length that every string type can store. */
+const MAX_GROWN_STRING_BYTES = 255;
 const StringError = { INVALID_OBJECT: 0x02, TOO_LONG: 0x04, OTHER: 0x08 };
 const INVALID_LIST_ITEM = 0x04;
 const LabelError = {
@@ -56,10 +58,12 @@ function applyStringValue(workingSet, data) {
   if (!(object?.value instanceof Uint8Array)) return StringError.INVALID_OBJECT;
   const byteCount = readUint16(data, 3);
   if (STRING_VALUE_OFFSET + byteCount > data.length) return StringError.OTHER;
-  if (byteCount > object.value.length) return StringError.TOO_LONG;
+  // The standard fixes the length, but some clients exceed it and rely on a tolerant terminal.
+  if (byteCount > Math.max(object.value.length, MAX_GROWN_STRING_BYTES))
+    return StringError.TOO_LONG;
   const value = resizeString(
     data.subarray(STRING_VALUE_OFFSET, STRING_VALUE_OFFSET + byteCount),
-    object.value.length,
+    Math.max(byteCount, object.value.length),
   );
   const isUnchanged = value.every((byte, index) => byte === object.value[index]);
   return applyChange(workingSet, object, isUnchanged ? {} : { value }, MacroEvent.CHANGE_VALUE);

@@ -59,7 +59,8 @@ export const objectId = (...row) => value(OBJECT_ID, ...row);
 export const reference = (key, attributeId, ...referenceTypes) =>
   objectId(key, attributeId, { referenceTypes });
 
-export const count = (key, valueType = UINT8) => createField(FieldKind.COUNT, key, valueType);
+export const count = (key, valueType = UINT8, attributeId = null) =>
+  createField(FieldKind.COUNT, key, valueType, attributeId, READ_ONLY);
 export const list = (key, listType, options) =>
   createField(FieldKind.LIST, key, listType, null, options);
 export const recordLength = () => createField(FieldKind.RECORD_LENGTH, null, UINT16);

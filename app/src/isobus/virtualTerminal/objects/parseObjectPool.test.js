@@ -1,6 +1,7 @@
 import { parseHex } from '@drawbar/testing/virtualTerminalFixture';
 import { createTestObjects } from '@drawbar/testing/virtualTerminalTestPool';
 
+import { ISO_DESIGNER_LAYOUTS } from './layouts/graphicLayouts';
 import { createObject, OBJECT_TABLE } from './objectTable';
 import { ObjectType } from './objectType';
 import { parseObjectPool } from './parseObjectPool';
@@ -69,4 +70,16 @@ test.each([
 test('serialization refuses a list that exceeds its count field', () => {
   const list = { id: 1, type: ObjectType.OUTPUT_LIST, itemIds: Array(256).fill(2) };
   expect(() => serializeObjectPool([list])).toThrow('256 itemIds');
+});
+
+test('an object that is cut at any byte is truncated', () => {
+  // A cut record of a type with two layouts can be a complete one in the other layout.
+  for (const object of createTestObjects().filter(({ type }) => !(type in ISO_DESIGNER_LAYOUTS))) {
+    const bytes = serializeObjectPool([object]);
+    for (let byteCount = 1; byteCount < bytes.length; byteCount++) {
+      expect(() => parseObjectPool(bytes.subarray(0, byteCount))).toThrow(
+        expect.objectContaining({ code: 'truncated' }),
+      );
+    }
+  }
 });

@@ -9,7 +9,7 @@ export function runSteps(steps) {
 export async function runStepsInSlices(steps, slicer) {
   let step = steps.next();
   while (!step.done) {
-    await slicer.yieldIfDue();
+    if (slicer.isDue()) await slicer.yieldIfDue();
     step = steps.next();
   }
   return step.value;

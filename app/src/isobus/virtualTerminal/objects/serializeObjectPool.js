@@ -3,7 +3,7 @@ import { FieldKind } from './fields';
 import { OBJECT_TABLE } from './objectTable';
 import { runSteps } from './runSteps';
 
-const OBJECTS_PER_STEP = 128;
+const BYTES_PER_STEP = 4096;
 
 function writeCount(writer, object, countField, listField) {
   const unitCount = listField.valueType.countUnits(object[listField.key] ?? listField.defaultValue);
@@ -34,12 +34,16 @@ function writeFields(writer, object, fields) {
 /** Serializes like `serializeObjectPool`, yielding between steps so that the caller can pause. */
 export function* serializeObjectPoolInSteps(objects) {
   const writer = new ByteWriter();
+  let stepEndOffset = BYTES_PER_STEP;
   for (let index = 0; index < objects.length; index++) {
     const object = objects[index];
     writer.writeUint16(object.id);
     writer.writeUint8(object.type);
     writeFields(writer, object, OBJECT_TABLE[object.type].fields);
-    if ((index + 1) % OBJECTS_PER_STEP === 0) yield;
+    if (writer.length >= stepEndOffset) {
+      stepEndOffset = writer.length + BYTES_PER_STEP;
+      yield;
+    }
   }
   return writer.toBytes();
 }

@@ -8,19 +8,16 @@ const EXTENDED_MACRO_MARKER = 0xff;
 const MAX_SHORT_MACRO_ID = 0xff;
 
 export const UINT8 = {
-  byteCount: 1,
   max: 0xff,
   read: (reader) => reader.readUint8(),
   write: (writer, value) => writer.writeUint8(value),
 };
 export const UINT16 = {
-  byteCount: 2,
   max: 0xffff,
   read: (reader) => reader.readUint16(),
   write: (writer, value) => writer.writeUint16(value),
 };
 export const UINT32 = {
-  byteCount: 4,
   max: 0xffffffff,
   read: (reader) => reader.readUint32(),
   write: (writer, value) => writer.writeUint32(value),
@@ -28,7 +25,6 @@ export const UINT32 = {
 export const INT16 = { ...UINT16, read: (reader) => reader.readInt16() };
 export const INT32 = { ...UINT32, read: (reader) => reader.readInt32() };
 export const FLOAT32 = {
-  byteCount: 4,
   max: Number.MAX_VALUE,
   read: (reader) => reader.readFloat32(),
   write: (writer, value) => writer.writeFloat32(value),
@@ -89,7 +85,11 @@ export const BYTES = {
   write: (writer, bytes) => writer.writeBytes(bytes),
 };
 
-export const CHILD_LIST = createListType(createRecordType({ id: OBJECT_ID, x: INT16, y: INT16 }));
+export const CHILD_LIST = createListType({
+  ...createRecordType({ id: OBJECT_ID, x: INT16, y: INT16 }),
+  // The commonest record of a pool, and a literal is built several times faster.
+  read: (reader) => ({ id: reader.readUint16(), x: reader.readInt16(), y: reader.readInt16() }),
+});
 export const ID_LIST = createListType(OBJECT_ID);
 export const POINT_LIST = createListType(createRecordType({ x: UINT16, y: UINT16 }));
 export const LANGUAGE_LIST = createListType(TWO_LETTER_CODE);

@@ -5,7 +5,7 @@ import { NULL_OBJECT_ID, ObjectType } from '../objects/objectType';
 import { parseObjectPoolInSteps } from '../objects/parseObjectPool';
 import { createGraphMeasurer } from './objectGraph';
 
-const OBJECTS_PER_STEP = 128;
+const OBJECTS_PER_STEP = 1024;
 
 function checkReferences(object, objects) {
   for (const { key, referenceTypes } of OBJECT_TABLE[object.type].referenceFields) {
@@ -64,13 +64,16 @@ export function* buildObjectPoolInSteps(bytes, activePool = null) {
 
   const workingSetId = findWorkingSetId(objects);
   const measureObject = createGraphMeasurer((id) => objects.get(id));
-  let checkedCount = 0;
+  let stepObjectCount = 0;
   let payloadByteCount = 0;
   for (const object of objects.values()) {
     checkReferences(object, objects);
-    measureObject(object.id);
+    stepObjectCount += measureObject(object.id).drawnCount;
     payloadByteCount += (object.data ?? object.commands ?? object.value)?.length ?? 0;
-    if (++checkedCount % OBJECTS_PER_STEP === 0) yield;
+    if (stepObjectCount >= OBJECTS_PER_STEP) {
+      stepObjectCount = 0;
+      yield;
+    }
   }
   // Run-time updates could otherwise grow a pool without limit.
   if (payloadByteCount > MAX_POOL_BYTES) {

@@ -25,6 +25,7 @@ export function listDrawnIds(object) {
  */
 export function createGraphMeasurer(getObject) {
   const sizesById = new Map();
+  let visitCount = 0;
 
   function createError(code, reason, objectId, parentId) {
     return new ObjectPoolError(code, `Object ${objectId} in object ${parentId} ${reason}`, {
@@ -33,7 +34,12 @@ export function createGraphMeasurer(getObject) {
     });
   }
 
-  return function measureObject(id, parentId = NULL_OBJECT_ID, level = 1) {
+  function measureSubtree(id, parentId, level) {
+    // The limit is checked on the way down too, so that one call never walks a whole large pool.
+    if (++visitCount > MAX_DRAWN_OBJECT_COUNT) {
+      const reason = `exceeds ${MAX_DRAWN_OBJECT_COUNT} drawn objects`;
+      throw createError(PoolErrorCode.TOO_COMPLEX, reason, id, parentId);
+    }
     const knownSize = sizesById.get(id);
     if (knownSize === IN_PROGRESS)
       throw createError(PoolErrorCode.CYCLE, 'contains itself', id, parentId);
@@ -52,7 +58,7 @@ export function createGraphMeasurer(getObject) {
     sizesById.set(id, IN_PROGRESS);
     const size = { ...LEAF_SIZE };
     for (const childId of listDrawnIds(object)) {
-      const childSize = measureObject(childId, id, level + 1);
+      const childSize = measureSubtree(childId, id, level + 1);
       size.depth = Math.max(size.depth, childSize.depth + 1);
       size.drawnCount += childSize.drawnCount;
     }
@@ -66,6 +72,11 @@ export function createGraphMeasurer(getObject) {
     }
     sizesById.set(id, size);
     return size;
+  }
+
+  return function measureObject(id) {
+    visitCount = 0;
+    return measureSubtree(id, NULL_OBJECT_ID, 1);
   };
 }
 
@@ -81,29 +92,29 @@ export function canDrawObjects(getObject, rootIds) {
   }
 }
 
-/** Returns whether the pool can still be drawn once `changedObject` shows `newChildId`. */
+/**
+ * Returns whether `changedObject` can be drawn once it shows `newChildId`. A new cycle has to pass
+ * through it, so the rest of the mask is not walked: implements switch pointers all the time.
+ */
 export function canShowChild(pool, changedObject, newChildId) {
   if (newChildId === NULL_OBJECT_ID) return true;
   const child = pool.getObject(newChildId);
   if (!child) return false;
   if (OBJECT_TABLE[child.type].drawnFields.length === 0) return true;
   const getObject = (id) => (id === changedObject.id ? changedObject : pool.getObject(id));
-  return canDrawObjects(getObject, [
-    changedObject.id,
-    pool.getActiveMaskId(),
-    pool.getSoftKeyMaskId(),
-  ]);
+  return canDrawObjects(getObject, [changedObject.id]);
 }
 
 /** Returns whether `objectId` is inside one of `rootIds` and not in a hidden container. */
 export function isObjectVisible(pool, rootIds, objectId) {
   const visitedIds = new Set(rootIds);
   for (const id of visitedIds) {
+    if (id === objectId) return true;
     const object = pool.getObject(id);
     if (object && !object.hidden)
       listDrawnIds(object).forEach((childId) => visitedIds.add(childId));
   }
-  return visitedIds.has(objectId);
+  return false;
 }
 
 /** Returns whether `objectId` is visible on the active mask or its soft key mask. */

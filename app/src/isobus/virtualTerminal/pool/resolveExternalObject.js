@@ -10,6 +10,17 @@ function getEnabledName(object) {
   return convertBytesToName([object.nameLow, object.nameHigh].flatMap(toUint32Bytes));
 }
 
+/** Returns the ids of the objects that `pool` shares with the working set `name`. */
+export function listSharedIds(pool, name) {
+  return pool
+    .listObjects()
+    .filter(
+      (object) =>
+        object.type === ObjectType.EXTERNAL_OBJECT_DEFINITION && getEnabledName(object) === name,
+    )
+    .flatMap(({ itemIds }) => itemIds);
+}
+
 /**
  * Returns `{name, objectId}` for the target of an external object pointer in the pool of `name`,
  * or null unless the owner is connected and has shared that object with `name`.
@@ -19,13 +30,6 @@ export function resolveExternalObject(getPool, name, pointer) {
   const ownerPool = getPool(ownerName);
   const objectId = pointer.externalObjectId;
   if (!ownerPool?.getObject(objectId)) return null;
-  const isShared = ownerPool
-    .listObjects()
-    .some(
-      (object) =>
-        object.type === ObjectType.EXTERNAL_OBJECT_DEFINITION &&
-        getEnabledName(object) === name &&
-        object.itemIds.includes(objectId),
-    );
+  const isShared = listSharedIds(ownerPool, name).includes(objectId);
   return isShared ? { name: ownerName, objectId } : null;
 }

@@ -1,4 +1,8 @@
+import { createDeadline } from '../../network/createDeadline';
 import { ObjectType } from '../objects/objectType';
+
+/** By priority: high, medium, low. A cab is loud, and the driver may be looking backwards. */
+const REMINDER_INTERVALS_MS = [5000, 15000, 60000];
 
 const getMask = ({ workingSet, maskId }) => workingSet.pool.getObject(maskId);
 
@@ -16,6 +20,15 @@ export function createAlarms(terminal) {
   const activeMaskIds = new Map();
   let alarms = [];
   let nextSequence = 0;
+  let announcedAlarm = null;
+  const reminderDeadline = createDeadline(terminal.clock, () => soundAlarm(announcedAlarm));
+
+  function soundAlarm(alarm) {
+    const { priority, acousticSignal } = getMask(alarm);
+    const level = Math.min(priority, REMINDER_INTERVALS_MS.length - 1);
+    terminal.audio.playAlarm(alarm, { level, acousticSignal });
+    reminderDeadline.restart(REMINDER_INTERVALS_MS[level]);
+  }
 
   const findActiveAlarm = (workingSet) =>
     alarms.find((alarm) => alarm.workingSet === workingSet && !alarm.hasEnded);
@@ -66,12 +79,14 @@ export function createAlarms(terminal) {
     refresh() {
       terminal.workingSets.list().forEach(followActiveMask);
       alarms.sort(compareAlarms);
-      const [topAlarm] = alarms;
-      if (topAlarm && !topAlarm.isAnnounced) {
-        topAlarm.isAnnounced = true;
+      const topAlarm = alarms[0] ?? null;
+      const isNew = topAlarm !== announcedAlarm;
+      announcedAlarm = topAlarm;
+      if (topAlarm && isNew) {
+        soundAlarm(topAlarm);
         terminal.keys.releaseAllKeys();
-        terminal.audio.playAlarm(topAlarm, getMask(topAlarm));
       }
+      if (!topAlarm || topAlarm.hasEnded) reminderDeadline.cancel();
       terminal.audio.stopAlarmUnlessIn(alarms);
     },
   };

@@ -60,8 +60,8 @@ export function createAudio(terminal) {
       return true;
     },
 
-    playAlarm(alarm, { priority, acousticSignal }) {
-      const level = Math.min(priority, ALARM_TONES.length - 1);
+    /** `level` is a valid priority: 0 high, 1 medium or 2 low. */
+    playAlarm(alarm, { level, acousticSignal }) {
       sound.vibrate(ALARM_VIBRATIONS_MS[level]);
       if (acousticSignal !== SILENT_ACOUSTIC_SIGNAL)
         playTone({ alarm }, { ...ALARM_TONES[level], volume: 1 });

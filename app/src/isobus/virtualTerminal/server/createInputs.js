@@ -5,6 +5,7 @@ import { toUint16Bytes, toUint32Bytes } from '../messageBytes';
 import { isObjectEnabled } from '../objects/controls';
 import { INPUT_TYPES, MacroEvent, ObjectType } from '../objects/objectType';
 import { encodeString, isWideString, resizeString } from '../objects/strings';
+import { isControlOperable } from './isControlOperable';
 
 const FIRST_VERSION_WITH_OPEN_FLAG = 4;
 const MAX_SENT_STRING_BYTES = 255;
@@ -125,6 +126,9 @@ export function createInputs(terminal) {
     openInput(workingSet, objectId) {
       const input = workingSet.pool.getObjectOfType(objectId, ...INPUT_TYPES);
       if (!input || !isObjectEnabled(input)) return;
+      // A touch that was meant for the screen beneath must not open an editor over an alarm.
+      if (terminal.alarms.getTopAlarm() && !isControlOperable(terminal, workingSet, objectId))
+        return;
       if (!hasFocus(workingSet, objectId)) deselectInput();
       sendSelection({ workingSet, objectId }, true, true);
       setFocus(workingSet, objectId, true);

@@ -1,8 +1,8 @@
 import { ActivationCode, FunctionCode, TouchState } from '../functionCode';
 import { toUint16Bytes } from '../messageBytes';
-import { ButtonOption, isObjectEnabled } from '../objects/controls';
+import { ButtonOption } from '../objects/controls';
 import { MacroEvent, NULL_OBJECT_ID, ObjectType } from '../objects/objectType';
-import { isObjectVisible } from '../pool/objectGraph';
+import { isControlOperable } from './isControlOperable';
 
 const REPEAT_INTERVAL_MS = 200;
 const ACKNOWLEDGE_KEY = { id: NULL_OBJECT_ID, type: ObjectType.KEY, keyCode: 0 };
@@ -30,10 +30,8 @@ export function createKeys(terminal) {
     ]);
   }
 
-  function isOperable({ workingSet: { pool }, key, parentId }) {
-    const rootIds = [parentId, pool.getObject(parentId)?.softKeyMaskId];
-    return isObjectEnabled(pool.getObject(key.id)) && isObjectVisible(pool, rootIds, key.id);
-  }
+  const isOperable = ({ workingSet, key, windowId }) =>
+    isControlOperable(terminal, workingSet, key.id, windowId);
 
   function endPress(press, activationCode) {
     if (!presses.includes(press)) return;
@@ -49,8 +47,8 @@ export function createKeys(terminal) {
   }
 
   function repeatPress(press) {
-    if (press.wasOperable && !isOperable(press)) endPress(press, ActivationCode.RELEASED);
-    else sendActivation(press, ActivationCode.HELD);
+    if (isOperable(press)) sendActivation(press, ActivationCode.HELD);
+    else endPress(press, ActivationCode.RELEASED);
   }
 
   function toggleLatch(press) {
@@ -99,22 +97,22 @@ export function createKeys(terminal) {
     releaseKeysOf: (workingSet) => releaseKeys((press) => press.workingSet === workingSet),
     releaseAllKeys: () => releaseKeys(() => true),
 
-    /** `parentId` is given only for a key in a window mask or key group. */
-    pressKey(workingSet, objectId, parentId) {
+    /** `windowId` is given only for a key in a window mask or key group. */
+    pressKey(workingSet, objectId, windowId) {
       const key = workingSet.pool.getObjectOfType(objectId, ObjectType.KEY, ObjectType.BUTTON);
-      if (!key || !isObjectEnabled(key) || findPress(workingSet, objectId)) return;
+      if (!key || findPress(workingSet, objectId) || !isOperable({ workingSet, key, windowId }))
+        return;
       const press = {
         workingSet,
         key,
-        parentId: parentId ?? workingSet.pool.getActiveMaskId(),
+        windowId,
+        parentId: windowId ?? workingSet.pool.getActiveMaskId(),
         alarm: terminal.alarms.markAnswered(workingSet),
       };
       if (key.options & ButtonOption.LATCHABLE) {
         toggleLatch(press);
         return;
       }
-      // A key that another working set's mask shows is in none of its owner's masks.
-      press.wasOperable = isOperable(press);
       press.repeatTimer = clock.setInterval(
         () => terminal.runAction(() => repeatPress(press)),
         REPEAT_INTERVAL_MS,

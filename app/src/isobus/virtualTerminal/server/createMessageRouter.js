@@ -3,10 +3,10 @@ import { COMMAND_TABLE } from '../commands/commandTable';
 import { FunctionCode } from '../functionCode';
 import { createObjectPool } from '../pool/createObjectPool';
 import { answerPreferredAssignment } from './answerPreferredAssignment';
+import { createMessageQueue } from './createMessageQueue';
 import { POOL_OPERATIONS, receivePoolTransfer } from './poolOperations';
 import { TECHNICAL_DATA_QUERIES } from './technicalData';
 
-const MAX_BACKLOG_LENGTH = 4096;
 const TRANSFER_REFUSAL_INTERVAL_MS = 1000;
 /** A transfer does not show its function code until it ends, so its size has to tell. */
 const LONGEST_VERSION_COMMAND_BYTES = 33;
@@ -82,9 +82,7 @@ export function createMessageRouter(terminal) {
         workingSets.update(workingSet, { operation: null });
         terminal.sendMessage(src, createResponse(request, outcome));
       });
-      while (!workingSet.operation && workingSet.backlog.length > 0) {
-        terminal.runAction(() => handleSessionMessage(workingSet, workingSet.backlog.shift()));
-      }
+      workingSet.messageQueue.processMessages();
     };
     prepare(request).then(finishWith(complete), finishWith(fail));
   }
@@ -93,9 +91,7 @@ export function createMessageRouter(terminal) {
     const { src, data } = message;
     const functionCode = data[0];
     const executeCommand = COMMANDS[functionCode];
-    if (workingSet.operation) {
-      if (workingSet.backlog.length < MAX_BACKLOG_LENGTH) workingSet.backlog.push(message);
-    } else if (executeCommand) {
+    if (executeCommand) {
       // Without a pool, a command finds no object in the empty one and gives its usual error.
       const needsEmptyPool = !workingSet.pool && !POOL_INDEPENDENT_COMMANDS.has(functionCode);
       const target = needsEmptyPool ? { ...workingSet, pool: emptyPool } : workingSet;
@@ -110,6 +106,14 @@ export function createMessageRouter(terminal) {
     }
   }
 
+  function queueSessionMessage(workingSet, message) {
+    workingSet.messageQueue ??= createMessageQueue(terminal, {
+      handleMessage: (queuedMessage) => handleSessionMessage(workingSet, queuedMessage),
+      isBlocked: () => workingSet.operation !== null,
+    });
+    workingSet.messageQueue.addMessage(message);
+  }
+
   return {
     receiveMessage(message) {
       const { pgn, src, dst, sourceName, data } = message;
@@ -122,7 +126,7 @@ export function createMessageRouter(terminal) {
       } else if (functionCode === FunctionCode.WORKING_SET_MAINTENANCE) {
         if (!workingSets.receiveMaintenance(sourceName, data)) sendRefusal(src);
       } else if (!isUnanswered(functionCode)) {
-        if (workingSet) handleSessionMessage(workingSet, message);
+        if (workingSet) queueSessionMessage(workingSet, message);
         else sendRefusal(src);
       }
     },

@@ -46,7 +46,7 @@ export function createWorkingSets(terminal) {
   /** Starts the session afresh in `state`; an operation in progress is abandoned. */
   function resetSession(workingSet, state) {
     workingSet.operation = null;
-    workingSet.backlog = [];
+    workingSet.messageQueue?.dropMessages();
     setPool(workingSet, null, { state, announcedByteCount: 0, volume: DEFAULT_VOLUME });
   }
 
@@ -62,6 +62,7 @@ export function createWorkingSets(terminal) {
       pool: null,
       poolRevision: 0,
       poolHash: null,
+      messageQueue: null,
       state: 'lost',
     };
     workingSet.macros = createMacroRunner(workingSet, terminal);

@@ -51,6 +51,25 @@ describe('keys', () => {
     expect(client.takeMessages()).toEqual([]);
   });
 
+  test('a touch on a button of the mask that has just gone sends nothing', () => {
+    client.send('ad 0000 4000');
+    terminal.pressKey(client.name, Id.BUTTON);
+    expect(client.takeMessages()).toEqual([]);
+  });
+
+  test.each([
+    ['shares', [Id.CONTAINER], ['01 01 06 00 01 00 09', '01 02 06 00 01 00 09']],
+    ['does not share', [], []],
+  ])('a button that its owner %s with the displayed implement', async (_, itemIds, expected) => {
+    const sharedWithClient = { options: 1, nameLow: 1, nameHigh: 0xa0000000, itemIds };
+    const owner = await fixture.addReadyClient({
+      objects: [createTestObject(Id.EXTERNAL_OBJECT_DEFINITION, sharedWithClient)],
+    });
+    terminal.pressKey(owner.name, Id.BUTTON);
+    fixture.clock.advance(250);
+    expect(owner.takeMessages()).toEqual(expected);
+  });
+
   test('a button in a window mask names the window as its parent', () => {
     terminal.pressKey(client.name, Id.BUTTON, Id.WINDOW_MASK);
     expect(client.takeMessages()).toEqual(['01 01 06 00 22 00 09']);
@@ -63,6 +82,7 @@ describe('keys', () => {
     ['the screen closes', () => terminal.setVisible(false)],
     ['the app becomes inactive', () => fixture.appState.emit('inactive')],
     ['the link drops', () => fixture.gateway.events.emit('linkDown')],
+    ['a device on the bus sends Stop', () => fixture.bus.events.emit('stop')],
     ['another implement raises an alarm', (other) => other.send('ad 0000 0200')],
     ['another implement is selected', (other) => terminal.selectWorkingSet(other.name)],
   ])('a held button is released when %s', async (_, interrupt) => {
@@ -230,6 +250,44 @@ describe('alarms', () => {
     terminal.pressKey(client.name, Id.KEY);
     client.send(WITHDRAW_ALARM);
     expect(getAlarm()).toBeNull();
+  });
+
+  test('a touch meant for the mask beneath neither reaches the implement nor acknowledges', () => {
+    client.send(RAISE_HIGH_ALARM);
+    terminal.pressKey(client.name, Id.BUTTON);
+    terminal.releaseKey(client.name, Id.BUTTON);
+    terminal.openInput(client.name, Id.INPUT_NUMBER);
+    expect(client.takeMessages()).toEqual([]);
+    expect(getAlarm()).not.toBeNull();
+  });
+
+  test('the keys of an ended alarm send nothing', () => {
+    client.send(RAISE_MEDIUM_ALARM);
+    client.send(WITHDRAW_ALARM);
+    terminal.pressKey(client.name, Id.KEY);
+    expect(client.takeMessages()).toEqual([]);
+  });
+
+  test.each([
+    ['high', RAISE_HIGH_ALARM, 4],
+    ['medium', RAISE_MEDIUM_ALARM, 2],
+  ])('an alarm of %s priority keeps signalling', (_, command, expectedSignalCount) => {
+    const vibrate = jest.spyOn(fixture.sound, 'vibrate');
+    client.send(command);
+    fixture.clock.advance(16000);
+    expect(vibrate).toHaveBeenCalledTimes(expectedSignalCount);
+  });
+
+  test.each([
+    ['it is acknowledged', () => terminal.acknowledgeAlarm()],
+    ['it is withdrawn', () => client.send(WITHDRAW_ALARM)],
+    ['its implement is lost', () => client.stopMaintenance()],
+  ])('an alarm stops signalling when %s', (_, endAlarm) => {
+    const vibrate = jest.spyOn(fixture.sound, 'vibrate');
+    client.send(RAISE_HIGH_ALARM);
+    endAlarm();
+    fixture.clock.advance(16000);
+    expect(vibrate).toHaveBeenCalledTimes(1);
   });
 
   test('an alarm that is raised again appears again', () => {

@@ -82,7 +82,10 @@ export const STRUCTURE_LAYOUTS = {
   ],
   [ObjectType.OBJECT_POINTER]: [objectId('value', 1, { isReadOnly: true, isDrawn: true })],
   [ObjectType.MACRO]: [count('commands', UINT16), list('commands', BYTES)],
-  [ObjectType.OBJECT_LABEL_REFERENCE_LIST]: [count('labels', UINT16), list('labels', LABEL_LIST)],
+  [ObjectType.OBJECT_LABEL_REFERENCE_LIST]: [
+    count('labels', UINT16, 1),
+    list('labels', LABEL_LIST),
+  ],
   [ObjectType.EXTERNAL_OBJECT_DEFINITION]: [
     EXTERNAL_NAME,
     count('itemIds'),

@@ -1,0 +1,34 @@
+import { Pgn } from '@drawbar/app/src/isobus/network/pgn';
+import { ActivationCode, FunctionCode } from '@drawbar/app/src/isobus/virtualTerminal/functionCode';
+
+import { createDemoRig } from '../support/createFieldRig';
+
+/** Holds the first soft key, and records the activations on the bus. */
+async function holdSoftKey() {
+  const cab = await createDemoRig();
+  const { virtualTerminal } = cab.services;
+  const { name, softKeyMaskId } = virtualTerminal.store.getState().workingSets[0];
+  virtualTerminal.selectWorkingSet(name);
+  const activationCodes = [];
+  cab.simulator.bus.addPort(({ pgn, data }) => {
+    if (pgn === Pgn.VT_TO_ECU && data[0] === FunctionCode.SOFT_KEY_ACTIVATION)
+      activationCodes.push(data[1]);
+  });
+  virtualTerminal.pressKey(name, virtualTerminal.getPool(name).getObject(softKeyMaskId).itemIds[0]);
+  await cab.clock.advanceAsync(300);
+  expect(activationCodes).toEqual([ActivationCode.PRESSED, ActivationCode.HELD]);
+  return { ...cab, activationCodes };
+}
+
+test.each([
+  ['the operator disconnects', ({ services }) => services.gateway.disconnect()],
+  ['the operator presses Stop', ({ services }) => services.bus.pressStop()],
+  ['the app goes to the background', ({ adapters }) => adapters.appState.emit('background')],
+])('the release of a held key reaches the bus when %s', async (_, interrupt) => {
+  const cab = await holdSoftKey();
+
+  interrupt(cab);
+  await cab.clock.advanceAsync(1000);
+
+  expect(cab.activationCodes.slice(2)).toEqual([ActivationCode.RELEASED]);
+});
