@@ -46,4 +46,9 @@ export const scenes = [
     await markPointA(page, 'AB curve');
     await driveDistance(simulator, 40, 2);
   }),
+  createScene('editor-curve', async ({ page, simulator }) => {
+    await markPointA(page, 'AB curve');
+    await driveDistance(simulator, 40, 2);
+    await clickButton(page, 'Mark B');
+  }),
 ];

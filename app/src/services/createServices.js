@@ -55,6 +55,7 @@ export function createServices(adapters) {
   for (const [name, createService] of Object.entries(SERVICE_FACTORIES)) {
     services[name] = createService({ ...adapters, recordStore, ...services });
   }
+  services.guidance.followTasks(services.tasks.store);
 
   return {
     ...services,

@@ -63,6 +63,22 @@ describe('reading', () => {
     ).toBeCloseTo(-5, 2);
   });
 
+  test.each([
+    ['outward leg', 7, 0, 'left'],
+    ['leg that doubles back', 53, 180, 'left'],
+    ['leg that doubles back, driven towards A', 53, 0, 'right'],
+  ])(
+    'inside a U-shaped curve, the %s has its own pass 1',
+    (_, eastM, headingDeg, steerDirection) => {
+      const path = createPath([0, 0], [0, 100], [60, 100], [60, 0]);
+      expect(computeReading(path, eastM, 40, headingDeg)).toMatchObject({
+        passNumber: 1,
+        passErrorM: expect.closeTo(1, 2),
+        steerDirection,
+      });
+    },
+  );
+
   test('points that coincide give no path', () => {
     expect(createPath([5, 5], [5, 5])).toBeNull();
   });

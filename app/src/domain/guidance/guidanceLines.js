@@ -11,6 +11,8 @@ export const MAX_LINE_NAME_LENGTH = 60;
 export const MIN_LINE_WIDTH_M = 0.5;
 export const MAX_LINE_WIDTH_M = 100;
 const MIN_CURVE_POINT_COUNT = 3;
+/** A shorter last segment would take its direction from receiver noise. */
+const MIN_LAST_SEGMENT_M = 1;
 const HEADING_LINE_LENGTH_M = 100;
 
 export const toPosition = ([lat, lon]) => ({ lat, lon });
@@ -39,6 +41,32 @@ export function computeLineHeadingDeg(points) {
 /** Returns A and B of the straight line through `pointA` in the direction `headingDeg`. */
 export function createHeadingPoints(pointA, headingDeg) {
   return [pointA, toPoint(offsetPosition(toPosition(pointA), headingDeg, HEADING_LINE_LENGTH_M))];
+}
+
+/** Returns whether `point` is far enough from `pointA` to be B. */
+export const isFarEnoughFromA = (pointA, point) =>
+  computeDistanceM(toPosition(pointA), toPosition(point)) >= MIN_AB_DISTANCE_M;
+
+/** Returns how far `point` lies beyond `to`, in the direction from `from`. */
+function computeLeadM(from, to, point) {
+  const projection = createLocalProjection(toPosition(to));
+  const start = projection.toLocal(toPosition(from));
+  const { eastM, northM } = projection.toLocal(toPosition(point));
+  return -(start.eastM * eastM + start.northM * northM) / Math.hypot(start.eastM, start.northM);
+}
+
+/**
+ * Returns the curve that `recordedPoints` and `pointB` make. Points that B is not ahead of are
+ * dropped, since a last segment that points backwards would swap left and right beyond B. A lap
+ * that returns to A ends at its last point that is far enough from A.
+ */
+export function finishCurve(recordedPoints, pointB) {
+  const points = [...recordedPoints];
+  while (points.length > 1 && computeLeadM(...points.slice(-2), pointB) < MIN_LAST_SEGMENT_M)
+    points.pop();
+  points.push(pointB);
+  while (points.length > 2 && !isFarEnoughFromA(points[0], points[points.length - 1])) points.pop();
+  return points;
 }
 
 /** Returns an AppError if `points` cannot be a line of `kind`, otherwise null. */

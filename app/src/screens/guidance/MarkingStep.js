@@ -9,7 +9,11 @@ import { NumericText } from '../../components/NumericText';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { computeDistanceM } from '../../domain/geometry/localProjection';
-import { MIN_AB_DISTANCE_M, toPosition } from '../../domain/guidance/guidanceLines';
+import {
+  isFarEnoughFromA,
+  MIN_AB_DISTANCE_M,
+  toPosition,
+} from '../../domain/guidance/guidanceLines';
 import { useFormatters } from '../../i18n/useFormatters';
 import { selectCurrentFix } from '../../services/guidance/selectCurrentFix';
 import { useServiceState } from '../../stores/servicesContext';
@@ -36,7 +40,7 @@ function PositionNotice({ kind }) {
   );
 }
 
-function DistanceReadout({ draft, distanceM }) {
+function DistanceReadout({ draft, distanceM, isTooShort }) {
   const { t } = useTranslation('guidance');
   const { formatQuantity } = useFormatters();
   const { formatLength } = useLineTexts();
@@ -53,7 +57,7 @@ function DistanceReadout({ draft, distanceM }) {
           text={isCurve ? formatLength(draft.points) : formatQuantity(distanceM, 'm', 0)}
         />
       </View>
-      {distanceM < MIN_AB_DISTANCE_M && (
+      {isTooShort && (
         <>
           <ProgressBar progress={distanceM / MIN_AB_DISTANCE_M} label={minimum} />
           <AppText variant="small" color="muted">
@@ -78,10 +82,14 @@ export function MarkingStep({ draft, onMark }) {
     return fix && step === 'b' ? Math.floor(computeDistanceM(toPosition(points[0]), fix)) : null;
   });
 
+  // A lap of the headland ends where it began.
+  const hasLeftA = points.some((point) => isFarEnoughFromA(points[0], point));
+  const isTooShort = step === 'b' && distanceM < MIN_AB_DISTANCE_M && !hasLeftA;
+
   const buttonProps = {
     label: t(`editor.${step}.mark`),
     icon: 'map-marker-plus',
-    disabled: !hasPosition || (step === 'b' && distanceM < MIN_AB_DISTANCE_M),
+    disabled: !hasPosition || isTooShort,
     onPress: () => onMark(),
   };
 
@@ -104,7 +112,7 @@ export function MarkingStep({ draft, onMark }) {
             {t(kind === 'curve' ? 'editor.curveHint' : `editor.${step}.hint`)}
           </AppText>
         ) : (
-          <DistanceReadout draft={draft} distanceM={distanceM} />
+          <DistanceReadout draft={draft} distanceM={distanceM} isTooShort={isTooShort} />
         )}
       </Card>
     </DraftPanel>

@@ -21,11 +21,12 @@ function DraftShape({ draft }) {
   const { formatHeading, formatLength } = useLineTexts();
   if (draft.kind === 'heading')
     return <HeadingStepper headingDeg={draft.headingDeg} onChange={guidance.setDraftHeading} />;
-  const stats = [
-    { label: t('editor.length'), value: formatLength(draft.points) },
-    { label: t('heading.title'), value: formatHeading(computeLineHeadingDeg(draft.points)) },
-  ];
-  return <StatGrid stats={stats} />;
+  const length = { label: t('editor.length'), value: formatLength(draft.points) };
+  const heading = {
+    label: t('heading.title'),
+    value: formatHeading(computeLineHeadingDeg(draft.points)),
+  };
+  return <StatGrid stats={draft.kind === 'curve' ? [length] : [length, heading]} />;
 }
 
 /** Shows the finished draft with its name and width, which are ready to save as they are. */

@@ -33,6 +33,7 @@ export function createGuidanceService({
   recordStore,
   clock,
   createId,
+  notices,
   positioning,
   fields,
   implementRegistry,
@@ -97,6 +98,11 @@ export function createGuidanceService({
   async function removeLine(id) {
     await repository.remove(id);
     updateState({ lines: listOtherLines(id) });
+  }
+
+  async function saveActiveLineId(id) {
+    await selectionRepository.saveActiveLineId(id);
+    updateState({ activeLineId: id });
   }
 
   /** Sets the active line's nudge to `computeNudgeM(nudgeM, reading)`, after earlier edits. */
@@ -175,11 +181,20 @@ export function createGuidanceService({
       enqueue(() => saveLine({ ...getLine(id), widthM }, findLineWidthError(widthM))),
     deleteLine: (id) => enqueue(() => removeLine(id)),
 
-    activateLine: (id) =>
-      enqueue(async () => {
-        await selectionRepository.saveActiveLineId(id);
-        updateState({ activeLineId: id });
-      }),
+    activateLine: (id) => enqueue(() => saveActiveLineId(id)),
+
+    /** Ends guidance when a task starts in another field, whose passes the active line does not fit. */
+    followTasks(taskStore) {
+      const unsubscribe = taskStore.subscribe(({ tasks, openTaskId }, previous) => {
+        const task =
+          openTaskId !== previous.openTaskId && tasks.find(({ id }) => id === openTaskId);
+        if (task?.status !== 'running') return;
+        const line = getLine(store.getState().activeLineId);
+        if (line && line.fieldId !== task.fieldId)
+          enqueue(() => saveActiveLineId(null)).catch(notices.showError);
+      });
+      unsubscribers.push(unsubscribe);
+    },
 
     /** Shifts every pass to the driver's right; without a fix, to the right of A to B. */
     nudgeLine: (deltaM) =>

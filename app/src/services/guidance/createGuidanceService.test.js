@@ -1,6 +1,7 @@
 import { createMemoryAdapters, createMemoryRecordStore } from '@drawbar/testing/memoryAdapters';
 import { createStore } from 'zustand/vanilla';
 
+import { toRadians } from '../../domain/geometry/angles';
 import { createLocalProjection } from '../../domain/geometry/localProjection';
 import { computeLineHeadingDeg, toPoint } from '../../domain/guidance/guidanceLines';
 import { createGuidanceService } from './createGuidanceService';
@@ -144,6 +145,32 @@ describe('draft', () => {
   test("A plus heading starts with the tractor's heading", async () => {
     const { getState } = await startDraftAtOrigin('heading', { headingDeg: 271.5 });
     expect(computeLineHeadingDeg(getState().draft.points)).toBeCloseTo(271.5, 6);
+  });
+
+  test.each([
+    ['the tractor has reversed', 21.5],
+    ['noise puts it just behind the last point', 29.97],
+  ])('a curve extends straight on from a B marked where %s', async (_, northM) => {
+    const { guidance, getState, driveTo } = await startDraftAtOrigin('curve');
+    for (let index = 1; index <= 10; index++) driveTo(0, 3 * index);
+    driveTo(0, northM, { dir: 'rev' });
+    guidance.markDraftPoint();
+    const { points } = getState().draft;
+    await guidance.activateLine((await guidance.createLine({ ...LINE, kind: 'curve', points })).id);
+    driveTo(1, 60);
+    expect(getState().reading.crossTrackErrorM).toBeCloseTo(1, 2);
+  });
+
+  test('a lap that returns to A ends at its last point 10 m from A', async () => {
+    const { guidance, getState, driveTo } = await startDraftAtOrigin('curve');
+    const locateOnRing = (angleDeg) => [
+      50 - 50 * Math.cos(toRadians(angleDeg)),
+      50 * Math.sin(toRadians(angleDeg)),
+    ];
+    for (let angleDeg = 5; angleDeg <= 360; angleDeg += 5)
+      driveTo(...locateOnRing(angleDeg), { headingDeg: angleDeg % 360 });
+    guidance.markDraftPoint();
+    expect(getState().draft.points.at(-1)).toEqual(toPoint(locate(...locateOnRing(345))));
   });
 
   test('a curve does not record the ground that the tractor reverses over and drives again', async () => {

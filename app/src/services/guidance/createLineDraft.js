@@ -5,6 +5,7 @@ import {
   computeLineHeadingDeg,
   createHeadingPoints,
   findPointsError,
+  finishCurve,
   toPoint,
   toPosition,
 } from '../../domain/guidance/guidanceLines';
@@ -33,9 +34,10 @@ export function createLineDraft({ store, getFix }) {
 
   function markPointB(point) {
     const { kind, points } = getDraft();
-    const error = findPointsError(kind, [...points, point]);
+    const finishedPoints = kind === 'curve' ? finishCurve(points, point) : [...points, point];
+    const error = findPointsError(kind, finishedPoints);
     if (error) throw error;
-    updateDraft({ points: [...points, point], isComplete: true });
+    updateDraft({ points: finishedPoints, isComplete: true });
   }
 
   return {
