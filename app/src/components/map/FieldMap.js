@@ -72,6 +72,7 @@ export function FieldMap({
     insets,
     fitBbox,
     center,
+    followMachine,
     isFollowing,
     isHeadingUp,
     followSpanM,
@@ -91,7 +92,7 @@ export function FieldMap({
     zoomOut: () => zoomBy(-1),
     recenter() {
       changePanned(false);
-      if (!followMachine || !poseStore.getState().snapshot?.pose) showTarget();
+      showTarget();
     },
     fitBbox(bbox) {
       changePanned(true);

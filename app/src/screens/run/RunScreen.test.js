@@ -4,14 +4,14 @@ import { renderRun } from '@drawbar/testing/renderRun';
 import { createTestServices } from '@drawbar/testing/renderWithServices';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { startSimulatedCab } from '../../../../e2e/support/startSimulatedCab';
+import { createDemoRig } from '../../../../e2e/support/createFieldRig';
 
 const MID_FIELD = { ...convertToPosition([0, -80]), headingDeg: FARM_HEADING_DEG };
 
 /** Renders Run with one sprayer in Home Field; with `isWorking` it is spraying at 10 km/h. */
 async function openCab({ isWorking = true, ...sprayerOptions } = {}) {
   const implementList = [createSprayerConfig({ hasVirtualTerminal: false, ...sprayerOptions })];
-  const cab = await startSimulatedCab({ implementList });
+  const cab = await createDemoRig({ implementList });
   cab.simulator.tractor.placeAt(MID_FIELD);
   if (isWorking) {
     await cab.startWork();
@@ -92,6 +92,19 @@ describe('task', () => {
     await press('Start');
 
     expect(getTaskStatus(services)).toBe('running');
+  });
+
+  test('shows the range of the prescription that suits the product', async () => {
+    const { press } = await openCab({
+      isWorking: false,
+      products: [{ name: 'Urea', unit: 'kg/ha' }],
+    });
+
+    await press('Start task');
+
+    expect(screen.getByLabelText('Prescription · Urea: Spring nitrogen')).toHaveTextContent(
+      /90–180 kg\/ha/,
+    );
   });
 
   test('cannot start with every implement left out', async () => {

@@ -14,24 +14,29 @@ function turnTowards(bearingDeg, targetDeg, elapsedMs) {
 }
 
 /**
- * Creates the function that keeps `camera` on the machine. The first pose also sets the zoom: `zoom`
- * if given, else the one at which `spanM` of ground fits across the unobstructed part of the map.
+ * Creates the function that keeps `camera` on the machine. It starts at `zoom` if given, else at
+ * the zoom at which `spanM` of ground fits across the unobstructed part of the map; a later change
+ * of `spanM` applies only while the operator has not zoomed.
  */
-export function createMachineFollower({ camera, clock, spanM, zoom }) {
+export function createMachineFollower({ camera, clock }) {
   let previousMs = null;
+  let applied = null;
 
-  return function followPose(pose, isHeadingUp) {
+  function chooseZoom(view, lat, { spanM, zoom }) {
+    if (applied && (applied.spanM === spanM || applied.zoom !== view.zoom)) return view.zoom;
+    const spanZoom = Math.log2(view.innerWidth / spanM / computePixelsPerMeter(0, lat));
+    applied = { spanM, zoom: clampZoom(zoom ?? spanZoom) };
+    return applied.zoom;
+  }
+
+  return function followPose(pose, options) {
     const view = camera.getView();
-    if (view.width === 0) return;
+    if (view.innerWidth <= 0) return;
     const nowMs = clock.getMonotonicMs();
-    const targetDeg = isHeadingUp ? (pose.headingDeg ?? 0) : 0;
-    if (previousMs === null) {
-      const spanZoom = Math.log2(view.innerWidth / spanM / computePixelsPerMeter(0, pose.lat));
-      camera.moveTo(pose, { bearingDeg: targetDeg, zoom: clampZoom(zoom ?? spanZoom) });
-    } else {
-      const bearingDeg = turnTowards(view.bearingDeg, targetDeg, nowMs - previousMs);
-      camera.moveTo(pose, { bearingDeg });
-    }
+    const targetDeg = options.isHeadingUp ? (pose.headingDeg ?? 0) : 0;
+    const bearingDeg =
+      previousMs === null ? targetDeg : turnTowards(view.bearingDeg, targetDeg, nowMs - previousMs);
     previousMs = nowMs;
+    camera.moveTo(pose, { bearingDeg, zoom: chooseZoom(view, pose.lat, options) });
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 
 import { useServices } from '../../../stores/servicesContext';
@@ -63,7 +63,7 @@ function useViewportReports(camera, onViewportChange) {
  */
 export function useMapCamera(options) {
   const { size, insets, fitBbox, center, onViewportChange } = options;
-  const { isFollowing, isHeadingUp, followSpanM, followZoom } = options;
+  const { followMachine, isFollowing, isHeadingUp, followSpanM, followZoom } = options;
   const { clock } = useServices().device;
   const [camera] = useState(createMapCamera);
   const poseStore = usePoseStore(camera);
@@ -73,7 +73,7 @@ export function useMapCamera(options) {
 
   function showTarget() {
     if (camera.getView().width === 0) return;
-    if (isFollowing && poseStore.getState().snapshot?.pose) return;
+    if (followMachine && poseStore.getState().snapshot) return;
     if (fitBbox) camera.fitBbox(fitBbox);
     else if (center) camera.moveTo(center, { zoom: CENTER_ZOOM });
     targetViewRef.current = camera.getView();
@@ -92,14 +92,12 @@ export function useMapCamera(options) {
   const targetKey = fitBbox?.join() ?? Boolean(center);
   useLayoutEffect(() => handleTargetChange(), [targetKey]);
 
-  const followPose = useMemo(
-    () => createMachineFollower({ camera, clock, spanM: followSpanM, zoom: followZoom }),
-    [camera, clock, followSpanM, followZoom],
-  );
+  const [followPose] = useState(() => createMachineFollower({ camera, clock }));
   useEffect(() => {
     if (!isFollowing) return undefined;
-    return poseStore.subscribe(({ snapshot }) => followPose(snapshot.pose, isHeadingUp));
-  }, [poseStore, followPose, isFollowing, isHeadingUp]);
+    const followOptions = { isHeadingUp, spanM: followSpanM, zoom: followZoom };
+    return poseStore.subscribe(({ snapshot }) => followPose(snapshot.pose, followOptions));
+  }, [poseStore, followPose, isFollowing, isHeadingUp, followSpanM, followZoom]);
 
   return { camera, poseStore, zoomBy, showTarget };
 }
