@@ -48,6 +48,7 @@ test('an export shares nothing until the master switch is off', async () => {
   expect(device.fileSharer.calls).toEqual([]);
 
   control.setMasterOn(false);
-  await rig.settle(exporting);
+  await rig.advance(10);
+  await exporting;
   expect(device.fileSharer.calls).toHaveLength(1);
 });

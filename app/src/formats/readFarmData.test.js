@@ -105,6 +105,27 @@ test('stops inflating an entry that is larger than it declares', async () => {
   expect(listCodes(farmData)).toEqual(['set.zip/TASKDATA.XML import.unreadableZip']);
 });
 
+test('a changed digit inside a zip fails its checksum instead of giving another rate', async () => {
+  const zip = await new JSZip().loadAsync(createZip(SHAPEFILE));
+  const bytes = await zip.generateAsync({ type: 'nodebuffer', compression: 'STORE' });
+  bytes.write('820', bytes.indexOf('120 '));
+  expect(listCodes(await readFiles({ 'rx.zip': bytes }))).toEqual([
+    'rx.zip/rx.shp import.unreadableZip',
+  ]);
+});
+
+test('a damaged directory entry is an error, not an absent file', async () => {
+  const zip = Buffer.from(createZip(SHAPEFILE));
+  zip[zip.lastIndexOf('PK\x01\x02')] = 0;
+  expect(listCodes(await readFiles({ 'rx.zip': zip }))).toEqual(['rx.zip import.unreadableZip']);
+});
+
+test('reads names in the DOS code page that Windows zips them in', async () => {
+  const zip = Buffer.from(createZip(createShapefile('M#ller', [{ rings: [RING], rate: 1 }])));
+  const dosZip = Buffer.from(zip.toString('latin1').replaceAll('M#ller', 'M\x81ller'), 'latin1');
+  expect((await readFiles({ 'rx.zip': dosZip })).layers).toMatchObject([{ name: 'Müller' }]);
+});
+
 test('lists a damaged zip and reads the other files', async () => {
   const farmData = await readFiles({ 'cut.zip': createZip(SHAPEFILE).slice(0, 200), ...SHAPEFILE });
   expect(listCodes(farmData)).toEqual(['cut.zip import.unreadableZip']);

@@ -1,4 +1,5 @@
-import { Inflate } from 'fflate';
+import { buf as computeCrc32 } from 'crc-32';
+import { Inflate } from 'pako';
 
 import { FileFormatError } from '../createIssueLog';
 import { readZipDirectory } from './readZipDirectory';
@@ -21,12 +22,28 @@ function checkEntry({ path, method, isEncrypted, sizeBytes, compressedBytes }) {
   }
 }
 
-async function inflateEntry({ path, sizeBytes, compressedBytes }, slicer, onProgress) {
+/** Returns `push(input)`, which passes the content in `input` to `onChunk`. */
+function createDecompressor({ path, method }, onChunk) {
+  if (method === Method.STORE) return onChunk;
+  const inflater = new Inflate({ raw: true });
+  inflater.onData = onChunk;
+  return (input) => {
+    inflater.push(input);
+    if (inflater.err) throw createUnreadableZipError(`${path} is damaged: ${inflater.msg}`);
+  };
+}
+
+async function readEntry(entry, slicer, onProgress) {
+  const { path, sizeBytes, compressedBytes } = entry;
   const bytes = new Uint8Array(sizeBytes);
   let length = 0;
-  const inflater = new Inflate((chunk) => {
+  let checksum = 0;
+  const push = createDecompressor(entry, (chunk) => {
+    if (length + chunk.length > sizeBytes)
+      throw createUnreadableZipError(`${path} exceeds sizeBytes=${sizeBytes}`);
     bytes.set(chunk, length);
     length += chunk.length;
+    checksum = computeCrc32(chunk, checksum);
   });
   const stepBytes = Math.min(
     MAX_INPUT_BYTES_PER_SLICE,
@@ -34,35 +51,20 @@ async function inflateEntry({ path, sizeBytes, compressedBytes }, slicer, onProg
   );
 
   for (let start = 0; start < compressedBytes.length; start += stepBytes) {
-    try {
-      inflater.push(
-        compressedBytes.subarray(start, start + stepBytes),
-        start + stepBytes >= compressedBytes.length,
-      );
-    } catch (error) {
-      throw createUnreadableZipError(
-        `${path} is damaged or exceeds sizeBytes=${sizeBytes}: ${error.message}`,
-      );
-    }
+    push(compressedBytes.subarray(start, start + stepBytes));
     onProgress?.(length / sizeBytes);
     await slicer.yieldIfDue();
   }
-  return bytes.subarray(0, length);
-}
-
-async function readEntry(entry, slicer, onProgress) {
-  const bytes =
-    entry.method === Method.STORE
-      ? entry.compressedBytes
-      : await inflateEntry(entry, slicer, onProgress);
-  if (bytes.length !== entry.sizeBytes)
-    throw createUnreadableZipError(`${entry.path} does not have sizeBytes=${entry.sizeBytes}`);
+  if (length !== sizeBytes || checksum !== entry.checksum)
+    throw createUnreadableZipError(
+      `${path} has length=${length} and checksum=${checksum}, not as declared`,
+    );
   return bytes;
 }
 
 /**
  * Lists a zip as `{expandedBytes, files: [{path, readBytes(slicer, onProgress)}]}`. A file is
- * inflated only when it is read, so a preview does not pay for time logs.
+ * inflated and verified only when it is read, so a preview does not pay for time logs.
  */
 export async function openZip(zipBytes, slicer) {
   const files = [];

@@ -1,13 +1,19 @@
-import { strFromU8 } from 'fflate';
+import { createDosDecoder } from '../createDosDecoder';
+
+// JSZip blocks for seconds while it opens a large zip, and fflate exposes no checksums. See
+// "Libraries" in docs/file-formats.md.
 
 const END_SIGNATURE = 0x06054b50;
+const ZIP64_END_SIGNATURE = 0x06064b50;
 const ENTRY_SIGNATURE = 0x02014b50;
 const END_RECORD_BYTES = 22;
 const MAX_COMMENT_BYTES = 0xffff;
 const EndOffset = { DIRECTORY_START: 16 };
 const EntryOffset = {
+  HOST_SYSTEM: 5,
   FLAGS: 8,
   METHOD: 10,
+  CHECKSUM: 16,
   COMPRESSED_SIZE: 20,
   SIZE: 24,
   NAME_LENGTH: 28,
@@ -18,6 +24,9 @@ const EntryOffset = {
 };
 const HeaderOffset = { NAME_LENGTH: 26, EXTRA_LENGTH: 28, NAME: 30 };
 const ENCRYPTED_FLAG = 1;
+const UTF8_FLAG = 0x800;
+const DOS_HOST_SYSTEM = 0;
+const WESTERN_CODE_PAGE = 850;
 
 const ZIP64_MARKER = 0xffffffff;
 const ZIP64_EXTRA_ID = 1;
@@ -60,15 +69,25 @@ function readEntryExtents(view, entryStart, extraStart) {
   );
 }
 
+/** Windows writes names in its DOS code page; other systems write UTF-8, with or without the flag. */
+function decodePath(nameBytes, flags, hostSystem) {
+  const isDosName = hostSystem === DOS_HOST_SYSTEM && !(flags & UTF8_FLAG);
+  return (isDosName ? createDosDecoder(WESTERN_CODE_PAGE) : new TextDecoder()).decode(nameBytes);
+}
+
 /**
- * Yields `{path, method, isEncrypted, sizeBytes, compressedBytes}` for each entry of a zip, without
- * touching its data. Throws a RangeError when the zip is damaged.
+ * Yields `{path, method, isEncrypted, sizeBytes, checksum, compressedBytes}` for each entry of a zip,
+ * without touching its data. Throws a RangeError when the zip is damaged.
  */
 export function* readZipDirectory(bytes) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const readUint16 = (offset) => view.getUint16(offset, true);
 
-  for (let start = findDirectoryStart(view); view.getUint32(start, true) === ENTRY_SIGNATURE;) {
+  let start = findDirectoryStart(view);
+  while (![END_SIGNATURE, ZIP64_END_SIGNATURE].includes(view.getUint32(start, true))) {
+    if (view.getUint32(start, true) !== ENTRY_SIGNATURE)
+      throw new RangeError(`No directory entry at offset=${start}`);
+    const flags = readUint16(start + EntryOffset.FLAGS);
     const extraStart = start + EntryOffset.NAME + readUint16(start + EntryOffset.NAME_LENGTH);
     const [sizeBytes, compressedSize, headerStart] = readEntryExtents(view, start, extraStart);
     const dataStart =
@@ -77,10 +96,15 @@ export function* readZipDirectory(bytes) {
       readUint16(headerStart + HeaderOffset.NAME_LENGTH) +
       readUint16(headerStart + HeaderOffset.EXTRA_LENGTH);
     yield {
-      path: strFromU8(bytes.subarray(start + EntryOffset.NAME, extraStart)),
+      path: decodePath(
+        bytes.subarray(start + EntryOffset.NAME, extraStart),
+        flags,
+        bytes[start + EntryOffset.HOST_SYSTEM],
+      ),
       method: readUint16(start + EntryOffset.METHOD),
-      isEncrypted: Boolean(readUint16(start + EntryOffset.FLAGS) & ENCRYPTED_FLAG),
+      isEncrypted: Boolean(flags & ENCRYPTED_FLAG),
       sizeBytes,
+      checksum: view.getInt32(start + EntryOffset.CHECKSUM, true),
       compressedBytes: bytes.subarray(dataStart, dataStart + compressedSize),
     };
     start =

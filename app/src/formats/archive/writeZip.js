@@ -1,34 +1,37 @@
-import { Zip, ZipDeflate } from 'fflate';
+import JSZip from 'jszip';
 
 import { concatenateChunks } from '../concatenateChunks';
 
-const INPUT_CHUNK_BYTES = 32 * 1024;
-const DEFLATE_LEVEL = 1;
+const GENERATE_OPTIONS = {
+  type: 'uint8array',
+  compression: 'DEFLATE',
+  compressionOptions: { level: 1 },
+  // Otherwise JSZip emits nothing, and so cannot be paused, until a whole file is compressed.
+  streamFiles: true,
+};
+
+/** JSZip continues in `setImmediate`, a microtask in React Native, so only a pause lets timers run. */
+function collectChunks(stream, { slicer, onProgress }) {
+  return new Promise((resolve, reject) => {
+    const chunks = [];
+    stream
+      .on('data', (chunk, { percent }) => {
+        chunks.push(chunk);
+        onProgress?.(percent / 100);
+        stream.pause();
+        slicer.yieldIfDue().then(() => stream.resume(), reject);
+      })
+      .on('error', reject)
+      .on('end', () => resolve(chunks))
+      .resume();
+  });
+}
 
 /** Compresses `[{path, bytes}]` into a zip, in slices. */
 export async function writeZip(files, { slicer, modifiedAt, onProgress }) {
-  const totalBytes = files.reduce((sum, file) => sum + file.bytes.length, 0);
-  const chunks = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
-  });
-
-  let writtenBytes = 0;
-  for (const { path, bytes } of files) {
-    const entry = new ZipDeflate(path, { level: DEFLATE_LEVEL });
-    entry.mtime = modifiedAt;
-    zip.add(entry);
-    let offset = 0;
-    do {
-      const chunk = bytes.subarray(offset, offset + INPUT_CHUNK_BYTES);
-      offset += chunk.length;
-      entry.push(chunk, offset === bytes.length);
-      writtenBytes += chunk.length;
-      onProgress?.(writtenBytes / totalBytes);
-      await slicer.yieldIfDue();
-    } while (offset < bytes.length);
-  }
-  zip.end();
-  return concatenateChunks(chunks, slicer);
+  const zip = new JSZip();
+  for (const { path, bytes } of files)
+    zip.file(path, bytes, { date: modifiedAt, createFolders: false });
+  const stream = zip.generateInternalStream(GENERATE_OPTIONS);
+  return concatenateChunks(await collectChunks(stream, { slicer, onProgress }), slicer);
 }
