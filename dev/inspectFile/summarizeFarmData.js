@@ -4,9 +4,9 @@ import {
   createLayerFields,
   createLayerRateMap,
   findRateColumn,
-  findStatedUnit,
   suggestNameColumn,
 } from '@drawbar/app/src/formats/shapefile/interpretLayer';
+import { findStatedUnit } from '@drawbar/app/src/formats/shapefile/statedUnits';
 
 /** With a `rateAttribute`, a layer that lacks it is the boundary that came with the prescription. */
 async function interpretLayers(layers, rateAttribute, slicer) {
@@ -29,7 +29,7 @@ async function interpretLayers(layers, rateAttribute, slicer) {
       continue;
     }
     const { rateMap, skippedCount: count } = await createLayerRateMap(layer, column, 1, slicer);
-    result.products.push({ name: layer.name, unit: findStatedUnit(layer), rateMap });
+    result.products.push({ name: layer.name, unit: findStatedUnit(layer, column.name), rateMap });
     if (count > 0)
       result.issues.push({
         severity: 'warning',

@@ -11,6 +11,8 @@ const taskProductSchema = z.looseObject({
   unit: z.enum(['l/ha', 'kg/ha', 'seeds/ha']),
   prescriptionId: z.string().nullable().default(null),
   defaultRate: z.number().nonnegative().nullable().default(null),
+  /** The applied amount that an imported file reports. */
+  importedTotal: z.number().nonnegative().nullish(),
 });
 
 export const taskSchema = z.object({

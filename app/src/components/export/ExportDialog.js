@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -95,6 +95,10 @@ function OpenExportDialog({ taskIds, onDismiss }) {
   const [options, setOptions] = useState({ fileType: 'zip', versionMajor: DEFAULT_VERSION_MAJOR });
   const [error, setError] = useState(null);
   const set = sets[setIndex] ?? { tasks: [] };
+  const shortenedName = useMemo(
+    () => sets[setIndex] && exporter.findShortenedName(sets[setIndex]),
+    [exporter, sets, setIndex],
+  );
   const taskNames = set.tasks.map(getTaskTitle).join(', ');
 
   async function shareSet() {
@@ -149,6 +153,7 @@ function OpenExportDialog({ taskIds, onDismiss }) {
       ) : (
         <ExportChoices set={set} options={options} onChange={setOptions} />
       )}
+      {shortenedName && <InlineNotice message={t('shortenedName', shortenedName)} />}
     </AppDialog>
   );
 }

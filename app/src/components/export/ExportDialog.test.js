@@ -6,6 +6,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { ExportDialog } from './ExportDialog';
 
+const LONG_NAME = 'Second nitrogen dressing, spring 2027';
 const BOUNDARY = createPolygon(1, createBoxRing(11, 48, 11.01, 48.01));
 const TASK_DATA = createTaskData(
   `<PFD A="PFD1" C="Nord" D="0">${BOUNDARY}</PFD><TSK A="TSK1" B="Imported" E="PFD1" G="1"/>`,
@@ -17,6 +18,7 @@ async function renderDialog(...taskNames) {
   const { fields, tasks, device } = services;
   await importFiles(services, { 'TASKDATA.XML': TASK_DATA });
   await tasks.createTask({ fieldId: fields.store.getState().fields[0].id, name: 'Own' });
+  await tasks.createTask({ fieldId: fields.store.getState().fields[0].id, name: LONG_NAME });
   const taskIds = taskNames.map(
     (name) => tasks.store.getState().tasks.find((task) => task.name === name).id,
   );
@@ -58,4 +60,9 @@ test('a failed share is explained and the dialog stays open', async () => {
   await pressButton('Share');
   expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
   expect(onDismiss).not.toHaveBeenCalled();
+});
+
+test('says that a name of more than 32 characters will be shortened', async () => {
+  await renderDialog(LONG_NAME);
+  expect(await screen.findByText(/32 characters.*Second nitrogen/)).toBeOnTheScreen();
 });

@@ -31,6 +31,7 @@ export const TimeType = { EFFECTIVE: '4' };
 export const DataTransferOrigin = { TERMINAL: '2' };
 
 export const MILLIMETRES_PER_METRE = 1000;
+export const MS_PER_SECOND = 1000;
 
 const MAX_PROCESS_DATA_VALUE = 0x7fffffff;
 

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-const MAX_NAME_LENGTH = 32;
+export const MAX_NAME_LENGTH = 32;
 const MAX_DECIMAL_COUNT = 9;
 const LOCAL_TIME_PATTERN = "yyyy-MM-dd'T'HH:mm:ss.SSS";
 

@@ -1,11 +1,11 @@
-import { SQUARE_METRES_PER_HECTARE, computeAreaHa } from '../../domain/geometry/geodesicArea';
-import { Ddi } from '../../isobus/taskController/dataDictionary';
+import { computeAreaHa } from '../../domain/geometry/geodesicArea';
 import { getDirectory } from '../archive/filePaths';
-import { listChildren, readNumber } from '../xml/elements';
-import { TaskStatus, TimeType } from './codes';
+import { listChildren } from '../xml/elements';
+import { TaskStatus } from './codes';
 import { listReferencedFileNames, loadTaskDocument } from './loadTaskDocument';
 import { readBoundary } from './readGeometry';
 import { readGuidanceLines } from './readGuidanceLines';
+import { readRecordedWork } from './readRecordedWork';
 import { readTaskProducts } from './readTaskProducts';
 
 // Only the operator starts a task, so one that was running elsewhere arrives paused.
@@ -21,24 +21,6 @@ export const readTaskStatus = (task) => STATUS_BY_CODE[task.attributes.G] ?? 'pl
 
 const readName = (element, attribute) =>
   element.attributes[attribute]?.trim() || element.attributes.A || element.tag;
-
-function readRecordedWork(task) {
-  const times = listChildren(task, 'TIM').filter(
-    ({ attributes }) => attributes.D === TimeType.EFFECTIVE,
-  );
-  const instants = times
-    .flatMap(({ attributes }) => [Date.parse(attributes.A), Date.parse(attributes.B)])
-    .filter(Number.isFinite);
-  const areasM2 = times
-    .flatMap((time) => listChildren(time, 'DLV'))
-    .filter(({ attributes }) => parseInt(attributes.A, 16) === Ddi.TOTAL_AREA)
-    .map((value) => readNumber(value, 'B') || 0);
-  return {
-    startedAt: instants.length > 0 ? new Date(Math.min(...instants)).toISOString() : null,
-    endedAt: instants.length > 0 ? new Date(Math.max(...instants)).toISOString() : null,
-    areaCoveredHa: Math.max(0, ...areasM2) / SQUARE_METRES_PER_HECTARE,
-  };
-}
 
 async function readField(partfield, context) {
   const boundary = await context.reporter.attempt(() => readBoundary(partfield, context), {

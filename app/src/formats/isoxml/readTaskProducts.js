@@ -3,6 +3,7 @@ import { findChild, listChildren, readNumber } from '../xml/elements';
 import { GridType, convertRawToRate } from './codes';
 import { readZoneGeometries } from './readGeometry';
 import { readGridLayout, readValueCells, readZoneCodeCells } from './readGrid';
+import { readTotals } from './readRecordedWork';
 
 /** Reads a TZN. A value's `key` identifies its product across the zones of the task. */
 function readZone(element) {
@@ -18,6 +19,7 @@ function readZone(element) {
       key: `${identity},${occurrenceCounts.get(identity)}`,
       ddiText,
       productId,
+      deviceElementId,
       quantity,
       rate,
     };
@@ -117,9 +119,46 @@ function takeDefaultValue(defaultValues, value) {
   return index === undefined ? undefined : defaultValues.splice(index, 1)[0];
 }
 
+/** Lists each PAN as `{productId, deviceElementId}`. */
+const listAllocations = (task) =>
+  listChildren(task, 'PAN').map(({ attributes }) => ({
+    productId: attributes.A,
+    deviceElementId: attributes.E,
+  }));
+
+/** Returns a value for each product that no zone lists, but that has a total on its device element. */
+function listUnplannedValues(task, plannedValues) {
+  const valuesByProductId = new Map();
+  for (const allocation of listAllocations(task)) {
+    const quantity = RATE_QUANTITIES.find(({ totalDdi }) =>
+      readTotals(task, totalDdi).has(allocation.deviceElementId),
+    );
+    const isPlanned = plannedValues.some((value) =>
+      value.productId ? value.productId === allocation.productId : value.quantity === quantity,
+    );
+    if (quantity && !isPlanned)
+      valuesByProductId.set(allocation.productId, { ...allocation, quantity });
+  }
+  return [...valuesByProductId.values()];
+}
+
+/** Returns the applied amount of the product of `value`, or null when no total is clearly its own. */
+function findProductTotal(task, value, allValues) {
+  const totals = readTotals(task, value.quantity.totalDdi);
+  const allocatedIds = listAllocations(task)
+    .filter(({ productId }) => productId === value.productId)
+    .map(({ deviceElementId }) => deviceElementId);
+  const elementId = [value.deviceElementId, ...allocatedIds].find((id) => totals.has(id));
+  if (elementId) return totals.get(elementId);
+  const isOnlyProduct =
+    allValues.filter(({ quantity }) => quantity === value.quantity).length === 1;
+  return isOnlyProduct && totals.size === 1 ? [...totals.values()][0] : null;
+}
+
 /**
- * Reads the products of a TSK as `{name, prescriptionName, unit, defaultRate, rateMap}`. Rates come from the DDI's
- * scale, never from a VPN. A product that only the default zone lists has no rate map.
+ * Reads the products of a TSK as `{name, prescriptionName, unit, defaultRate, rateMap, importedTotal}`.
+ * Rates come from the DDI's scale, never from a VPN. A product that only the default zone or a PAN
+ * lists has no rate map.
  */
 export async function readTaskProducts(task, context) {
   const { name, reporter, productNames } = context;
@@ -138,19 +177,21 @@ export async function readTaskProducts(task, context) {
     reporter.addWarning('import.unsupportedDdi', { name, ddi: value.ddiText });
   }
 
-  const createProduct = (value, defaultValue, rateMap) => ({
+  const defaultZone = zones.find(({ code }) => code === readNumber(task, 'H'));
+  const defaultValues = defaultZone?.values.filter(({ quantity }) => quantity) ?? [];
+  const entries = layers
+    .filter(({ value }) => value.quantity)
+    .map((layer) => ({ ...layer, defaultValue: takeDefaultValue(defaultValues, layer.value) }));
+  entries.push(...defaultValues.map((value) => ({ value, defaultValue: value })));
+  const listValues = () => entries.map(({ value }) => value);
+  entries.push(...listUnplannedValues(task, listValues()).map((value) => ({ value })));
+
+  return entries.map(({ value, defaultValue, rateMap = null }) => ({
     name: productNames.get(value.productId) ?? null,
     prescriptionName: [...new Set([name, productNames.get(value.productId) ?? name])].join(' – '),
     unit: value.quantity.unit,
     defaultRate: defaultValue?.rate >= 0 ? defaultValue.rate : null,
     rateMap,
-  });
-  const defaultZone = zones.find(({ code }) => code === readNumber(task, 'H'));
-  const defaultValues = defaultZone?.values.filter(({ quantity }) => quantity) ?? [];
-  const mappedProducts = layers
-    .filter(({ value }) => value.quantity)
-    .map(({ value, rateMap }) =>
-      createProduct(value, takeDefaultValue(defaultValues, value), rateMap),
-    );
-  return [...mappedProducts, ...defaultValues.map((value) => createProduct(value, value, null))];
+    importedTotal: findProductTotal(task, value, listValues()),
+  }));
 }

@@ -24,15 +24,19 @@ const createVariable = ({ quantity, productElementId, deviceElementId }, raw) =>
     D: deviceElementId,
   });
 
-/** Resolves to one group per product and rate, or to null when a task's zones cannot hold them. */
+/**
+ * Resolves to the zones in groups of one product and rate, or to null when a task's zones cannot
+ * hold them. Where zones overlap the later one applies, so they keep their order if the codes suffice.
+ */
 async function groupZonesByRate(products, slicer) {
   if (products.some(({ rateMap }) => rateMap.grid)) return null;
+  const zoneCount = products.reduce((sum, { rateMap }) => sum + rateMap.zones.length, 0);
   const groups = new Map();
   let pointCount = 0;
   for (const [productIndex, product] of products.entries()) {
     for (const { polygon, rate } of product.rateMap.zones) {
       const raw = convertRateToRaw(rate, product.quantity);
-      const key = `${productIndex}/${raw}`;
+      const key = zoneCount <= MAX_RATE_ZONE_COUNT ? groups.size : `${productIndex}/${raw}`;
       if (!groups.has(key)) groups.set(key, { product, raw, geometries: [] });
       groups.get(key).geometries.push(polygon);
       pointCount += getPolygons(polygon)
@@ -141,6 +145,7 @@ async function createMapElements(builder, mappedProducts) {
 /**
  * Adds a PDT for each of `products` (`{name, quantity, defaultRate, rateMap, deviceElementId}`) to
  * the set, and their default rates and maps to `taskElement`: as polygons if they fit, else as a grid.
+ * Resolves to the products, each with its `productElementId`.
  */
 export async function addPrescription(builder, taskElement, products) {
   const listedProducts = products.map((product) => {
@@ -169,4 +174,5 @@ export async function addPrescription(builder, taskElement, products) {
       listedProducts.filter(({ rateMap }) => rateMap),
     )),
   );
+  return listedProducts;
 }

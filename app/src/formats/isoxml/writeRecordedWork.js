@@ -5,11 +5,16 @@ import {
   WorkState,
 } from '../../isobus/taskController/dataDictionary';
 import { createElement } from '../xml/elements';
-import { MILLIMETRES_PER_METRE, TimeType, convertRateToRaw, roundToRaw } from './codes';
+import {
+  MILLIMETRES_PER_METRE,
+  MS_PER_SECOND,
+  TimeType,
+  convertRateToRaw,
+  roundToRaw,
+} from './codes';
 import { formatDdi, formatTime } from './formatValues';
 import { addTimeLog } from './writeTimeLog';
 
-const MS_PER_SECOND = 1000;
 const BITS_PER_WORK_STATE = 2;
 const SECTION_ON = '1';
 
@@ -98,7 +103,7 @@ function createTotals(task, implementList, products) {
 
 /**
  * Appends the work that was done in the app to `taskElement`: a TIM per period with the totals in
- * the last one, a DAN per implement, and the time log.
+ * the last one, a DAN per implement, a PAN per product, and the time log.
  */
 export async function addRecordedWork(
   builder,
@@ -120,11 +125,16 @@ export async function addRecordedWork(
       createElement('TIM', createPeriodAttributes(period.startedAt, period.endedAt), totals),
     );
   }
-  for (const { device } of implementList) {
-    const stamps = lastPeriod
-      ? [createElement('ASP', createPeriodAttributes(periods[0].startedAt, lastPeriod.endedAt))]
-      : [];
+  const stamps = lastPeriod
+    ? [createElement('ASP', createPeriodAttributes(periods[0].startedAt, lastPeriod.endedAt))]
+    : [];
+  for (const { device } of implementList)
     taskElement.children.push(createElement('DAN', { A: device.isoName, C: device.id }, stamps));
+  for (const { productElementId, deviceElementId } of assignedProducts) {
+    if (productElementId)
+      taskElement.children.push(
+        createElement('PAN', { A: productElementId, E: deviceElementId }, stamps),
+      );
   }
   if (builder.hasBinaryFiles && samples.length > 0) {
     const channels = [

@@ -43,6 +43,19 @@ function addDevices(builder, report) {
   return { ...report, implementList, products };
 }
 
+/** Gives each of the report's products the id of the set's only PDT with its name, if there is one. */
+function linkProducts(root, report) {
+  const products = report.products.map((product) => {
+    const elements = listChildren(root, 'PDT').filter(
+      ({ attributes }) => attributes.B?.trim() === product.name,
+    );
+    return elements.length === 1
+      ? { ...product, productElementId: elements[0].attributes.A }
+      : product;
+  });
+  return { ...report, products };
+}
+
 async function finishSet({ root, files, slicer }, appVersion) {
   Object.assign(root.attributes, {
     TaskControllerManufacturer: MANUFACTURER,
@@ -80,8 +93,8 @@ export async function writeNewTaskDataSet(
       E: fieldElementIds.get(field.id),
       G: STATUS_CODES[task.status],
     });
-    await addPrescription(builder, taskElement, report.products);
-    await addRecordedWork(builder, taskElement, report);
+    const products = await addPrescription(builder, taskElement, report.products);
+    await addRecordedWork(builder, taskElement, { ...report, products });
     root.children.push(taskElement);
   }
   return finishSet(builder, appVersion);
@@ -103,7 +116,11 @@ export async function writeReturnedTaskDataSet(
       taskElement.attributes.G = STATUS_CODES[task.status];
     }
     if (task.periods.length > 0)
-      await addRecordedWork(builder, taskElement, addDevices(builder, report));
+      await addRecordedWork(
+        builder,
+        taskElement,
+        addDevices(builder, linkProducts(builder.root, report)),
+      );
 
     const partfield = listChildren(builder.root, 'PFD').find(
       ({ attributes }) => attributes.A === taskElement.attributes.E,

@@ -1,11 +1,4 @@
 import { computeAreaHa } from '../../domain/geometry/geodesicArea';
-import { IMPERIAL_UNITS, RATE_UNITS } from '../../domain/units/units';
-
-/** The units that a shapefile's rates can be in, each with its metric unit and its size in it. */
-export const SOURCE_RATE_UNITS = [
-  ...RATE_UNITS.map((unit) => ({ unit, metricUnit: unit, size: 1 })),
-  ...RATE_UNITS.map((metricUnit) => ({ ...IMPERIAL_UNITS[metricUnit], metricUnit })),
-];
 
 /** Column names that producers use, the most specific first. */
 const RATE_COLUMN_PATTERNS = [
@@ -18,7 +11,6 @@ const NAME_COLUMN_PATTERNS = [
   /schlag.*name|name|^nom_/i,
   /^(field|schlag|parcelle)$/i,
 ];
-const UNIT_COLUMN_PATTERN = /unit|einheit|uom/i;
 const NAME_SAMPLE_SIZE = 20;
 const ROWS_PER_YIELD_CHECK = 1024;
 
@@ -54,14 +46,6 @@ export function suggestNameColumn(layer) {
     new Set(features.map(({ row }) => column.readText(row)).filter(Boolean)).size >=
       features.length / 2;
   return findColumn(layer.columns.filter(holdsNames), NAME_COLUMN_PATTERNS)?.name ?? null;
-}
-
-/** Returns the unit that a unit column of the layer states, or null; a unit is never guessed. */
-export function findStatedUnit(layer) {
-  const texts = layer.columns
-    .filter(({ name }) => UNIT_COLUMN_PATTERN.test(name))
-    .map((column) => column.readText(layer.features[0].row).toLowerCase());
-  return SOURCE_RATE_UNITS.find(({ unit }) => texts.includes(unit))?.unit ?? null;
 }
 
 /**

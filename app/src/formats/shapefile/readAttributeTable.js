@@ -1,5 +1,6 @@
 import { TextDecoder } from '@kayahr/text-encoding';
 
+import { createDosDecoder } from '../createDosDecoder';
 import { FileFormatError } from '../createIssueLog';
 
 const HEADER_BYTES = 32;
@@ -23,6 +24,8 @@ const CODE_PAGE_ENCODINGS = {
   950: 'big5',
 };
 const LANGUAGE_DRIVER_CODE_PAGES = {
+  0x01: 437,
+  0x02: 850,
   0x13: 932,
   0x26: 866,
   0x4d: 936,
@@ -45,20 +48,26 @@ const LANGUAGE_DRIVER_CODE_PAGES = {
 };
 
 const NUMBER_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+/** `32,000` and `80.000` are thousands in one language and decimals in another. */
+const GROUPED_NUMBER_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const GROUPING_SAMPLE_ROW_COUNT = 500;
 
 /** A .cpg holds an encoding label or a Windows code page, such as `1252`, `ANSI 1252` or `88591`. */
-function getEncodingLabel(declaration) {
-  const codePage = /^(?:ANSI|OEM|CP)?[ -]?(\d+)$/i.exec(declaration)?.[1];
-  if (!codePage) return declaration;
+function createDeclaredDecoder(declaration) {
+  const codePage = /^(?:ANSI|OEM|CP|IBM)?[ -]?(\d+)$/i.exec(declaration)?.[1];
+  if (!codePage) return new TextDecoder(declaration);
   const isoPart = /^(?:8859|2859)(\d+)$/.exec(codePage)?.[1];
-  return isoPart ? `iso-8859-${isoPart}` : (CODE_PAGE_ENCODINGS[codePage] ?? `windows-${codePage}`);
+  const label = isoPart
+    ? `iso-8859-${isoPart}`
+    : (CODE_PAGE_ENCODINGS[codePage] ?? `windows-${codePage}`);
+  return createDosDecoder(codePage) ?? new TextDecoder(label);
 }
 
 function createDecoder(cpgText, languageDriver, reporter) {
   const encoding =
     cpgText?.trim() || String(LANGUAGE_DRIVER_CODE_PAGES[languageDriver] ?? DEFAULT_ENCODING);
   try {
-    return new TextDecoder(getEncodingLabel(encoding));
+    return createDeclaredDecoder(encoding);
   } catch {
     reporter.addWarning('import.unknownEncoding', { encoding });
     return new TextDecoder(DEFAULT_ENCODING);
@@ -123,6 +132,14 @@ async function readNumbers(table, layout, slicer) {
   return numberCount > 0 ? values : null;
 }
 
+/** Returns a cell whose separator may group digits, unless another cell shows it to be a decimal one. */
+function findAmbiguousNumber({ readText }, rowCount) {
+  const texts = Array.from({ length: Math.min(rowCount, GROUPING_SAMPLE_ROW_COUNT) }, (_, row) =>
+    readText(row),
+  ).filter((text) => /\d[.,]\d/.test(text));
+  return texts.every((text) => GROUPED_NUMBER_PATTERN.test(text)) ? texts[0] : undefined;
+}
+
 function readTableLayout(bytes) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   if (bytes.length >= HEADER_BYTES) {
@@ -152,14 +169,17 @@ export async function readAttributeTable(bytes, cpgText, { slicer, reporter }) {
   for (const layout of readColumnLayouts(bytes, table.headerBytes, decoder)) {
     const isText = layout.type === TEXT_TYPE;
     if (!isText && !NUMERIC_TYPES.includes(layout.type)) continue;
-    columns.push({
+    const column = {
       name: layout.name,
       values: await readNumbers(table, layout, slicer),
       readText(row) {
         const start = getRowStart(row) + layout.recordOffset;
         return decoder.decode(cutAtNul(bytes.subarray(start, start + layout.length))).trim();
       },
-    });
+    };
+    const value = isText && column.values && findAmbiguousNumber(column, table.rowCount);
+    if (value) reporter.addWarning('import.ambiguousNumber', { name: column.name, value });
+    columns.push(column);
   }
   return {
     rowCount: table.rowCount,

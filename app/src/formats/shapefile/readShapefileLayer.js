@@ -6,6 +6,7 @@ import { FileFormatError } from '../createIssueLog';
 import { createReprojection } from './createReprojection';
 import { readAttributeTable } from './readAttributeTable';
 import { readShapeRings } from './readShapeRings';
+import { readStatedUnits } from './statedUnits';
 
 const POINTS_PER_YIELD_CHECK = 500;
 const FEATURES_PER_YIELD_CHECK = 16384;
@@ -83,8 +84,8 @@ async function addValueRange(column, features, slicer) {
 }
 
 /**
- * Reads the shapefile of `shpFile` as `{path, name, features: [{row, geometry}], columns}` in
- * WGS 84. Polygons that cross themselves are left out and logged.
+ * Reads the shapefile of `shpFile` as `{path, name, features: [{row, geometry}], columns,
+ * statedUnits}` in WGS 84. Polygons that cross themselves are left out and logged.
  */
 export async function readShapefileLayer(shpFile, findFile, { slicer, issueLog, onProgress }) {
   const basePath = removeExtension(shpFile.path);
@@ -114,5 +115,6 @@ export async function readShapefileLayer(shpFile, findFile, { slicer, issueLog, 
   const columns = [];
   for (const column of table?.columns ?? [])
     columns.push(await addValueRange(column, features, slicer));
-  return { path: shpFile.path, name: getFileName(basePath), features, columns };
+  const statedUnits = await readStatedUnits(columns, features, { slicer, reporter });
+  return { path: shpFile.path, name: getFileName(basePath), features, columns, statedUnits };
 }

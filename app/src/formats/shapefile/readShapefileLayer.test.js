@@ -9,10 +9,10 @@ import { readFarmData } from '../readFarmData';
 import {
   createLayerRateMap,
   findRateColumn,
-  findStatedUnit,
   suggestNameColumn,
   suggestRateColumn,
 } from './interpretLayer';
+import { findStatedUnit } from './statedUnits';
 
 const RING = createBoxRing(11, 48, 11.01, 48.01);
 const HOLE = createBoxRing(11.004, 48.004, 11.006, 48.006);
@@ -211,7 +211,10 @@ describe('attributes', () => {
     const { layer } = await readFeatures([
       { rings: [RING], id: 1, AppRate: 9, TargetRate: 10, unit: 'Gal/Ac' },
     ]);
-    expect([suggestRateColumn(layer), findStatedUnit(layer)]).toEqual(['TargetRate', 'gal/ac']);
+    expect([suggestRateColumn(layer), findStatedUnit(layer, 'TargetRate')]).toEqual([
+      'TargetRate',
+      'gal/ac',
+    ]);
   });
 });
 

@@ -17,8 +17,9 @@ export function TaskProducts({ task }) {
   const prescriptions = useFieldPrescriptions(task.fieldId);
   if (task.products.length === 0) return null;
 
-  function listStats({ productId, unit, prescriptionId, defaultRate }) {
-    const applied = task.totals.find((total) => total.productId === productId)?.applied ?? 0;
+  function listStats({ productId, unit, prescriptionId, defaultRate, importedTotal }) {
+    const applied =
+      task.totals.find((total) => total.productId === productId)?.applied ?? importedTotal ?? 0;
     const prescription = prescriptions.find(({ id }) => id === prescriptionId);
     return [
       { label: t('detail.applied'), value: formatQuantity(applied, TOTAL_UNIT_BY_RATE_UNIT[unit]) },
@@ -48,7 +49,7 @@ export function TaskFacts({ task, field }) {
   const { describeImplements } = useTaskTexts();
   const durationMs = task.periods.reduce(
     (sum, { startedAt, endedAt }) => sum + Date.parse(endedAt) - Date.parse(startedAt),
-    0,
+    task.origin?.durationMs ?? 0,
   );
   return (
     <Section title={t('detail.details')}>

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../../domain/AppError';
 import { writeZip } from '../../formats/archive/writeZip';
+import { MAX_NAME_LENGTH } from '../../formats/isoxml/formatValues';
 import {
   writeNewTaskDataSet,
   writeReturnedTaskDataSet,
@@ -21,7 +22,7 @@ const IDLE_STATE = { isExporting: false, isWaiting: false, progress: 0 };
 
 /** Writes tasks as ISO-XML and offers the file to the share sheet. */
 export function createExporterService(dependencies) {
-  const { clock, config, fileStore, fileSharer, tasks, control } = dependencies;
+  const { clock, config, fileStore, fileSharer, fields, guidance, tasks, control } = dependencies;
   const originalFiles = createOriginalFileRepository(fileStore);
   const store = createStore(() => IDLE_STATE);
   let currentJob = null;
@@ -43,6 +44,23 @@ export function createExporterService(dependencies) {
       setsByImportId.get(importId).tasks.push(task);
     }
     return [...setsByImportId.values()];
+  }
+
+  /** Returns `{name, maxLength}` for a name that exporting `set` would shorten, or null. */
+  function findShortenedName(set) {
+    const listNames = (task) =>
+      [
+        ...(task.origin ? [] : [task, fields.getField(task.fieldId), ...task.products]),
+        ...guidance.store
+          .getState()
+          .lines.filter(
+            ({ fieldId, origin }) => fieldId === task.fieldId && !(task.origin && origin),
+          ),
+      ].map((record) => record?.name ?? '');
+    const name = set.tasks
+      .flatMap(listNames)
+      .find((text) => Array.from(text).length > MAX_NAME_LENGTH);
+    return name ? { name, maxLength: MAX_NAME_LENGTH } : null;
   }
 
   async function writeSetFiles(set, { hasBinaryFiles, versionMajor, slicer }) {
@@ -109,6 +127,7 @@ export function createExporterService(dependencies) {
   return {
     store,
     listExportSets,
+    findShortenedName,
     cancel,
     dispose: cancel,
 

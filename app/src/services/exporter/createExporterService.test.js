@@ -115,6 +115,16 @@ test('more rates than a task has zone codes become a grid', async () => {
   ]);
 });
 
+test('overlapping zones keep their order', async () => {
+  const zones = [100, 150, 100].map((rate, index) => ({
+    polygon: createBoxGeometry([11 + index * 1e-3, 48, 11.004, 48.001]),
+    rate,
+  }));
+  expect(await readRates(await importExport(await createOwnTask([{ zones }])), 11.003)).toEqual([
+    100,
+  ]);
+});
+
 test('a grid and a zone map of one task share one grid', async () => {
   const zones = [{ polygon: createBoxGeometry([11, 48, 11.001, 48.001]), rate: 40 }];
   expect(

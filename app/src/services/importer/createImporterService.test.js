@@ -147,6 +147,16 @@ describe('a shapefile', () => {
     ]);
   });
 
+  test('loses the unit that is stated for one column when another is chosen', async () => {
+    const feature = { rings: [WEST_HALF], seed_rate: 8, seed_unit: 'seeds/ha', n: 90 };
+    const services = await previewFiles(
+      createShapefile('rx', [feature], { textColumns: ['seed_unit'] }),
+    );
+    const [{ key, unit }] = services.getDraft().layers;
+    await services.importer.updateLayer(key, { rateColumnName: 'n' });
+    expect([unit, services.getDraft().layers[0].unit]).toEqual(['seeds/ha', null]);
+  });
+
   test('is assigned to the boundary that comes with it', async () => {
     const services = await loadServices();
     const prescription = createShapefile('a/rx', [{ rings: [WEST_HALF], rate: 100, unit: 'l/ha' }]);

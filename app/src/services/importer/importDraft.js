@@ -3,14 +3,13 @@ import { computeBoundingBox } from '../../domain/geometry/polygons';
 import { summarizeRateMap } from '../../domain/rateControl/summarizeRateMap';
 import { traceRateMapOutline } from '../../domain/rateControl/traceRateMapOutline';
 import {
-  SOURCE_RATE_UNITS,
   createLayerFields,
   createLayerRateMap,
   findRateColumn,
-  findStatedUnit,
   suggestNameColumn,
   suggestRateColumn,
 } from '../../formats/shapefile/interpretLayer';
+import { SOURCE_RATE_UNITS, findStatedUnit } from '../../formats/shapefile/statedUnits';
 import { chooseFieldActions, findOverlappingField } from './fieldChoices';
 
 // A draft is what the preview shows and the operator adjusts: `{taskDataSets, fields, layers, issues}`.
@@ -114,6 +113,10 @@ export async function updateDraftLayer(draft, layerKey, changes, context) {
   const previous = draft.layers.find(({ key }) => key === layerKey);
   const hasChange = (...names) => names.some((name) => name in changes);
   let layer = { ...previous, ...changes };
+  // A unit that the file states for one column says nothing about another.
+  const statedUnit = findStatedUnit(layer, layer.rateColumnName);
+  if (!hasChange('unit') && statedUnit !== findStatedUnit(previous, previous.rateColumnName))
+    layer.unit = statedUnit;
   if (hasChange('role', 'rateColumnName', 'unit')) layer = await addRateMap(layer, context.slicer);
   if (layer.rateMap && !layer.fieldKey) layer.fieldKey = suggestFieldKey(layer, draft, context);
 
@@ -138,7 +141,7 @@ function createLayerDraft(layer, index) {
     key: `layer/${index}`,
     role: rateColumnName || layer.features.length > maxFieldCount ? 'prescription' : 'boundaries',
     rateColumnName,
-    unit: findStatedUnit(layer),
+    unit: findStatedUnit(layer, rateColumnName),
     nameColumnName,
     fieldKey: null,
   };

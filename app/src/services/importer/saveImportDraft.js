@@ -50,9 +50,16 @@ function createRecordWriter(
     return field.id;
   }
 
-  async function writeTask({ taskIndex, ...task }, fieldId, origin) {
+  async function writeTask({ taskIndex, durationMs, ...task }, fieldId, origin) {
     const products = [];
-    for (const { name, prescriptionName, unit, defaultRate, rateMap } of task.products) {
+    for (const {
+      name,
+      prescriptionName,
+      unit,
+      defaultRate,
+      rateMap,
+      importedTotal,
+    } of task.products) {
       const prescription = {
         fieldId,
         name: prescriptionName,
@@ -70,11 +77,18 @@ function createRecordWriter(
         unit,
         defaultRate,
         prescriptionId,
+        importedTotal,
       });
     }
     const endedAt = task.status === 'done' ? task.endedAt : null;
     await tasks.put(
-      createRecord({ ...task, endedAt, fieldId, products, origin: { ...origin, taskIndex } }),
+      createRecord({
+        ...task,
+        endedAt,
+        fieldId,
+        products,
+        origin: { ...origin, taskIndex, durationMs },
+      }),
     );
   }
 
