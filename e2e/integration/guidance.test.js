@@ -1,4 +1,3 @@
-import { createServices } from '@drawbar/app/src/services/createServices';
 import { convertToPosition, FARM_HEADING_DEG } from '@drawbar/dev/demoFarm/farmLayout';
 
 import { createDemoRig } from '../support/createFieldRig';
@@ -7,13 +6,13 @@ import { createDemoRig } from '../support/createFieldRig';
 const RIGHT_OF_FIRST_PASS = convertToPosition([-96 + 24 + 1, 0]);
 
 async function driveBesideFirstPass({ isFacingB, isReversing }) {
-  const cab = await createDemoRig({ implementList: [], startsWithTask: false });
-  const { tractor } = cab.simulator;
+  const rig = await createDemoRig({ implementList: [], startsWithTask: false });
+  const { tractor } = rig.simulator;
   tractor.placeAt({ ...RIGHT_OF_FIRST_PASS, headingDeg: FARM_HEADING_DEG + (isFacingB ? 0 : 180) });
   tractor.setReverse(isReversing);
   tractor.setSpeed(6);
-  await cab.clock.advanceAsync(8000);
-  return cab;
+  await rig.clock.advanceAsync(8000);
+  return rig;
 }
 
 test.each([
@@ -33,35 +32,40 @@ test.each([
 });
 
 describe('starting a task', () => {
-  const getActiveLineId = ({ guidance }) => guidance.store.getState().activeLineId;
+  const getActiveLineId = ({ services }) => services.guidance.store.getState().activeLineId;
+
+  async function startWorkIn(rig, fieldKey) {
+    rig.field = rig.services.fields.getField(rig.fieldIds[fieldKey]);
+    await rig.startWork();
+    await rig.advance(100);
+  }
 
   test("in the active line's field keeps the line", async () => {
-    const { services, clock, startWork } = await createDemoRig();
-    await startWork();
-    await clock.advanceAsync(100);
+    const rig = await createDemoRig();
+    await startWorkIn(rig, 'homeField');
 
-    expect(getActiveLineId(services)).not.toBeNull();
+    expect(getActiveLineId(rig)).not.toBeNull();
   });
 
   test('in another field ends guidance', async () => {
-    const { services, clock, startWork, fieldIds } = await createDemoRig();
-    await startWork(fieldIds.longAcre);
-    await clock.advanceAsync(100);
+    const rig = await createDemoRig();
+    await startWorkIn(rig, 'longAcre');
 
-    expect(getActiveLineId(services)).toBeNull();
+    expect(getActiveLineId(rig)).toBeNull();
   });
 
-  test("leaves a neighbouring field's line, chosen afterwards, active across a restart", async () => {
-    const { services, clock, adapters, startWork, fieldIds } = await createDemoRig();
-    const lineId = getActiveLineId(services);
-    await startWork(fieldIds.longAcre);
-    await clock.advanceUntilSettled(services.guidance.activateLine(lineId));
-    services.dispose();
+  test("again after a restart keeps a neighbouring field's line that the driver chose", async () => {
+    const rig = await createDemoRig();
+    const lineId = getActiveLineId(rig);
+    await startWorkIn(rig, 'longAcre');
+    await rig.settle(rig.services.guidance.activateLine(lineId));
+    rig.killApp();
 
-    const restartedServices = createServices(adapters);
-    await clock.advanceUntilSettled(restartedServices.load());
-    await clock.advanceAsync(100);
+    await rig.launchApp();
+    await rig.connect();
+    await rig.settle(rig.services.tasks.startTask(rig.taskId));
+    await rig.advance(100);
 
-    expect(getActiveLineId(restartedServices)).toBe(lineId);
+    expect(getActiveLineId(rig)).toBe(lineId);
   });
 });

@@ -5,19 +5,19 @@ import { createDemoRig } from '../support/createFieldRig';
 
 /** Holds the first soft key, and records the activations on the bus. */
 async function holdSoftKey() {
-  const cab = await createDemoRig();
-  const { virtualTerminal } = cab.services;
+  const rig = await createDemoRig();
+  const { virtualTerminal } = rig.services;
   const { name, softKeyMaskId } = virtualTerminal.store.getState().workingSets[0];
   virtualTerminal.selectWorkingSet(name);
   const activationCodes = [];
-  cab.simulator.bus.addPort(({ pgn, data }) => {
+  rig.simulator.bus.addPort(({ pgn, data }) => {
     if (pgn === Pgn.VT_TO_ECU && data[0] === FunctionCode.SOFT_KEY_ACTIVATION)
       activationCodes.push(data[1]);
   });
   virtualTerminal.pressKey(name, virtualTerminal.getPool(name).getObject(softKeyMaskId).itemIds[0]);
-  await cab.clock.advanceAsync(300);
+  await rig.clock.advanceAsync(300);
   expect(activationCodes).toEqual([ActivationCode.PRESSED, ActivationCode.HELD]);
-  return { ...cab, activationCodes };
+  return { ...rig, activationCodes };
 }
 
 test.each([
@@ -25,10 +25,10 @@ test.each([
   ['the operator presses Stop', ({ services }) => services.bus.pressStop()],
   ['the app goes to the background', ({ adapters }) => adapters.appState.emit('background')],
 ])('the release of a held key reaches the bus when %s', async (_, interrupt) => {
-  const cab = await holdSoftKey();
+  const rig = await holdSoftKey();
 
-  interrupt(cab);
-  await cab.clock.advanceAsync(1000);
+  interrupt(rig);
+  await rig.clock.advanceAsync(1000);
 
-  expect(cab.activationCodes.slice(2)).toEqual([ActivationCode.RELEASED]);
+  expect(rig.activationCodes.slice(2)).toEqual([ActivationCode.RELEASED]);
 });

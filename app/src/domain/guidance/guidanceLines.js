@@ -13,6 +13,7 @@ export const MAX_LINE_WIDTH_M = 100;
 const MIN_CURVE_POINT_COUNT = 3;
 /** A shorter last segment would take its direction from receiver noise. */
 const MIN_LAST_SEGMENT_M = 1;
+const MAX_TRACK_OFFSET_M = 10;
 const HEADING_LINE_LENGTH_M = 100;
 
 export const toPosition = ([lat, lon]) => ({ lat, lon });
@@ -47,23 +48,25 @@ export function createHeadingPoints(pointA, headingDeg) {
 export const isFarEnoughFromA = (pointA, point) =>
   computeDistanceM(toPosition(pointA), toPosition(point)) >= MIN_AB_DISTANCE_M;
 
-/** Returns how far `point` lies beyond `to`, in the direction from `from`. */
-function computeLeadM(from, to, point) {
+/** Returns whether `point` lies on the track from `from` to `to`, and not clearly beyond `to`. */
+function isOnTrackBehind(from, to, point) {
   const projection = createLocalProjection(toPosition(to));
   const start = projection.toLocal(toPosition(from));
   const { eastM, northM } = projection.toLocal(toPosition(point));
-  return -(start.eastM * eastM + start.northM * northM) / Math.hypot(start.eastM, start.northM);
+  const lengthM = Math.hypot(start.eastM, start.northM);
+  const leadM = -(start.eastM * eastM + start.northM * northM) / lengthM;
+  const lateralM = Math.abs(start.eastM * northM - start.northM * eastM) / lengthM;
+  return leadM < MIN_LAST_SEGMENT_M && lateralM < MAX_TRACK_OFFSET_M;
 }
 
 /**
- * Returns the curve that `recordedPoints` and `pointB` make. Points that B is not ahead of are
- * dropped, since a last segment that points backwards would swap left and right beyond B. A lap
- * that returns to A ends at its last point that is far enough from A.
+ * Returns the curve that `recordedPoints` and `pointB` make. Points that the tractor has reversed
+ * over are dropped, since a last segment that points backwards would swap left and right beyond B.
+ * A lap that returns to A ends at its last point that is far enough from A.
  */
 export function finishCurve(recordedPoints, pointB) {
   const points = [...recordedPoints];
-  while (points.length > 1 && computeLeadM(...points.slice(-2), pointB) < MIN_LAST_SEGMENT_M)
-    points.pop();
+  while (points.length > 1 && isOnTrackBehind(...points.slice(-2), pointB)) points.pop();
   points.push(pointB);
   while (points.length > 2 && !isFarEnoughFromA(points[0], points[points.length - 1])) points.pop();
   return points;

@@ -30,8 +30,8 @@ async function pressButtons(...names) {
   for (const name of names) await act(async () => fireEvent.press(getButton(name)));
 }
 
-function placeTractor(eastM, northM) {
-  const fix = { fix: 'rtkFixed', headingDeg: 0, dir: 'fwd', ...locate(eastM, northM) };
+function placeTractor(eastM, northM, changes) {
+  const fix = { fix: 'rtkFixed', headingDeg: 0, dir: 'fwd', ...locate(eastM, northM), ...changes };
   act(() => services.positioning.store.setState({ fix, source: 'gateway' }));
 }
 
@@ -124,6 +124,15 @@ describe('the line editor', () => {
     await pressButtons('Mark A');
     placeTractor(10, 19);
     expect(getButton('Mark B')).toBeDisabled();
+  });
+
+  test('a lap can be finished back at A', async () => {
+    await renderEditor('curve');
+    placeTractor(0, 0);
+    await pressButtons('Mark A');
+    for (const corner of CORNERS.slice(1)) placeTractor(...corner, { headingDeg: null });
+    await pressButtons('Mark B', 'Save and follow');
+    expect(getGuidance().lines).toMatchObject([{ kind: 'curve' }]);
   });
 
   test('three taps save a line and make it active', async () => {
