@@ -4,9 +4,11 @@ import { SectionOverride } from '../../domain/sectionControl/createRowController
 export const ControlWarning = {
   MANUAL_OUTSIDE_FIELD: 'manualOutsideField',
   MANUAL_NO_TASK: 'manualNoTask',
-  IMPLEMENT_MISSING: 'implementMissing',
   IMPLEMENT_MANUAL: 'implementManual',
+  IMPLEMENT_MISSING: 'implementMissing',
+  RATE_MANUAL: 'rateManual',
   RATE_UNKNOWN: 'rateUnknown',
+  WIDTH_ESTIMATED: 'widthEstimated',
 };
 
 const OVERRIDE_NAMES = {
@@ -26,14 +28,21 @@ function findWarning({ mode, offReason, session, task, boundary, isLocated, cont
       return ControlWarning.MANUAL_OUTSIDE_FIELD;
     }
   }
-  if (session !== null && controllers.length < task.implementIds.length)
-    return ControlWarning.IMPLEMENT_MISSING;
   if (controllers.some(({ implement }) => implement.isInManualMode))
     return ControlWarning.IMPLEMENT_MANUAL;
+  return session === null ? null : findTaskWarning(task, controllers);
+}
+
+function findTaskWarning(task, controllers) {
+  if (controllers.length < task.implementIds.length) return ControlWarning.IMPLEMENT_MISSING;
+  if (controllers.some(({ implement }) => implement.isRateInManualMode))
+    return ControlWarning.RATE_MANUAL;
   const hasUnknownRate = controllers.some(({ products }) =>
     products.some(({ reading }) => reading.target === null),
   );
-  return session !== null && hasUnknownRate ? ControlWarning.RATE_UNKNOWN : null;
+  if (hasUnknownRate) return ControlWarning.RATE_UNKNOWN;
+  const hasEstimatedWidth = controllers.some(({ implement }) => implement.isWidthEstimated);
+  return hasEstimatedWidth ? ControlWarning.WIDTH_ESTIMATED : null;
 }
 
 const hasSameValues = (first, second) =>

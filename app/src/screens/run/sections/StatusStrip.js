@@ -29,7 +29,9 @@ export const STATUS_LOOKS = {
   manualNoTask: ['alert', 'warning'],
   implementManual: ['alert', 'warning'],
   implementMissing: ['power-plug-off-outline', 'warning'],
+  rateManual: ['alert', 'warning'],
   rateUnknown: ['alert', 'warning'],
+  widthEstimated: ['ruler', 'warning'],
   auto: ['check-circle', 'success'],
   manual: ['hand-back-right', 'info'],
 };
