@@ -6,7 +6,7 @@ import {
   createSpreaderConfig,
 } from '@drawbar/dev/simulator/implements/implementConfigs';
 
-import { startSimulatedCab } from '../support/startSimulatedCab';
+import { createDemoRig } from '../support/createFieldRig';
 
 /** Longer than the transport, VT and TC timeouts. */
 const OBSERVATION_TIME_MS = 7000;
@@ -14,7 +14,7 @@ const CONNECTION_ABORT = 255;
 
 /** Starts spraying, and watches the bus through a port of its own. */
 async function startSpraying() {
-  const cab = await startSimulatedCab({
+  const cab = await createDemoRig({
     implementList: [createSprayerConfig()],
     startsWithTask: true,
   });

@@ -6,14 +6,14 @@ import {
 } from '@drawbar/dev/simulator/implements/implementConfigs';
 import { createMemoryAdapters } from '@drawbar/testing/memoryAdapters';
 
-import { startSimulatedCab } from '../support/startSimulatedCab';
+import { createDemoRig } from '../support/createFieldRig';
 
 const RECORDING_PERIOD_MS = RECORDING_PERIOD_MINUTES * 60_000;
 const REPLAYED_DURATION_MS = 20_000;
 
 const createCanText = (pgn, dst, data) => JSON.stringify({ type: 'can', pgn, src: 200, dst, data });
 const startCab = (...implementList) =>
-  startSimulatedCab({
+  createDemoRig({
     implementList: implementList.map((config) => ({ ...config, hasVirtualTerminal: false })),
   });
 const listImplements = (services) => services.implementRegistry.store.getState().implementList;
@@ -169,7 +169,7 @@ describe('a shared recording, replayed to another terminal, brings the implement
   });
 
   test('when the upload is older than the recording', async () => {
-    const recorded = await startSimulatedCab({ implementList: [createSprayerConfig()] });
+    const recorded = await createDemoRig({ implementList: [createSprayerConfig()] });
     advancePastRecordingPeriod(recorded);
     const firstLines = (await shareRecording(recorded))
       .split('\n')
@@ -179,7 +179,7 @@ describe('a shared recording, replayed to another terminal, brings the implement
   });
 
   test('when the implement used its stored pool and descriptor', async () => {
-    const recorded = await startSimulatedCab({ implementList: [createSprayerConfig()] });
+    const recorded = await createDemoRig({ implementList: [createSprayerConfig()] });
     const { clock, simulator, services: recordedServices, waitForImplements } = recorded;
     const { gateway } = recordedServices.gateway.store.getState();
     simulator.detachImplement('sprayer');
@@ -188,6 +188,7 @@ describe('a shared recording, replayed to another terminal, brings the implement
     simulator.attachImplement(createSprayerConfig());
     await clock.advanceUntilSettled(recordedServices.gateway.connect(gateway));
     await waitForImplements();
+    await recorded.advance(1000);
     const services = await replayRecording(await shareRecording(recorded));
     expect(listConnections(services)).toEqual(listConnections(recordedServices));
   });

@@ -3,14 +3,14 @@ import { HOME_FIELD } from '@drawbar/dev/demoFarm/demoFields';
 import { measureApplication } from '@drawbar/dev/simulator/application/measureApplication';
 import { createSprayerConfig } from '@drawbar/dev/simulator/implements/implementConfigs';
 
-import { startSimulatedCab } from '../support/startSimulatedCab';
+import { createDemoRig } from '../support/createFieldRig';
 
 const ALL_ON = Array(8).fill(1);
 const ALL_OFF = Array(8).fill(0);
 const WorkKey = { MODE: 0, SETTINGS: 5, RAISE_BOOM: 7, FOLD: 9 };
 
 async function startSprayerCab(overrides) {
-  const cab = await startSimulatedCab({
+  const cab = await createDemoRig({
     implementList: [createSprayerConfig(overrides)],
     startsWithTask: true,
   });

@@ -37,14 +37,16 @@ export const listBoxCorners = (westM, southM, eastM, northM) => [
 
 /**
  * Connects the real services to the simulator on a simulated clock, and creates a field from
- * `rings` of `[eastM, northM]` points around `origin`. `rig.services` changes on a restart. It uses no
- * Node API, so the caller supplies the `license`: see createFieldRig.js.
+ * `rings` of `[eastM, northM]` points around `origin`, unless `seedFarm(services)` supplies the
+ * fields. `rig.services` changes on a restart. It uses no Node API, so benchmarks run it on Hermes
+ * and supply the `license`; tests use createFieldRig.js.
  */
 export async function createPortableFieldRig({
   license,
   implementList = [createSprayer()],
   origin = DEFAULT_ORIGIN,
   rings = [listBoxCorners(-100, -100, 100, 300)],
+  seedFarm = null,
   clock = createSimulatedClock(),
   ...simulatorOptions
 } = {}) {
@@ -57,6 +59,19 @@ export async function createPortableFieldRig({
   const getImplement = (id = implementList[0].id) =>
     rig.services.implementRegistry.getImplement(simulator.getImplement(id).name);
   let appProcess;
+
+  function isConnected(machine) {
+    const { isPowered, virtualTerminal, taskController } = machine.getState();
+    // A tractor's task controller client is not in the registry.
+    const implement = rig.services.implementRegistry.getImplement(machine.name);
+    return (
+      isPowered &&
+      (implement === null || implement.state === 'ready') &&
+      [virtualTerminal, taskController].every(
+        (client) => !client || client.connection === 'connected',
+      )
+    );
+  }
 
   function createPolygon(...pointRings) {
     const toCoordinates = (ring) =>
@@ -73,6 +88,7 @@ export async function createPortableFieldRig({
     settle,
     createPolygon,
     getImplement,
+    adapters: null,
     services: null,
     field: null,
     taskId: null,
@@ -86,16 +102,14 @@ export async function createPortableFieldRig({
     readCommands: (id) => rig.getMachine(id).getState().commandedSectionStates.join(''),
 
     waitForImplements: () =>
-      clock.advanceUntil(() =>
-        implementList.every(({ id }) => getImplement(id)?.state === 'ready'),
-      ),
+      clock.advanceUntil(() => simulator.listImplements().every(isConnected)),
 
     async launchApp() {
       appProcess = createAppProcess({ clock, simulator });
       const overrides = { ...appProcess.adapters, keyValueStore, fileStore };
-      const adapters = createMemoryAdapters({ ...overrides, controlPeriodMs: DISPLAY_FRAME_MS });
-      adapters.config.licensePublicKey = license.publicKey;
-      rig.services = createServices(adapters);
+      rig.adapters = createMemoryAdapters({ ...overrides, controlPeriodMs: DISPLAY_FRAME_MS });
+      rig.adapters.config.licensePublicKey = license.publicKey;
+      rig.services = createServices(rig.adapters);
       await settle(rig.services.load());
     },
 
@@ -108,17 +122,23 @@ export async function createPortableFieldRig({
     stallApp: (durationMs) => appProcess.stall(durationMs),
 
     /** Starts a task with the proposed setup, as changed by `changeProduct`, and the master on. */
-    async startWork({ changeProduct = () => ({ defaultRate: 150 }), implementIds } = {}) {
+    async startWork(options = {}) {
+      const {
+        fieldId = rig.field.id,
+        changeProduct = () => ({ defaultRate: 150 }),
+        implementIds,
+      } = options;
       const { tasks, control } = rig.services;
-      const proposal = tasks.proposeTaskSetup({ fieldId: rig.field.id });
+      const proposal = tasks.proposeTaskSetup({ fieldId });
       const products = proposal.products.map((product) => ({
         ...product,
         ...changeProduct(product),
       }));
       const setup = { implementIds: implementIds ?? proposal.implementIds, products };
-      rig.taskId = (await settle(tasks.createTask({ fieldId: rig.field.id, ...setup }))).id;
+      rig.taskId = (await settle(tasks.createTask({ fieldId, ...setup }))).id;
       await settle(tasks.startTask(rig.taskId));
       control.setMasterOn(true);
+      return rig.getTask();
     },
 
     /** Stops the tractor, waits for the valves to close, and moves it to the point. */
@@ -152,10 +172,16 @@ export async function createPortableFieldRig({
         .map((event) => ({ ...event, ...projection.toLocal(event.center) })),
   };
 
-  simulator.tractor.placeAt({ ...origin, headingDeg: 0 });
   await rig.launchApp();
+  const { fields } = rig.services;
+  if (seedFarm) {
+    rig.fieldIds = await settle(seedFarm(rig.services));
+    rig.field = fields.getField(rig.fieldIds.homeField);
+  } else {
+    simulator.tractor.placeAt({ ...origin, headingDeg: 0 });
+    const boundary = createPolygon(...rings);
+    rig.field = await settle(fields.createField({ name: 'Test field', boundary }));
+  }
   await rig.connect();
-  const boundary = createPolygon(...rings);
-  rig.field = await settle(rig.services.fields.createField({ name: 'Test field', boundary }));
   return rig;
 }
