@@ -8,13 +8,13 @@ const SetDialogCountContext = createContext(null);
  * Fills its parent, and hides `children` from screen readers while `isCovered`. `aria-modal` on
  * the covering view is not enough: it hides only siblings on iOS, and nothing on Android.
  */
-export function CoverableView({ isCovered, children }) {
+export function CoverableView({ isCovered, style, children }) {
   return (
     <View
       accessibilityElementsHidden={isCovered}
       importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
       collapsable={false}
-      style={styles.fill}
+      style={[styles.fill, style]}
     >
       {children}
     </View>

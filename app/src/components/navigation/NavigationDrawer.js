@@ -32,7 +32,12 @@ export function NavigationDrawer({ destination, onNavigate, onClose }) {
   return (
     <View aria-modal style={styles.overlay}>
       <Animated.View style={[styles.panel, { transform: [{ translateX }] }]}>
-        <NavigationMenu destination={destination} hasColumns={isShort} onNavigate={onNavigate} />
+        <NavigationMenu
+          destination={destination}
+          hasColumns={isShort}
+          onNavigate={onNavigate}
+          onClose={isShort ? onClose : undefined}
+        />
       </Animated.View>
       <Pressable
         role="button"
@@ -46,6 +51,6 @@ export function NavigationDrawer({ destination, onNavigate, onClose }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: { ...StyleSheet.absoluteFill, flexDirection: 'row', backgroundColor: colors.backdrop },
-  panel: { flexDirection: 'row', ...shadows.floating },
+  panel: { maxWidth: '100%', flexDirection: 'row', ...shadows.floating },
   backdrop: { flex: 1 },
 }));

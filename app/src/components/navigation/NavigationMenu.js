@@ -6,6 +6,7 @@ import { createThemedStyles, radius, spacing, TOUCH_TARGET_SIZE } from '../../th
 import { AppText } from '../AppText';
 import { BrandMark } from '../BrandMark';
 import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
 import { isRouteLocked, MENU_GROUPS, ROUTES } from './routes';
 
@@ -36,7 +37,7 @@ function MenuItem({ name, isSelected, onPress }) {
 }
 
 /** Every destination by group: the sidebar, and the drawer's content. `hasColumns` suits a short window. */
-export function NavigationMenu({ destination, hasColumns, onNavigate }) {
+export function NavigationMenu({ destination, hasColumns, onNavigate, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom, left } = useSafeAreaInsets();
@@ -53,6 +54,14 @@ export function NavigationMenu({ destination, hasColumns, onNavigate }) {
             {t(`navigation.gatewayStatus.${gatewayStatus}`)}
           </AppText>
         </View>
+        {onClose && (
+          <IconButton
+            icon="close"
+            color="onNavyMuted"
+            label={t('actions.close')}
+            onPress={onClose}
+          />
+        )}
       </View>
       <ScrollView role="menu" contentContainerStyle={[styles.groups, hasColumns && styles.columns]}>
         {Object.entries(MENU_GROUPS).map(([group, names]) => (
@@ -76,7 +85,7 @@ export function NavigationMenu({ destination, hasColumns, onNavigate }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  menu: { backgroundColor: colors.navy },
+  menu: { flexShrink: 1, backgroundColor: colors.navy },
   brand: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,7 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   groups: { gap: spacing.md, padding: spacing.md },
   columns: { flexDirection: 'row', gap: 0 },
   group: { width: GROUP_WIDTH },
-  column: { width: COLUMN_WIDTH },
+  column: { width: COLUMN_WIDTH, flexShrink: 1 },
   groupTitle: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

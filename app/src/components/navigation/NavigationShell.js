@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { useLayout } from '../../theme/useLayout';
+import { CoverableView } from '../dialogs/DialogHost';
 import { MenuContext } from './menuContext';
 import { NavigationDrawer } from './NavigationDrawer';
 import { NavigationMenu } from './NavigationMenu';
@@ -54,17 +55,23 @@ export function NavigationShell({ state, navigation, children }) {
   return (
     <View style={styles.shell}>
       <StatusBar style="light" hidden={isInCab} />
-      {menuKind === 'rail' && (
-        <NavigationRail destination={destination} onNavigate={navigateTo} onOpenMenu={openDrawer} />
-      )}
-      {menuKind === 'sidebar' && (
-        <NavigationMenu destination={destination} onNavigate={navigateTo} />
-      )}
-      <View style={styles.content}>
-        <MenuContext value={menuKind === 'drawer' ? openDrawer : null}>
-          <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
-        </MenuContext>
-      </View>
+      <CoverableView isCovered={isDrawerOpen} style={styles.shell}>
+        {menuKind === 'rail' && (
+          <NavigationRail
+            destination={destination}
+            onNavigate={navigateTo}
+            onOpenMenu={openDrawer}
+          />
+        )}
+        {menuKind === 'sidebar' && (
+          <NavigationMenu destination={destination} onNavigate={navigateTo} />
+        )}
+        <View style={styles.content}>
+          <MenuContext value={menuKind === 'drawer' ? openDrawer : null}>
+            <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+          </MenuContext>
+        </View>
+      </CoverableView>
       {isDrawerOpen && (
         <NavigationDrawer
           destination={destination}

@@ -11,6 +11,8 @@ import { useOpenMenu } from './menuContext';
 import { openDestination, ROUTES } from './routes';
 import { useHasWorkControls, WorkControls } from './WorkControls';
 
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.25, numberOfLines: 1 };
+
 function useLeadingAction() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,6 +39,7 @@ export function ScreenHeader({ title, subtitle, actions = [], accessory }) {
   const { isShort, isLandscape } = useLayout();
   const leadingAction = useLeadingAction();
   const hasWorkControls = useHasWorkControls();
+  const isCrowded = isShort && hasWorkControls && Boolean(accessory);
   const verticalPadding = isShort ? spacing.xs : spacing.md;
   const padding = {
     paddingTop: insets.top + verticalPadding,
@@ -58,12 +61,12 @@ export function ScreenHeader({ title, subtitle, actions = [], accessory }) {
             variant={isShort ? 'title' : 'headline'}
             color="onFill"
             role="heading"
-            numberOfLines={1}
+            {...TEXT_PROPS}
           >
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="onNavyMuted" numberOfLines={1}>
+          {subtitle && !isCrowded ? (
+            <AppText variant="caption" color="onNavyMuted" {...TEXT_PROPS}>
               {subtitle}
             </AppText>
           ) : null}

@@ -10,6 +10,8 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useFieldLines, useFieldPrescriptions, useFieldTasks } from '../../stores/farmSelectors';
 import { spacing } from '../../theme/theme';
 
+export const MIN_FIELD_CARD_HEIGHT = 98;
+
 export function FieldCard({ field, onPress }) {
   const { t } = useTranslation('fields');
   const { formatArea } = useFormatters();
@@ -40,6 +42,13 @@ export function FieldCard({ field, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: 10, gap: spacing.md },
+  card: {
+    minHeight: MIN_FIELD_CARD_HEIGHT,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 10,
+    gap: spacing.md,
+  },
   texts: { flex: 1, gap: 2 },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/AppButton';
 import { Card } from '../../components/Card';
@@ -7,6 +7,7 @@ import { sortTasks } from '../../components/farm/taskOrder';
 import { MapSplitLayout } from '../../components/MapSplitLayout';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { StatGrid } from '../../components/StatGrid';
+import { computePerimeterM } from '../../domain/geometry/computePerimeterM';
 import { getPolygons } from '../../domain/geometry/polygons';
 import { useFormatters } from '../../i18n/useFormatters';
 import {
@@ -22,9 +23,24 @@ import { PrescriptionSection } from './PrescriptionSection';
 
 const MAP_HEIGHT = 280;
 
+function FieldStats({ field: { areaHa, boundary } }) {
+  const { t } = useTranslation('fields');
+  const { formatQuantity } = useFormatters();
+  const perimeterM = useMemo(() => computePerimeterM(boundary), [boundary]);
+  const polygons = getPolygons(boundary);
+  const holeCount = polygons.flat().length - polygons.length;
+  const stats = [
+    { label: t('detail.area'), value: formatQuantity(areaHa, 'ha', 2) },
+    { label: t('detail.perimeter'), value: formatQuantity(perimeterM, 'm', 0) },
+    polygons.length > 1 && { label: t('detail.parts'), value: polygons.length },
+    holeCount > 0 && { label: t('detail.holes'), value: holeCount },
+  ];
+  return <StatGrid stats={stats.filter(Boolean)} />;
+}
+
 function FieldDetail({ field, navigation }) {
   const { t } = useTranslation('fields');
-  const { formatArea, formatDate, formatQuantity } = useFormatters();
+  const { formatArea, formatDate } = useFormatters();
   const lines = useFieldLines(field.id);
   const prescriptions = useFieldPrescriptions(field.id);
   const tasks = sortTasks(useFieldTasks(field.id));
@@ -34,12 +50,6 @@ function FieldDetail({ field, navigation }) {
   const workedTasks = tasks.filter((task) => task.areaCoveredHa > 0);
   const layers = [...workedTasks, ...prescriptions];
   const layerId = (layers.find(({ id }) => id === chosenLayerId) ?? layers[0])?.id;
-  const polygons = getPolygons(field.boundary);
-  const stats = [
-    { label: t('detail.area'), value: formatQuantity(field.areaHa, 'ha', 2) },
-    { label: t('detail.parts'), value: polygons.length },
-    { label: t('detail.holes'), value: polygons.flat().length - polygons.length },
-  ];
 
   return (
     <Screen
@@ -66,7 +76,7 @@ function FieldDetail({ field, navigation }) {
       >
         <ScrollContent>
           <Card>
-            <StatGrid stats={stats} minColumnWidth={56} />
+            <FieldStats field={field} />
             <AppButton
               icon="plus"
               label={t('detail.newTask')}

@@ -15,7 +15,7 @@ import { useServiceState } from '../../stores/servicesContext';
 import { spacing } from '../../theme/theme';
 import { useLayout } from '../../theme/useLayout';
 import { FarmMap } from './FarmMap';
-import { FieldCard } from './FieldCard';
+import { FieldCard, MIN_FIELD_CARD_HEIGHT } from './FieldCard';
 
 const VIEW_ICONS = { list: 'format-list-bulleted', map: 'map-outline' };
 const CREATION_ICONS = {
@@ -121,6 +121,7 @@ export function FieldsScreen({ navigation }) {
         <>
           <CardList
             items={matches}
+            minCardHeight={MIN_FIELD_CARD_HEIGHT}
             renderCard={renderCard}
             empty={
               <EmptyState

@@ -52,6 +52,16 @@ describe('Field detail', () => {
     return services;
   }
 
+  test('shows the perimeter', async () => {
+    const { services, fieldId } = await createFarm('Long Acre');
+    renderWithServices(FieldDetailScreen, {
+      services,
+      routeName: 'FieldDetail',
+      params: { fieldId },
+    });
+    expect(screen.getByText('800 m')).toBeTruthy();
+  });
+
   test('the delete confirmation says what goes with the field', async () => {
     await openDeleteDialog();
     expect(screen.getByText(/also deletes 1 task with its coverage/)).toBeTruthy();

@@ -10,6 +10,8 @@ import { useFormatters } from '../../i18n/useFormatters';
 import { useField } from '../../stores/farmSelectors';
 import { spacing } from '../../theme/theme';
 
+export const MIN_TASK_CARD_HEIGHT = 158;
+
 function Fact({ icon, text }) {
   return (
     <View style={styles.fact}>
@@ -65,7 +67,7 @@ export function TaskCard({ task, isSelected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, padding: spacing.md, gap: spacing.sm },
+  card: { minHeight: MIN_TASK_CARD_HEIGHT, flexGrow: 1, padding: spacing.md, gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   summary: { justifyContent: 'space-between' },
   grow: { flex: 1 },

@@ -60,36 +60,9 @@ export function TaskFacts({ task, field }) {
           subtitle={t('editor.field')}
           onPress={() => navigation.navigate('FieldDetail', { fieldId: field.id })}
         />
-        <ListRow
-          hasDivider
-          icon="tractor-variant"
-          title={describeImplements(task)}
-          subtitle={t('editor.implements')}
-        />
-        {task.startedAt && (
-          <ListRow
-            hasDivider
-            icon="clock-start"
-            title={formatDateTime(task.startedAt)}
-            subtitle={t('detail.started')}
-          />
-        )}
-        {task.endedAt && (
-          <ListRow
-            hasDivider
-            icon="clock-end"
-            title={formatDateTime(task.endedAt)}
-            subtitle={t('detail.ended')}
-          />
-        )}
-        {task.startedAt && (
-          <ListRow
-            hasDivider
-            icon="timer-outline"
-            title={formatDuration(durationMs)}
-            subtitle={t('detail.duration')}
-          />
-        )}
+        {rows.map((row) => (
+          <ListRow key={row.icon} hasDivider {...row} />
+        ))}
       </Card>
     </Section>
   );

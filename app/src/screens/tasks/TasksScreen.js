@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServiceState } from '../../stores/servicesContext';
-import { TaskCard } from './TaskCard';
+import { MIN_TASK_CARD_HEIGHT, TaskCard } from './TaskCard';
 
 const FILTERS = {
   all: () => true,
@@ -109,6 +109,7 @@ export function TasksScreen({ navigation }) {
     >
       <CardList
         items={visibleTasks}
+        minCardHeight={MIN_TASK_CARD_HEIGHT}
         header={
           <SegmentedControl
             label={t('list.filter')}

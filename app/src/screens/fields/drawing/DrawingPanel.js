@@ -7,6 +7,10 @@ import { useErrorDescription } from '../../../i18n/useErrorDescription';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { createThemedStyles, spacing } from '../../../theme/theme';
 import { useKeyboardLayout } from '../../../theme/useKeyboardLayout';
+import { useLayout } from '../../../theme/useLayout';
+
+/** Holds an error, so that the map above keeps its size when one appears during a drag. */
+const MIN_PORTRAIT_HEIGHT = 284;
 
 /**
  * The controls beside a drawing, with the live area and Save. An `error` comes first, with the
@@ -26,9 +30,10 @@ export function DrawingPanel({
   const styles = useStyles();
   const describeError = useErrorDescription();
   const { formatQuantity } = useFormatters();
-  const { isCompact } = useKeyboardLayout();
+  const { isCompact, keyboardTop } = useKeyboardLayout();
+  const reservesHeight = !useLayout().isLandscape && keyboardTop === null;
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, reservesHeight && { minHeight: MIN_PORTRAIT_HEIGHT }]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {error && (
           <InlineNotice tone="danger" message={describeError(error)}>
@@ -40,17 +45,19 @@ export function DrawingPanel({
       </ScrollView>
       <View style={[styles.footer, isCompact && styles.hidden]}>
         <View accessible style={styles.area}>
-          <AppText variant="small" color="muted">
+          <AppText variant="small" color="muted" maxFontSizeMultiplier={1.2}>
             {t('detail.area')}
           </AppText>
-          <AppText variant="title">{formatQuantity(areaHa, 'ha', 2)}</AppText>
+          <AppText variant="title" maxFontSizeMultiplier={1.2}>
+            {formatQuantity(areaHa, 'ha', 2)}
+          </AppText>
         </View>
         <AppButton
-          icon="check"
           label={t('common:actions.save')}
           disabled={!canSave}
           isLoading={isSaving}
           onPress={onSave}
+          style={styles.save}
         />
       </View>
     </View>
@@ -71,5 +78,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   hidden: { display: 'none' },
-  area: { flex: 1 },
+  area: { flexGrow: 1 },
+  save: { flexShrink: 1, minWidth: 112 },
 }));
