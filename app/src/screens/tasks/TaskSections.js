@@ -51,6 +51,24 @@ export function TaskFacts({ task, field }) {
     (sum, { startedAt, endedAt }) => sum + Date.parse(endedAt) - Date.parse(startedAt),
     task.origin?.durationMs ?? 0,
   );
+  const rows = [
+    { icon: 'tractor-variant', title: describeImplements(task), subtitle: t('editor.implements') },
+    task.startedAt && {
+      icon: 'clock-start',
+      title: formatDateTime(task.startedAt),
+      subtitle: t('detail.started'),
+    },
+    task.endedAt && {
+      icon: 'clock-end',
+      title: formatDateTime(task.endedAt),
+      subtitle: t('detail.ended'),
+    },
+    task.startedAt && {
+      icon: 'timer-outline',
+      title: formatDuration(durationMs),
+      subtitle: t('detail.duration'),
+    },
+  ].filter(Boolean);
   return (
     <Section title={t('detail.details')}>
       <Card isFlush>
