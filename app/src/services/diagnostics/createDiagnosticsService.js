@@ -116,6 +116,7 @@ export function createDiagnosticsService(dependencies) {
     // Measured from the last frame, so that a recording outlasts the drive back to the yard.
     const endMs = timer === null ? sampleStartMs : clock.getMonotonicMs();
     const readEntry = recorder.createReader(endMs - RECORDING_PERIOD_MINUTES * MS_PER_MINUTE);
+    snapshots.update();
     const connectionFrames = generateConnectionFrames({
       devices: lastDevices,
       ...snapshots.listClients(lastDevices),

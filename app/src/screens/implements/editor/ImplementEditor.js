@@ -76,7 +76,7 @@ export function ImplementEditor({ implement }) {
 
   const saveButton = (
     <AppButton
-      variant={isLandscape ? 'secondary' : 'primary'}
+      variant={isLandscape ? 'outline' : 'primary'}
       icon="check"
       label={t('common:actions.save')}
       isLoading={isSaving}
