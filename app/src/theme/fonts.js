@@ -1,3 +1,5 @@
+import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
+import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
 import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
@@ -8,6 +10,8 @@ import { RobotoMono_700Bold } from '@expo-google-fonts/roboto-mono/700Bold';
 import { RobotoMono_700Bold_Italic } from '@expo-google-fonts/roboto-mono/700Bold_Italic';
 
 export const FONT_ASSETS = {
+  Outfit_600SemiBold,
+  Outfit_700Bold,
   Poppins_400Regular,
   Poppins_500Medium,
   Poppins_600SemiBold,
@@ -24,6 +28,9 @@ export const fonts = {
   medium: 'Poppins_500Medium',
   semibold: 'Poppins_600SemiBold',
   bold: 'Poppins_700Bold',
+  // Poppins has no tabular figures.
+  numeric: 'Outfit_700Bold',
+  numericSemibold: 'Outfit_600SemiBold',
   mono: 'RobotoMono_500Medium',
   monoItalic: 'RobotoMono_500Medium_Italic',
   monoBold: 'RobotoMono_700Bold',

@@ -48,7 +48,12 @@ function CrossTrackError({ size }) {
   return (
     <View style={styles.crossTrack}>
       <PanelText color="muted">{t('guidance.fromLine')}</PanelText>
-      <NumericText fontFamily={fonts.semibold} size={size} testID="cross-track-error" text={text} />
+      <NumericText
+        fontFamily={fonts.numericSemibold}
+        size={size}
+        testID="cross-track-error"
+        text={text}
+      />
     </View>
   );
 }
