@@ -109,3 +109,31 @@ for (const [name, viewport] of Object.entries({
     await expectControlsBelowNotices(page.getByRole('alertdialog'));
   });
 }
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('Stop works while another finger holds a soft key', async ({ session }) => {
+    const { page } = session;
+    await session.openApp('/terminal', SPRAYER_ONLY);
+    await selectImplement(page, 'Sprayer');
+    const sprayer = session.simulator.getImplement('sprayer');
+    await session.callServices(({ bus }) =>
+      bus.events.on('stop', () => (globalThis.hasStopped = true)),
+    );
+    const devTools = await page.context().newCDPSession(page);
+    const touchPoints = [];
+    async function addFinger(control) {
+      const { x, y, width, height } = await control.boundingBox();
+      touchPoints.push({ id: touchPoints.length, x: x + width / 2, y: y + height / 2 });
+      await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+    }
+
+    await addFinger(page.getByTestId('soft-keys').getByRole('button').nth(1));
+    await expect.poll(() => listKeyCodes(sprayer, ActivationCode.PRESSED)).toHaveLength(1);
+    await addFinger(page.getByRole('button', { name: 'Stop' }));
+
+    await expect.poll(() => page.evaluate(() => globalThis.hasStopped)).toBe(true);
+    await expect.poll(() => listKeyCodes(sprayer, ActivationCode.ABORTED)).toHaveLength(1);
+  });
+});

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CoverableView, DialogHost } from '../components/dialogs/DialogHost';
+import { AdditionalTouchHost } from '../components/machineControls/AdditionalTouchHost';
 import { InterruptionBanner } from '../components/machineControls/InterruptionBanner';
 import { ROUTES } from '../components/navigation/routes';
 import { NoticeHost } from '../components/NoticeHost';
@@ -42,11 +43,13 @@ export function AppFrame({ initialState }) {
       linking={initialState ? undefined : LINKING}
       theme={navigationTheme}
     >
-      <AlarmHost>
-        <DialogHost>
-          <RootNavigator />
-        </DialogHost>
-      </AlarmHost>
+      <AdditionalTouchHost>
+        <AlarmHost>
+          <DialogHost>
+            <RootNavigator />
+          </DialogHost>
+        </AlarmHost>
+      </AdditionalTouchHost>
       <InterruptionBanner />
       <NoticeHost />
     </NavigationContainer>

@@ -6,6 +6,7 @@ import { createThemedStyles, MASTER_SWITCH_HEIGHT, radius } from '../../theme/th
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+import { useAdditionalTouch } from './AdditionalTouchHost';
 
 /** The ISOBUS shortcut button. It acts on touch, not on release, and for as long as it is held. */
 export function StopButton({ style }) {
@@ -42,9 +43,13 @@ export function StopButton({ style }) {
     bus.releaseStop();
   }
 
+  const buttonRef = useRef(null);
+  useAdditionalTouch(buttonRef, handlePress);
+
   const color = isActive ? 'onFill' : 'danger';
   return (
     <Touchable
+      ref={buttonRef}
       label={t('controls.stop')}
       style={[styles.button, isActive && styles.active, style]}
       onPress={handlePress}
