@@ -42,6 +42,17 @@ test('the rate is 0 when a lost link returns', async () => {
   expect(getSetpoint(rig)).toBe(0);
 });
 
+test('the rate is 0 when the app has been killed and started again', async () => {
+  const rig = await startMetering();
+  rig.killApp();
+
+  await rig.launchApp();
+  await rig.connect();
+  await rig.advance(300);
+
+  expect(getSetpoint(rig)).toBe(0);
+});
+
 test('the rate is 0 without a fix, and returns with it', async () => {
   const rig = await startMetering();
 

@@ -55,6 +55,9 @@ export function createProductController(options) {
           ? projectImplementPoint(implementPose, centre.xM, centre.yM, latencyS)
           : null;
       lookAheadPosition = position;
+      // The process that ran the open task may have ended while the product was flowing.
+      if (taskProduct && (taskProduct.prescriptionId || defaultRate !== null))
+        controlledProductIds.add(productId);
       reading.defaultRate = defaultRate;
       if (rateLookup && !position && reading.source === 'map') return;
       Object.assign(reading, resolveTargetRate({ position, rateLookup, defaultRate }));
