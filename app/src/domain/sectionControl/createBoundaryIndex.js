@@ -7,6 +7,9 @@ import { getPolygons } from '../geometry/polygons';
 const MIN_INTERVAL_M = 0.01;
 /** The inside test starts beyond the boom's end, which is often steered exactly along an edge. */
 const START_MARGIN_M = 0.137;
+/** About 10 m: how far a line may move before the search for nearby edges is repeated. */
+const AREA_MARGIN_PX = 64;
+export const NO_INTERVALS = [];
 
 function listEdges(boundary) {
   const coordinates = [];
@@ -72,6 +75,25 @@ export function createBoundaryIndex(boundary) {
   const isInside = (x, y) =>
     x <= tree.maxX && findCrossings(x, y, 1, 0, tree.maxX - x + 1).length % 2 === 1;
 
+  /** A box around the last query; most steps are far from any edge and need no search. */
+  let area = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity, isClear: false };
+
+  function isClearOfEdges(x, y, endX, endY) {
+    const isInArea =
+      Math.min(x, endX) >= area.minX &&
+      Math.min(y, endY) >= area.minY &&
+      Math.max(x, endX) <= area.maxX &&
+      Math.max(y, endY) <= area.maxY;
+    if (isInArea) return area.isClear;
+    const minX = Math.min(x, endX) - AREA_MARGIN_PX;
+    const minY = Math.min(y, endY) - AREA_MARGIN_PX;
+    const maxX = Math.max(x, endX) + AREA_MARGIN_PX;
+    const maxY = Math.max(y, endY) + AREA_MARGIN_PX;
+    const isClear = tree.search(minX, minY, maxX, maxY).length === 0 && isInside(x, y);
+    area = { minX, minY, maxX, maxY, isClear };
+    return isClear;
+  }
+
   return {
     containsPosition: ({ lat, lon }) => isInside(convertLonToX(lon), convertLatToY(lat)),
 
@@ -83,7 +105,10 @@ export function createBoundaryIndex(boundary) {
       const startM = fromM - START_MARGIN_M;
       const x = originX + directionX * startM;
       const y = originY + directionY * startM;
-      const crossings = findCrossings(x, y, directionX, directionY, toM - startM);
+      const lengthM = toM - startM;
+      if (isClearOfEdges(x, y, x + directionX * lengthM, y + directionY * lengthM))
+        return NO_INTERVALS;
+      const crossings = findCrossings(x, y, directionX, directionY, lengthM);
       const limits = isInside(x, y) ? [] : [-Infinity];
       for (const parameter of crossings.sort((first, second) => first - second)) {
         const offsetM = startM + parameter;

@@ -1,4 +1,4 @@
-import { overlapsIntervals } from './createBoundaryIndex';
+import { NO_INTERVALS, overlapsIntervals } from './createBoundaryIndex';
 
 /** Bit flags of a footprint; 0 means that it needs product. */
 export const FootprintFlag = { COVERED: 1, OUTSIDE: 2 };
@@ -15,7 +15,6 @@ const MIN_LEAD_M = 0.12;
 const PROBE_DISTANCE_M = 0.3;
 const OVERLAP_HYSTERESIS_M = 0.1;
 const BOUNDARY_HYSTERESIS_M = 0.04;
-const NO_INTERVALS = [];
 
 function describeSection(leftM, rightM, { overlapPct, boundaryToleranceM }) {
   const widthM = rightM - leftM;
