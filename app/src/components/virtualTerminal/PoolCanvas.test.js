@@ -18,6 +18,7 @@ import { FunctionCode } from '../../isobus/virtualTerminal/functionCode';
 import { ObjectType } from '../../isobus/virtualTerminal/objects/objectType';
 import { MAX_MOUNTED_OBJECT_COUNT, MAX_SURFACE_AREA_PX } from './drawing/budgets';
 import { FLASH_PHASE_MS } from './drawing/useFlashing';
+import { MOUNT_BATCH_SIZE } from './drawing/useMountBatch';
 import { RENDERERS } from './objects/renderers';
 
 const ORIGIN = { x: 0, y: 0 };
@@ -142,7 +143,22 @@ test('containers that repeat each other stop at the object budget', async () => 
   const renderedIds = recordRenders();
   const levels = [20, 21, 22, 23].map((id) => defineContainer(id, Array(10).fill(id + 1)));
   await renderObjects(...levels, defineContainer(24, []));
+  const batchCount = MAX_MOUNTED_OBJECT_COUNT / MOUNT_BATCH_SIZE + levels.length;
+  for (let index = 0; index < batchCount; index++) act(() => jest.advanceTimersByTime(1));
   expect(renderedIds.filter((id) => id >= 20)).toHaveLength(MAX_MOUNTED_OBJECT_COUNT - 1);
+});
+
+test('a large mask is mounted in batches', async () => {
+  const renderedIds = recordRenders();
+  await renderObjects(
+    defineContainer(20, [21, 21]),
+    defineContainer(21, Array(MOUNT_BATCH_SIZE).fill(22)),
+    defineContainer(22, []),
+  );
+  const countLeaves = () => renderedIds.filter((id) => id === 22).length;
+  expect(countLeaves()).toBe(MOUNT_BATCH_SIZE);
+  act(() => jest.advanceTimersByTime(1));
+  expect(countLeaves()).toBe(2 * MOUNT_BATCH_SIZE);
 });
 
 test('the Svg of a huge ellipse is no larger than the mask', async () => {

@@ -5,6 +5,7 @@ import { measureObject } from '../../../isobus/virtualTerminal/presentation/obje
 import { useBudgetClaim } from './budgets';
 import { useCanvas } from './canvasContext';
 import { useObject } from './poolHooks';
+import { useMountBatch } from './useMountBatch';
 
 /** Returns the frame in which a canvas draws its first objects. */
 export function createRootFrame(width, height) {
@@ -40,6 +41,8 @@ export const PoolObject = memo(function PoolObject({ id, x = 0, y = 0, parent })
 
 /** Draws the children of `object` in order, each on top of the one before. */
 export function ChildObjects({ object, frame }) {
+  const isMounted = useMountBatch(object.children.length, useCanvas().budgets.objects);
+  if (!isMounted) return null;
   return object.children.map(({ id, x, y }, index) => (
     <PoolObject key={index} id={id} x={x} y={y} parent={frame} />
   ));

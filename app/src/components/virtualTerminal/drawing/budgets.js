@@ -23,7 +23,7 @@ function createBudget(limit) {
     return true;
   }
 
-  return { claim, release };
+  return { claim, release, isExhausted: () => total >= limit };
 }
 
 /** Creates the limits on what one canvas draws. */

@@ -1,7 +1,10 @@
 import { NULL_OBJECT_ID, ObjectType } from '../objects/objectType';
 
 /** An implement can change a value 900 times a second; a display needs far fewer updates. */
-const NOTIFICATION_INTERVAL_MS = 33;
+const MIN_NOTIFICATION_INTERVAL_MS = 33;
+const MAX_NOTIFICATION_INTERVAL_MS = 250;
+/** Drawing may take one part of the thread's time in this many; frames and touches need the rest. */
+const INTERVAL_PER_DRAWING_TIME = 6;
 
 /**
  * Creates the mutable set of one working set's immutable objects. `view` is the side that a
@@ -13,10 +16,21 @@ export function createObjectPool({ clock, objects, workingSetId }) {
   let objectsBeforeLock = null;
   let notificationTimer = null;
 
+  /** Runs once the thread has drawn the changes that were announced at `startMs`. */
+  function scheduleNotification(startMs) {
+    const drawingMs = clock.getMonotonicMs() - startMs;
+    const intervalMs = Math.min(
+      MAX_NOTIFICATION_INTERVAL_MS,
+      Math.max(MIN_NOTIFICATION_INTERVAL_MS, drawingMs * INTERVAL_PER_DRAWING_TIME),
+    );
+    notificationTimer = clock.setTimeout(notifyListeners, Math.max(0, intervalMs - drawingMs));
+  }
+
   function notifyListeners() {
     notificationTimer = null;
     if (changedIds.size === 0 || objectsBeforeLock) return;
-    notificationTimer = clock.setTimeout(notifyListeners, NOTIFICATION_INTERVAL_MS);
+    const startMs = clock.getMonotonicMs();
+    notificationTimer = clock.setTimeout(() => scheduleNotification(startMs), 0);
     const listeners = [...changedIds].flatMap((id) => [...(listenersById.get(id) ?? [])]);
     changedIds.clear();
     listeners.forEach((listener) => listener());
