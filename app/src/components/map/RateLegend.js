@@ -58,7 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...shadows.floating,
   },
   scale: { height: 8, flexDirection: 'row', borderRadius: 4, overflow: 'hidden' },
-  inline: { minWidth: 0, paddingVertical: 6 },
+  inline: { minWidth: 0, paddingVertical: spacing.xs },
   inlineScale: { width: 54 },
   step: { flex: 1 },
   labels: {

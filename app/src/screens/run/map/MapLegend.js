@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
-    paddingVertical: 6,
+    paddingVertical: spacing.xs,
     borderRadius: radius.md,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 3 },
