@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppButton } from '../../../components/AppButton';
+import { DeferredContent } from '../../../components/DeferredContent';
 import { DiscardGuard } from '../../../components/dialogs/DiscardGuard';
 import { openDestination } from '../../../components/navigation/routes';
 import { Screen, ScrollContent } from '../../../components/Screen';
@@ -104,21 +105,23 @@ export function ImplementEditor({ implement }) {
           />
           <ScrollContent style={isLandscape ? styles.sideForm : styles.fill}>
             <MountingCards implementForm={implementForm} />
-            <SectionWidthsCard implement={implement} />
-            {implement.products.length > 0 && <ProductsCard products={implement.products} />}
-            <SwitchingCards implementForm={implementForm} />
-            <CountersCard implement={implement} />
-            <DeviceCard
-              implement={implement}
-              onRestore={() =>
-                form.reset(implementForm.getBaselineValues(), {
-                  keepDefaultValues: true,
-                  keepDirtyValues: false,
-                  keepErrors: false,
-                })
-              }
-              onRemove={removeImplement}
-            />
+            <DeferredContent>
+              <SectionWidthsCard implement={implement} />
+              {implement.products.length > 0 && <ProductsCard products={implement.products} />}
+              <SwitchingCards implementForm={implementForm} />
+              <CountersCard implement={implement} />
+              <DeviceCard
+                implement={implement}
+                onRestore={() =>
+                  form.reset(implementForm.getBaselineValues(), {
+                    keepDefaultValues: true,
+                    keepDirtyValues: false,
+                    keepErrors: false,
+                  })
+                }
+                onRemove={removeImplement}
+              />
+            </DeferredContent>
           </ScrollContent>
         </View>
       </FormProvider>
