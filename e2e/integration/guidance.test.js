@@ -35,8 +35,7 @@ describe('starting a task', () => {
   const getActiveLineId = ({ services }) => services.guidance.store.getState().activeLineId;
 
   async function startWorkIn(rig, fieldKey) {
-    rig.field = rig.services.fields.getField(rig.fieldIds[fieldKey]);
-    await rig.startWork();
+    await rig.startWork({ fieldId: rig.fieldIds[fieldKey] });
     await rig.advance(100);
   }
 

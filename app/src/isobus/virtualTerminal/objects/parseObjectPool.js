@@ -4,33 +4,25 @@ import { ObjectPoolError, PoolErrorCode } from './ObjectPoolError';
 import { ISO_DESIGNER_OBJECT_TABLE, OBJECT_TABLE } from './objectTable';
 import { NULL_OBJECT_ID } from './objectType';
 import { runSteps } from './runSteps';
-import { EMPTY_LIST, OBJECT_ID, UINT16, UINT8 } from './valueTypes';
+import { EMPTY_LIST } from './valueTypes';
 
 const BYTES_PER_STEP = 4096;
-const { LIST, RECORD_LENGTH } = FieldKind;
+const { VALUE, COUNT, LIST } = FieldKind;
 
 function readFields(reader, fields, object) {
-  const { bytes } = reader;
   let recordEndOffset = -1;
-  // A count occupies its list's key until the list replaces it.
   for (let index = 0; index < fields.length; index++) {
     const { kind, key, valueType } = fields[index];
-    if (kind === LIST) {
-      object[key] = valueType.read(reader, object[key]);
-    } else if (kind === RECORD_LENGTH) {
-      recordEndOffset = valueType.read(reader) + reader.offset;
-    } else if (valueType === UINT8) {
-      // Nearly every field is one of these two, and on an interpreter a call costs more than they do.
-      object[key] = bytes[reader.offset++] ?? 0;
-    } else if (valueType === UINT16 || valueType === OBJECT_ID) {
-      object[key] = bytes[reader.offset++] | (bytes[reader.offset++] << 8);
-    } else {
+    if (kind === VALUE || kind === COUNT) {
+      // A count occupies its list's key until the list replaces it.
       object[key] = valueType.read(reader);
+    } else if (kind === LIST) {
+      object[key] = valueType.read(reader, object[key]);
+    } else {
+      recordEndOffset = valueType.read(reader) + reader.offset;
     }
   }
   if (recordEndOffset >= 0) reader.readBytes(recordEndOffset - reader.offset);
-  if (reader.offset > bytes.length)
-    throw new RangeError(`offset=${reader.offset} is beyond ${bytes.length} bytes`);
 }
 
 function readObject(reader, table) {

@@ -85,11 +85,7 @@ export const BYTES = {
   write: (writer, bytes) => writer.writeBytes(bytes),
 };
 
-export const CHILD_LIST = createListType({
-  ...createRecordType({ id: OBJECT_ID, x: INT16, y: INT16 }),
-  // The commonest record of a pool, and a literal is built several times faster.
-  read: (reader) => ({ id: reader.readUint16(), x: reader.readInt16(), y: reader.readInt16() }),
-});
+export const CHILD_LIST = createListType(createRecordType({ id: OBJECT_ID, x: INT16, y: INT16 }));
 export const ID_LIST = createListType(OBJECT_ID);
 export const POINT_LIST = createListType(createRecordType({ x: UINT16, y: UINT16 }));
 export const LANGUAGE_LIST = createListType(TWO_LETTER_CODE);
