@@ -66,6 +66,26 @@ test('reversing is detected while the receiver has lost its heading', async () =
   expect(rig.getControlState().offReason).toBe('reversing');
 });
 
+test('a heading that flips for a moment leaves a trailer in line', async () => {
+  const rig = await startRig();
+  const { gateway, tractor } = rig.simulator;
+  const { broadcastFrame } = gateway;
+  tractor.setSpeed(10);
+  await rig.advance(3000);
+
+  gateway.broadcastFrame = (frame) => broadcastFrame({ ...frame, hdg: 170 });
+  await rig.advance(300);
+  gateway.broadcastFrame = broadcastFrame;
+  await rig.advance(6000);
+
+  const [layer] = (await rig.openCoverage()).layers;
+  const northsM = Array.from({ length: 40 }, (_, index) => index - 10);
+  const positions = northsM.flatMap((northM) =>
+    [-12.5, 12.5].map((eastM) => rig.locate(eastM, northM)),
+  );
+  expect(positions.filter((position) => layer.isCovered(position))).toEqual([]);
+});
+
 test('a receiver that never reports a heading paints nothing beside the track', async () => {
   const rig = await startRig({ implementList: [createSpreader()] });
   degradeReceiver(rig, { omittedFields: ['hdg'] });

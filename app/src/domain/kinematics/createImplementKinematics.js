@@ -8,6 +8,8 @@ import { createLocalProjection, offsetPosition } from '../geometry/localProjecti
 
 /** A drawbar meets the tractor's rear wheels at about this angle. */
 const MAX_ARTICULATION_DEG = 80;
+/** Only a jump of the measured heading puts the tractor at this angle to its trailer. */
+const IMPOSSIBLE_ARTICULATION_DEG = 100;
 /** A trailer's angle after a turn that was not seen is taken to be wrong by at most this. */
 const MAX_UNCERTAINTY_DEG = 45;
 const TRUSTED_UNCERTAINTY_DEG = 2;
@@ -50,7 +52,7 @@ function computeTrailedPose(mountedPose, articulationDeg, hitchToAxleM) {
 /**
  * Follows one implement. `updatePose(tractorPose, implement, isPoseCurrent)` returns its hitch
  * position, its heading, the hitch's velocity along the implement's own axes and its clockwise yaw
- * rate. A trailed implement is assumed to be in line at first and after a jump of the position.
+ * rate. A trailed implement is assumed to be in line at first and after a jump of the pose.
  */
 export function createImplementKinematics() {
   let previousPose = null;
@@ -61,10 +63,11 @@ export function createImplementKinematics() {
     if (previousPose === null) return 0;
     const step = createLocalProjection(previousPose.hitch).toLocal(mountedPose.hitch);
     const stepM = Math.hypot(step.eastM, step.northM);
-    if (stepM > hitchToAxleM) {
-      const turnDeg = computeAngleDifferenceDeg(previousPose.headingDeg, mountedPose.headingDeg);
-      if (!wasPoseCurrent)
-        uncertaintyDeg = Math.min(MAX_UNCERTAINTY_DEG, uncertaintyDeg + Math.abs(turnDeg));
+    const turnDeg = Math.abs(
+      computeAngleDifferenceDeg(previousPose.headingDeg, mountedPose.headingDeg),
+    );
+    if (stepM > hitchToAxleM || turnDeg > IMPOSSIBLE_ARTICULATION_DEG) {
+      if (!wasPoseCurrent) uncertaintyDeg = Math.min(MAX_UNCERTAINTY_DEG, uncertaintyDeg + turnDeg);
       return 0;
     }
     // Driving forwards, the real and the assumed trailer converge over the trailer's length.
