@@ -16,20 +16,22 @@ function StartupFailure({ error }) {
 /** Keeps the splash screen until the fonts and the stored data are loaded. */
 export function App({ services }) {
   const [startup, setStartup] = useState(null);
+  const isLoading = startup === null;
 
   useEffect(() => {
+    if (!isLoading) return;
     Promise.all([services.load(), loadFonts({ ...FONT_ASSETS, ...MaterialCommunityIcons.font })])
       .then(
         () => setStartup({ error: null }),
         (error) => setStartup({ error }),
       )
       .then(SplashScreen.hideAsync);
-  }, [services]);
+  }, [isLoading, services]);
 
-  if (!startup) return null;
+  if (isLoading) return null;
   return (
     <AppProviders services={services}>
-      <ErrorBoundary>
+      <ErrorBoundary onReopen={() => startup.error && setStartup(null)}>
         {startup.error ? <StartupFailure error={startup.error} /> : <AppFrame />}
       </ErrorBoundary>
     </AppProviders>

@@ -56,14 +56,20 @@ export function createServices(adapters) {
     services[name] = createService({ ...adapters, recordStore, ...services });
   }
   services.guidance.followTasks(services.tasks.store);
+  const loadedServices = new Set();
 
   return {
     ...services,
     device: adapters,
 
+    /** After a rejection, the next call continues with the service that failed. */
     async load() {
       await recordStore.recover();
-      for (const service of Object.values(services)) await service.load?.();
+      for (const service of Object.values(services)) {
+        if (!loadedServices.has(service)) await service.load?.();
+        loadedServices.add(service);
+      }
+      loadedServices.clear();
     },
 
     dispose() {

@@ -103,10 +103,11 @@ export function createRecordStore({ keyValueStore, clock, onError }) {
     };
   }
 
-  const recover = () => runWrite('recover the undo log', undoLog.recover);
+  // A failure is reported through onError, and the next write repeats the recovery.
+  const recover = () => Promise.allSettled([runWrite('recover the undo log', undoLog.recover)]);
 
   return {
-    ...createRecordAccess(() => undefined),
+    ...createRecordAccess(undoLog.finishPendingRecovery),
 
     /** Rolls back a transaction that the previous process left open. Call before any read. */
     recover,
@@ -123,8 +124,7 @@ export function createRecordStore({ keyValueStore, clock, onError }) {
           await runWrite('commit a transaction', undoLog.commit);
           return result;
         } finally {
-          // The record store reports a failed recovery, and the next start repeats it.
-          await Promise.allSettled([recover()]);
+          await recover();
         }
       }),
   };

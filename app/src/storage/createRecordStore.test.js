@@ -134,3 +134,35 @@ describe.each([
     expect([...recordStore.keyValueStore.entries.values()]).toContain(text);
   });
 });
+
+describe('when the rollback at start-up fails', () => {
+  async function startOnFullDisk() {
+    const { keyValueStore, ...interruptedStore } = createMemoryRecordStore();
+    await new Promise((resolve) => {
+      interruptedStore.transact(async (transactionStore) => {
+        await openNotes(transactionStore).put({ id: 'a', text: 'imported' });
+        resolve();
+        await new Promise(() => undefined);
+      });
+    });
+    failWritesAfter(keyValueStore, 0);
+    const recordStore = createMemoryRecordStore({ keyValueStore });
+    await recordStore.recover();
+    return recordStore;
+  }
+
+  test('the failure is reported and the start continues', async () => {
+    const { errors } = await startOnFullDisk();
+    expect(errors.map(({ code }) => code)).toEqual(['common.writeFailed']);
+  });
+
+  test('a later write survives the next start', async () => {
+    const recordStore = await startOnFullDisk();
+    failWritesAfter(recordStore.keyValueStore, Infinity);
+    await openNotes(recordStore).put({ id: 'a', text: 'edited' });
+    expect(await openNotes(await restart(recordStore)).get('a')).toEqual({
+      id: 'a',
+      text: 'edited',
+    });
+  });
+});

@@ -8,8 +8,10 @@ const ABSENT_TEXT = '';
  */
 export function createUndoLog(textStore) {
   const loggedKeys = new Set();
+  let isRecoveryPending = false;
 
   async function recover() {
+    isRecoveryPending = true;
     const isUncommitted = (await textStore.readText(OPEN_MARKER_KEY)) !== null;
     for (const undoKey of await textStore.listKeys(UNDO_PREFIX)) {
       if (isUncommitted) {
@@ -21,10 +23,16 @@ export function createUndoLog(textStore) {
     }
     if (isUncommitted) await textStore.removeText(OPEN_MARKER_KEY);
     loggedKeys.clear();
+    isRecoveryPending = false;
   }
 
   return {
     recover,
+
+    /** Precedes a write outside a transaction, which a later recovery would otherwise revert. */
+    async finishPendingRecovery() {
+      if (isRecoveryPending) await recover();
+    },
 
     async begin() {
       await recover();

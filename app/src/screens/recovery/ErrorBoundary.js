@@ -19,11 +19,16 @@ class RenderErrorTrap extends Component {
 }
 
 /** Replaces the app with the recovery screen after a render error or any other fatal error. */
-export function ErrorBoundary({ children }) {
+export function ErrorBoundary({ onReopen, children }) {
   const { crashReports } = useServices();
   const hasFatalError = useServiceState('crashReports', (state) => state.fatalReport !== null);
 
-  if (hasFatalError) return <RecoveryScreen onReopen={crashReports.clearFatalReport} />;
+  function reopenApp() {
+    onReopen?.();
+    crashReports.clearFatalReport();
+  }
+
+  if (hasFatalError) return <RecoveryScreen onReopen={reopenApp} />;
   return (
     <RenderErrorTrap
       onError={(error) => crashReports.reportError({ error, kind: 'render', isFatal: true })}
