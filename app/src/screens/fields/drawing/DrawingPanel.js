@@ -9,8 +9,8 @@ import { createThemedStyles, spacing } from '../../../theme/theme';
 import { useKeyboardLayout } from '../../../theme/useKeyboardLayout';
 import { useLayout } from '../../../theme/useLayout';
 
-/** Holds an error, so that the map above keeps its size when one appears during a drag. */
-const MIN_PORTRAIT_HEIGHT = 284;
+/** Fixed, so that the map above keeps its size when an error appears during a drag. */
+const PORTRAIT_HEIGHT = 324;
 
 /**
  * The controls beside a drawing, with the live area and Save. An `error` comes first, with the
@@ -30,10 +30,10 @@ export function DrawingPanel({
   const styles = useStyles();
   const describeError = useErrorDescription();
   const { formatQuantity } = useFormatters();
-  const { isCompact, keyboardTop } = useKeyboardLayout();
-  const reservesHeight = !useLayout().isLandscape && keyboardTop === null;
+  const { isCompact } = useKeyboardLayout();
+  const { isLandscape } = useLayout();
   return (
-    <View style={[styles.panel, reservesHeight && { minHeight: MIN_PORTRAIT_HEIGHT }]}>
+    <View style={[styles.panel, !isLandscape && { height: PORTRAIT_HEIGHT }]}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {error && (
           <InlineNotice tone="danger" message={describeError(error)}>
