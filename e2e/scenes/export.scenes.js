@@ -3,9 +3,11 @@ import { getButton } from '../support/runSteps';
 
 const OPTIONS = { isConnected: false };
 
-function createTask(session) {
-  return session.callServices(({ fields, tasks }) =>
-    tasks.createTask({ fieldId: fields.store.getState().fields[0].id, name: 'Spring herbicide' }),
+function createTask(session, taskName = 'Spring herbicide') {
+  return session.callServices(
+    ({ fields, tasks }, name) =>
+      tasks.createTask({ fieldId: fields.store.getState().fields[0].id, name }),
+    taskName,
   );
 }
 
@@ -23,6 +25,15 @@ export const scenes = [
     options: OPTIONS,
     async prepare(session) {
       await createTask(session);
+      await exportAllTasks(session.page);
+    },
+  },
+  {
+    name: 'export-long-name',
+    path: '/tasks',
+    options: OPTIONS,
+    async prepare(session) {
+      await createTask(session, 'Second nitrogen dressing, spring 2027');
       await exportAllTasks(session.page);
     },
   },
