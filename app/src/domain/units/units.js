@@ -34,4 +34,9 @@ export const convertToDisplay = (value, metricUnit, unitSystem) =>
 export const convertFromDisplay = (value, metricUnit, unitSystem) =>
   value * findDisplayUnit(metricUnit, unitSystem).size;
 
+export const CENTIMETERS_PER_METER = 100;
+export const MILLIMETERS_PER_METER = 1000;
+export const METERS_PER_KILOMETER = 1000;
+export const SQUARE_METERS_PER_HECTARE = 10_000;
 export const KMH_PER_MPS = 3.6;
+export const BYTES_PER_MEGABYTE = 1e6;
