@@ -71,12 +71,14 @@ function describeFarm({ fields, guidance, tasks, prescriptions }) {
 }
 
 test.each(VERSIONS)('a task worked in the app validates as version %i', async (versionMajor) => {
-  const rig = await finishOwnTask();
-  const files = extractZip((await exportFile(rig.services, [rig.taskId], { versionMajor })).bytes);
+  const fixture = await finishOwnTask();
+  const files = extractZip(
+    (await exportFile(fixture.services, [fixture.taskId], { versionMajor })).bytes,
+  );
   expectValid(files[MAIN_PATH], getSchemaName(versionMajor));
   expectValid(files['TASKDATA/TLG00001.XML'], 'ISO11783_TimeLog_V4-3.xsd');
   expectValid(
-    (await exportFile(rig.services, [rig.taskId], { versionMajor, fileType: 'xml' })).bytes,
+    (await exportFile(fixture.services, [fixture.taskId], { versionMajor, fileType: 'xml' })).bytes,
     getSchemaName(versionMajor),
   );
 });
@@ -84,9 +86,9 @@ test.each(VERSIONS)('a task worked in the app validates as version %i', async (v
 test.each(VERSIONS)(
   'a valid version %i set is still valid with work added',
   async (versionMajor) => {
-    const rig = await finishImportedTask(versionMajor);
+    const fixture = await finishImportedTask(versionMajor);
     expectValid(
-      extractZip((await exportFile(rig.services, [rig.taskId])).bytes)[MAIN_PATH],
+      extractZip((await exportFile(fixture.services, [fixture.taskId])).bytes)[MAIN_PATH],
       getSchemaName(versionMajor),
     );
   },

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { createDemoRig } from '../../e2e/support/createFieldRig';
+import { createDemoFixture } from '../../e2e/support/createFieldFixture';
 
 const DESCRIPTOR_DIRECTORY = join(process.env.SAMPLES_DIRECTORY, 'ddop');
 /** This drill reports its work states and offers no way to set them. */
@@ -15,7 +15,7 @@ test.each(['agisostack_seeder', 'agisostack_vt3_test'])(
   async (id) => {
     const poolParts = [readSample('pools', `${id}.iop`)];
     const expected = JSON.parse(Buffer.from(readSample('pools', `${id}.expected.json`)));
-    const { clock, simulator, services } = await createDemoRig({
+    const { clock, simulator, services } = await createDemoFixture({
       implementList: [{ kind: 'files', id, poolParts }],
     });
     const { virtualTerminal } = services;
@@ -40,7 +40,7 @@ test.each(readdirSync(DESCRIPTOR_DIRECTORY).filter((fileName) => fileName.endsWi
   '%s activates over the fake bus, and its valves follow the master switch',
   async (fileName) => {
     const config = { kind: 'files', id: 'sample', descriptorBytes: readSample('ddop', fileName) };
-    const { clock, simulator, services } = await createDemoRig({ implementList: [config] });
+    const { clock, simulator, services } = await createDemoFixture({ implementList: [config] });
     services.control.setMode('manual');
     services.control.setMasterOn(true);
     await clock.advanceAsync(2000);
@@ -53,7 +53,7 @@ test.each(readdirSync(DESCRIPTOR_DIRECTORY).filter((fileName) => fileName.endsWi
 );
 
 test('replaying the recorded seeder makes it a working set and an implement', async () => {
-  const { clock, simulator, services } = await createDemoRig({ implementList: [] });
+  const { clock, simulator, services } = await createDemoFixture({ implementList: [] });
   simulator.player.start(Buffer.from(readSample('traces', 'seeder_websocket.jsonl')).toString());
   await clock.advanceUntil(() => !simulator.player.getState().isPlaying);
 

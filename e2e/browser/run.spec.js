@@ -12,7 +12,7 @@ import {
   getMasterSwitch,
   getSections,
   getSectionStatus,
-  placeTractor,
+  teleportTractor,
   startTaskFromRun,
 } from '../support/runSteps';
 
@@ -137,7 +137,7 @@ test('Acceptance check 9: 7 m right of a 6 m line reads +7.00 m on pass 1', asyn
   await openRun(session, []);
   await activateStraightLine(session, [STRIP_START, STRIP_END], 6);
 
-  placeTractor(session.simulator, [7, -90]);
+  teleportTractor(session.simulator, [7, -90]);
 
   await expect(page.getByTestId('cross-track-error')).toHaveAttribute('aria-label', '+7.00 m');
   await expect(page.getByTestId('pass-number')).toHaveText('1');

@@ -7,7 +7,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test } from '../support/fixtures';
 import { chooseFiles, selectOption } from '../support/importFiles';
 import { loadInIsoxmlPackage } from '../support/isoxmlPackage';
-import { driveThrough, getButton, placeTractor, startTaskFromRun } from '../support/runSteps';
+import { driveThrough, getButton, teleportTractor, startTaskFromRun } from '../support/runSteps';
 
 const SPEED_KMH = 12;
 const ALARM_DELAY_MS = 3000;
@@ -45,7 +45,7 @@ test('Acceptance check 8: an imported zone sets the target, and a held rate turn
   await getButton(page, 'Import').click();
   await expect(page.getByText('Import complete')).toBeVisible();
 
-  placeTractor(session.simulator, [0, -106]);
+  teleportTractor(session.simulator, [0, -106]);
   await page.getByRole('tab', { name: 'Run' }).click();
   await startTaskFromRun(session);
   await expect(page.getByTestId('rate-target')).toHaveAccessibleName('120');

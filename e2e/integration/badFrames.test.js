@@ -6,7 +6,7 @@ import {
   createSpreaderConfig,
 } from '@drawbar/dev/simulator/implements/implementConfigs';
 
-import { createDemoRig } from '../support/createFieldRig';
+import { createDemoFixture } from '../support/createFieldFixture';
 
 /** Longer than the transport, VT and TC timeouts. */
 const OBSERVATION_TIME_MS = 7000;
@@ -14,12 +14,12 @@ const CONNECTION_ABORT = 255;
 
 /** Starts spraying, and watches the bus through a port of its own. */
 async function startSpraying() {
-  const cab = await createDemoRig({
+  const fixture = await createDemoFixture({
     implementList: [createSprayerConfig()],
     startsWithTask: true,
   });
-  const { clock, simulator, services } = cab;
-  await cab.startWork();
+  const { clock, simulator, services } = fixture;
+  await fixture.startWork();
   await clock.advanceAsync(3000);
   const sprayer = simulator.getImplement('sprayer');
   sprayer.applicationRecord.clear();
@@ -27,7 +27,7 @@ async function startSpraying() {
   simulator.bus.addPort((frame) => frames.push(frame));
 
   return {
-    ...cab,
+    ...fixture,
     /** Attaches the spreader, and returns a data packet from the middle of its pool upload. */
     async startSpreaderUpload() {
       simulator.attachImplement(createSpreaderConfig());

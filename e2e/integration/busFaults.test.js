@@ -6,21 +6,21 @@ import {
 } from '@drawbar/dev/simulator/implements/implementConfigs';
 import { createMemoryAdapters } from '@drawbar/testing/memoryAdapters';
 
-import { createDemoRig } from '../support/createFieldRig';
+import { createDemoFixture } from '../support/createFieldFixture';
 
 const RECORDING_PERIOD_MS = RECORDING_PERIOD_MINUTES * 60_000;
 const REPLAYED_DURATION_MS = 20_000;
 
 const createCanText = (pgn, dst, data) => JSON.stringify({ type: 'can', pgn, src: 200, dst, data });
-const startCab = (...implementList) =>
-  createDemoRig({
+const startFixture = (...implementList) =>
+  createDemoFixture({
     implementList: implementList.map((config) => ({ ...config, hasVirtualTerminal: false })),
   });
 const listImplements = (services) => services.implementRegistry.store.getState().implementList;
 
 test('the geometry that a simulated implement reports is its real one', async () => {
   const config = createSprayerConfig();
-  const { services } = await startCab(config);
+  const { services } = await startFixture(config);
   const { mounting, hitchToAxleM, offsetXM, widthM, sectionCount, onDelayS, offDelayS } = config;
   expect(listImplements(services)).toMatchObject([
     { mounting, hitchToAxleM, offsetXM, workingWidthM: widthM, sectionCount, onDelayS, offDelayS },
@@ -28,7 +28,7 @@ test('the geometry that a simulated implement reports is its real one', async ()
 });
 
 test('malformed frames and broken transfers do not disturb a working implement', async () => {
-  const { clock, simulator, services, startWork } = await startCab(createSprayerConfig());
+  const { clock, simulator, services, startWork } = await startFixture(createSprayerConfig());
   await startWork();
   services.control.setMode('manual');
   [
@@ -54,7 +54,7 @@ test('malformed frames and broken transfers do not disturb a working implement',
 test.each([3000, 15_000])(
   'both implements are ready again after a link loss of %i ms',
   async (pauseMs) => {
-    const { clock, simulator, services, waitForImplements } = await startCab(
+    const { clock, simulator, services, waitForImplements } = await startFixture(
       createSprayerConfig(),
       createSpreaderConfig(),
     );
@@ -68,7 +68,7 @@ test.each([3000, 15_000])(
 );
 
 test('a second terminal on the bus leaves the implement to the first', async () => {
-  const { clock, simulator, services, startWork } = await startCab(createSprayerConfig());
+  const { clock, simulator, services, startWork } = await startFixture(createSprayerConfig());
   await startWork();
   services.control.setMode('manual');
   const { createWebSocket } = simulator;
@@ -87,7 +87,7 @@ test('a second terminal on the bus leaves the implement to the first', async () 
 });
 
 test('an exception in a message handler is queued as a crash report', async () => {
-  const { clock, adapters, services, startWork } = await startCab(createSprayerConfig());
+  const { clock, adapters, services, startWork } = await startFixture(createSprayerConfig());
   await startWork();
   services.implementRegistry.events.once('actualSectionStates', () => {
     throw new TypeError('listener failed');
@@ -103,7 +103,7 @@ test('an exception in a message handler is queued as a crash report', async () =
 
 test('an implement that restarts during a task stays off until Resume', async () => {
   const { clock, simulator, services, startWork, waitForImplements } =
-    await startCab(createSprayerConfig());
+    await startFixture(createSprayerConfig());
   const sprayer = simulator.getImplement('sprayer');
   await startWork();
   services.control.setMode('manual');
@@ -118,7 +118,7 @@ test('an implement that restarts during a task stays off until Resume', async ()
 });
 
 test('disconnecting sends "off" before the socket closes', async () => {
-  const { clock, simulator, services, startWork } = await startCab(createSprayerConfig());
+  const { clock, simulator, services, startWork } = await startFixture(createSprayerConfig());
   const sprayer = simulator.getImplement('sprayer');
   await startWork();
   services.control.setMode('manual');
@@ -145,7 +145,7 @@ describe('a shared recording, replayed to another terminal, brings the implement
   }
 
   async function replayRecording(text) {
-    const { clock, simulator, services } = await startCab();
+    const { clock, simulator, services } = await startFixture();
     simulator.player.start(text);
     await clock.advanceUntil(() => !simulator.player.getState().isPlaying);
     return services;
@@ -163,13 +163,13 @@ describe('a shared recording, replayed to another terminal, brings the implement
   });
 
   test('when it holds the upload', async () => {
-    const recorded = await startCab(createSprayerConfig());
+    const recorded = await startFixture(createSprayerConfig());
     const services = await replayRecording(await shareRecording(recorded));
     expect(listImplements(services)).toEqual(listImplements(recorded.services));
   });
 
   test('when the upload is older than the recording', async () => {
-    const recorded = await createDemoRig({ implementList: [createSprayerConfig()] });
+    const recorded = await createDemoFixture({ implementList: [createSprayerConfig()] });
     advancePastRecordingPeriod(recorded);
     const firstLines = (await shareRecording(recorded))
       .split('\n')
@@ -179,7 +179,7 @@ describe('a shared recording, replayed to another terminal, brings the implement
   });
 
   test('when the implement used its stored pool and descriptor', async () => {
-    const recorded = await createDemoRig({ implementList: [createSprayerConfig()] });
+    const recorded = await createDemoFixture({ implementList: [createSprayerConfig()] });
     const { clock, simulator, services: recordedServices, waitForImplements } = recorded;
     const { gateway } = recordedServices.gateway.store.getState();
     simulator.detachImplement('sprayer');

@@ -4,20 +4,20 @@ import { exportFile, importFiles, loadServices } from '@drawbar/testing/transfer
 import { FIELD_NAME, finishImportedTask, finishOwnTask } from '../support/exportScenarios';
 import { listPackageWarnings, loadInIsoxmlPackage } from '../support/isoxmlPackage';
 
-const exportTask = (rig, options) => exportFile(rig.services, [rig.taskId], options);
+const exportTask = (fixture, options) => exportFile(fixture.services, [fixture.taskId], options);
 const readMainFile = ({ bytes }) =>
   Buffer.from(extractZip(bytes)['TASKDATA/TASKDATA.XML']).toString();
 const getTaskAttributes = async (file) =>
   (await loadInIsoxmlPackage(file)).rootElement.attributes.Task[0].attributes;
 
 describe('a task that was created in the app', () => {
-  let rig;
+  let fixture;
   beforeAll(async () => {
-    rig = await finishOwnTask();
+    fixture = await finishOwnTask();
   });
 
   test('is a zip of TASKDATA with upper-case names', async () => {
-    const { bytes } = await exportTask(rig);
+    const { bytes } = await exportTask(fixture);
     expect(Object.keys(extractZip(bytes))).toEqual([
       'TASKDATA/TASKDATA.XML',
       'TASKDATA/TLG00001.XML',
@@ -28,7 +28,7 @@ describe('a task that was created in the app', () => {
   test.each([3, 4])(
     'loads in the isoxml package as version %i, with resolvable references',
     async (versionMajor) => {
-      const manager = await loadInIsoxmlPackage(await exportTask(rig, { versionMajor }));
+      const manager = await loadInIsoxmlPackage(await exportTask(fixture, { versionMajor }));
       expect(listPackageWarnings(manager)).toEqual([]);
       expect(manager.rootElement.attributes).toMatchObject({
         VersionMajor: String(versionMajor),
@@ -39,14 +39,14 @@ describe('a task that was created in the app', () => {
   );
 
   test('has the totals of area and product', async () => {
-    const { Time } = await getTaskAttributes(await exportTask(rig));
+    const { Time } = await getTaskAttributes(await exportTask(fixture));
     const totals = Object.fromEntries(
       Time[0].attributes.DataLogValue.map(({ attributes }) => [
         attributes.ProcessDataDDI,
         attributes.ProcessDataValue,
       ]),
     );
-    const { areaCoveredHa, totals: expectedTotals } = rig.getTask();
+    const { areaCoveredHa, totals: expectedTotals } = fixture.getTask();
     expect(totals['0074']).toBe(Math.round(areaCoveredHa * 10000));
     expect([totals['0051'], totals['0050']].sort()).toEqual(
       expectedTotals.map(({ applied }) => Math.round(applied)).sort(),
@@ -54,9 +54,9 @@ describe('a task that was created in the app', () => {
   });
 
   test('has a time log with the local date, the positions and the rates', async () => {
-    const { TimeLog } = await getTaskAttributes(await exportTask(rig));
+    const { TimeLog } = await getTaskAttributes(await exportTask(fixture));
     const records = TimeLog[0].parseBinaryFile().timeLogs;
-    const samples = await rig.services.tasks.readTimeLog(rig.taskId);
+    const samples = await fixture.services.tasks.readTimeLog(fixture.taskId);
     const offsetMs = new Date(samples[0].epochMs).getTimezoneOffset() * 60_000;
 
     expect(records.map(({ time }) => time.getTime() + offsetMs)).toEqual(
@@ -74,11 +74,11 @@ describe('a task that was created in the app', () => {
   });
 
   test('has at most nine decimals', async () => {
-    expect(readMainFile(await exportTask(rig))).not.toMatch(/<PNT[^>]*\.\d{10}/);
+    expect(readMainFile(await exportTask(fixture))).not.toMatch(/<PNT[^>]*\.\d{10}/);
   });
 
   test('as TASKDATA.XML alone refers to no other file', async () => {
-    const file = await exportTask(rig, { fileType: 'xml' });
+    const file = await exportTask(fixture, { fileType: 'xml' });
     expect(file.fileName).toBe('TASKDATA.XML');
     expect(Buffer.from(file.bytes).toString()).not.toMatch(/<(TLG|GRD|XFR|AFE)/);
     expect((await getTaskAttributes(file)).Time).toHaveLength(1);
@@ -86,15 +86,17 @@ describe('a task that was created in the app', () => {
 
   test.each([3, 4])('imports back unchanged from version %i', async (versionMajor) => {
     const office = await loadServices();
-    await importFiles(office, { 'export.zip': (await exportTask(rig, { versionMajor })).bytes });
+    await importFiles(office, {
+      'export.zip': (await exportTask(fixture, { versionMajor })).bytes,
+    });
     const [task] = office.tasks.store.getState().tasks;
-    const { startedAt, endedAt, areaCoveredHa, products, totals } = rig.getTask();
+    const { startedAt, endedAt, areaCoveredHa, products, totals } = fixture.getTask();
     const expectedTotals = products.map((product) =>
       Math.round(totals.find(({ productId }) => productId === product.productId).applied),
     );
 
     expect(office.fields.store.getState().fields).toMatchObject([
-      { name: FIELD_NAME, areaHa: expect.closeTo(rig.field.areaHa, 4) },
+      { name: FIELD_NAME, areaHa: expect.closeTo(fixture.field.areaHa, 4) },
     ]);
     expect(task).toMatchObject({
       status: 'done',
@@ -109,17 +111,19 @@ describe('a task that was created in the app', () => {
     ]);
     const { getRate } = await office.prescriptions.loadRateLookup(task.products[0].prescriptionId);
     expect(
-      [0, 50, 200].map((northM) => rig.locate(0, northM)).map(({ lat, lon }) => getRate(lat, lon)),
+      [0, 50, 200]
+        .map((northM) => fixture.locate(0, northM))
+        .map(({ lat, lon }) => getRate(lat, lon)),
     ).toEqual([120, 150, null]);
   });
 });
 
 describe('an imported task', () => {
-  let rig;
+  let fixture;
   let file;
   beforeAll(async () => {
-    rig = await finishImportedTask(3);
-    file = await exportTask(rig, { versionMajor: 4 });
+    fixture = await finishImportedTask(3);
+    file = await exportTask(fixture, { versionMajor: 4 });
   });
 
   test('goes back in its own version, from the terminal', () => {
@@ -148,7 +152,7 @@ describe('an imported task', () => {
   });
 
   test('was applied at the rate of its grid, on the only metering unit', async () => {
-    const samples = await rig.services.tasks.readTimeLog(rig.taskId);
+    const samples = await fixture.services.tasks.readTimeLog(fixture.taskId);
     expect(Object.values(samples[5].rates)).toMatchObject([{ target: 140 }]);
   });
 
@@ -156,21 +160,21 @@ describe('an imported task', () => {
     const office = await loadServices();
     await importFiles(office, { 'export.zip': file.bytes });
     expect(office.tasks.store.getState().tasks[0].products).toMatchObject([
-      { name: 'Urea', importedTotal: Math.round(rig.getTask().totals[0].applied) },
+      { name: 'Urea', importedTotal: Math.round(fixture.getTask().totals[0].applied) },
     ]);
   });
 
   test('returns an earlier log byte for byte', async () => {
     const { bytes } = await exportFile(
-      rig.services,
-      rig.services.tasks.store.getState().tasks.map(({ id }) => id),
+      fixture.services,
+      fixture.services.tasks.store.getState().tasks.map(({ id }) => id),
     );
     expect(extractZip(bytes)['TASKDATA/TLG00001.BIN']).toEqual(new Uint8Array(7));
   });
 
   test('as TASKDATA.XML alone leaves out its grid', async () => {
-    expect(Buffer.from((await exportTask(rig, { fileType: 'xml' })).bytes).toString()).not.toMatch(
-      /<(TLG|GRD)/,
-    );
+    expect(
+      Buffer.from((await exportTask(fixture, { fileType: 'xml' })).bytes).toString(),
+    ).not.toMatch(/<(TLG|GRD)/);
   });
 });

@@ -4,28 +4,28 @@ import {
   createShapefile,
 } from '@drawbar/testing/farmDataFixtures';
 
-import { createFieldRig } from '../support/createFieldRig';
+import { createFieldFixture } from '../support/createFieldFixture';
 
 const [SHP_FILE] = createPickedFiles(
   createShapefile('farm', [{ rings: [createBoxRing(11, 48, 11.01, 48.01)], id: 1 }]),
 );
 
 async function startWork() {
-  const rig = await createFieldRig();
-  await rig.startWork();
-  return { ...rig.services, rig };
+  const fixture = await createFieldFixture();
+  await fixture.startWork();
+  return { ...fixture.services, fixture };
 }
 
 test('an import reads nothing until the master switch is off', async () => {
-  const { rig, importer, control } = await startWork();
+  const { fixture, importer, control } = await startWork();
   const readBytes = jest.fn(SHP_FILE.readBytes);
   const reading = importer.readFiles([{ ...SHP_FILE, readBytes }]);
-  await rig.advance(1000);
+  await fixture.advance(1000);
   expect(importer.store.getState().isWaiting).toBe(true);
   expect(readBytes).not.toHaveBeenCalled();
 
   control.setMasterOn(false);
-  await rig.settle(reading);
+  await fixture.advanceUntilSettled(reading);
   expect(importer.store.getState()).toMatchObject({ status: 'preview', isWaiting: false });
 });
 
@@ -42,13 +42,13 @@ test('a waiting import can be cancelled', async () => {
 });
 
 test('an export shares nothing until the master switch is off', async () => {
-  const { rig, exporter, control, device } = await startWork();
-  const exporting = exporter.exportTasks([rig.taskId]);
-  await rig.advance(1000);
+  const { fixture, exporter, control, device } = await startWork();
+  const exporting = exporter.exportTasks([fixture.taskId]);
+  await fixture.advance(1000);
   expect(device.fileSharer.calls).toEqual([]);
 
   control.setMasterOn(false);
-  await rig.advance(10);
+  await fixture.advance(10);
   await exporting;
   expect(device.fileSharer.calls).toHaveLength(1);
 });

@@ -1,112 +1,114 @@
 import {
-  createFieldRig,
+  createFieldFixture,
   createSprayer,
   createSpreader,
   listBoxCorners,
-} from '../support/createFieldRig';
+} from '../support/createFieldFixture';
 
 const ALL_ON = '11111111';
 const ALL_OFF = '00000000';
 
 async function startSpraying(options) {
-  const rig = await createFieldRig(options);
-  await rig.startWork();
-  rig.simulator.tractor.setSpeed(10);
-  await rig.advance(3000);
-  expect(rig.readValves()).toBe(ALL_ON);
-  return rig;
+  const fixture = await createFieldFixture(options);
+  await fixture.startWork();
+  fixture.simulator.tractor.setSpeed(10);
+  await fixture.advance(3000);
+  expect(fixture.readValves()).toBe(ALL_ON);
+  return fixture;
 }
 
-const countTones = (rig) =>
-  rig.services.device.sound.calls.filter(([name]) => name === 'playTone').length;
-const listOverrides = (rig) =>
-  rig.getControlState().sectionStates[rig.getImplement().id].map(({ override }) => override);
+const countTones = (fixture) =>
+  fixture.services.device.sound.calls.filter(([name]) => name === 'playTone').length;
+const listOverrides = (fixture) =>
+  fixture
+    .getControlState()
+    .sectionStates[fixture.getImplement().id].map(({ override }) => override);
 
-async function loseLink(rig) {
-  rig.simulator.gateway.setPaused(true);
-  await rig.advance(2200);
+async function loseLink(fixture) {
+  fixture.simulator.gateway.setPaused(true);
+  await fixture.advance(2200);
 }
 
-async function restoreLink(rig) {
-  rig.simulator.gateway.setPaused(false);
-  await rig.waitForImplements();
-  await rig.advance(1000);
+async function restoreLink(fixture) {
+  fixture.simulator.gateway.setPaused(false);
+  await fixture.waitForImplements();
+  await fixture.advance(1000);
 }
 
 describe('when the link is lost', () => {
   test('the master goes off, the task pauses, a warning sounds and the spot is marked', async () => {
-    const rig = await startSpraying();
+    const fixture = await startSpraying();
 
-    await loseLink(rig);
+    await loseLink(fixture);
 
-    const { interruption, sectionStates, ...state } = rig.getControlState();
+    const { interruption, sectionStates, ...state } = fixture.getControlState();
     expect(state).toMatchObject({ isMasterOn: false, offReason: 'linkLost' });
     expect(interruption).toMatchObject({ cause: 'linkLost', canResume: true });
-    expect(rig.projection.toLocal(interruption.position).northM).toBeGreaterThan(8);
+    expect(fixture.projection.toLocal(interruption.position).northM).toBeGreaterThan(8);
     expect(
       Object.values(sectionStates)
         .flat()
         .some(({ isOn }) => isOn),
     ).toBe(false);
-    expect(rig.getTask().status).toBe('paused');
-    expect(countTones(rig)).toBe(1);
+    expect(fixture.getTask().status).toBe('paused');
+    expect(countTones(fixture)).toBe(1);
   });
 
   test('the sections go off when it returns, and stay off', async () => {
-    const rig = await startSpraying();
-    await loseLink(rig);
-    expect(rig.readValves()).toBe(ALL_ON);
+    const fixture = await startSpraying();
+    await loseLink(fixture);
+    expect(fixture.readValves()).toBe(ALL_ON);
 
-    await restoreLink(rig);
-    await rig.advance(5000);
+    await restoreLink(fixture);
+    await fixture.advance(5000);
 
-    expect(rig.readValves()).toBe(ALL_OFF);
-    expect(rig.listSwitches()).toHaveLength(16);
+    expect(fixture.readValves()).toBe(ALL_OFF);
+    expect(fixture.listSwitches()).toHaveLength(16);
   });
 
   test('Resume restarts the task and the sections', async () => {
-    const rig = await startSpraying();
-    await loseLink(rig);
-    await restoreLink(rig);
+    const fixture = await startSpraying();
+    await loseLink(fixture);
+    await restoreLink(fixture);
 
-    await rig.settle(rig.services.control.resume());
-    await rig.advance(1000);
+    await fixture.advanceUntilSettled(fixture.services.control.resume());
+    await fixture.advance(1000);
 
-    expect(rig.readValves()).toBe(ALL_ON);
-    expect(rig.getControlState().interruption).toBeNull();
-    expect(rig.getTask().status).toBe('running');
+    expect(fixture.readValves()).toBe(ALL_ON);
+    expect(fixture.getControlState().interruption).toBeNull();
+    expect(fixture.getTask().status).toBe('running');
   });
 
   test('neither Resume nor the master switch works until it returns', async () => {
-    const rig = await startSpraying();
-    await loseLink(rig);
+    const fixture = await startSpraying();
+    await loseLink(fixture);
 
-    await expect(rig.services.control.resume()).rejects.toMatchObject({
+    await expect(fixture.services.control.resume()).rejects.toMatchObject({
       code: 'tasks.gatewayDisconnected',
     });
-    expect(rig.services.control.setMasterOn(true)).toBe(false);
+    expect(fixture.services.control.setMasterOn(true)).toBe(false);
   });
 
   test('forced-on overrides are cleared and forced-off ones stay', async () => {
-    const rig = await startSpraying();
-    rig.services.control.forceSectionOn(rig.getImplement().id, 0);
-    rig.services.control.toggleSectionForcedOff(rig.getImplement().id, 1);
-    expect(listOverrides(rig).slice(0, 3)).toEqual(['on', 'off', null]);
+    const fixture = await startSpraying();
+    fixture.services.control.forceSectionOn(fixture.getImplement().id, 0);
+    fixture.services.control.toggleSectionForcedOff(fixture.getImplement().id, 1);
+    expect(listOverrides(fixture).slice(0, 3)).toEqual(['on', 'off', null]);
 
-    await loseLink(rig);
-    await restoreLink(rig);
+    await loseLink(fixture);
+    await restoreLink(fixture);
 
-    expect(listOverrides(rig).slice(0, 3)).toEqual([null, 'off', null]);
+    expect(listOverrides(fixture).slice(0, 3)).toEqual([null, 'off', null]);
   });
 
   test('with no work under way the warning ends when it returns', async () => {
-    const rig = await createFieldRig();
-    await loseLink(rig);
-    expect(rig.getControlState().interruption).toMatchObject({ canResume: false });
+    const fixture = await createFieldFixture();
+    await loseLink(fixture);
+    expect(fixture.getControlState().interruption).toMatchObject({ canResume: false });
 
-    await restoreLink(rig);
+    await restoreLink(fixture);
 
-    expect(rig.getControlState().interruption).toBeNull();
+    expect(fixture.getControlState().interruption).toBeNull();
   });
 });
 
@@ -120,144 +122,152 @@ test.each([
 ])(
   '%s commands the sections off at once and switches the master off',
   async (_, act, expectedStatus) => {
-    const rig = await startSpraying();
+    const fixture = await startSpraying();
 
-    act(rig.services);
-    await rig.advance(10);
+    act(fixture.services);
+    await fixture.advance(10);
 
-    expect(rig.readCommands()).toBe(ALL_OFF);
-    expect(rig.getControlState().isMasterOn).toBe(false);
-    expect(rig.getTask().status).toBe(expectedStatus);
+    expect(fixture.readCommands()).toBe(ALL_OFF);
+    expect(fixture.getControlState().isMasterOn).toBe(false);
+    expect(fixture.getTask().status).toBe(expectedStatus);
   },
 );
 
 test("iOS's inactive state does not interrupt the work", async () => {
-  const rig = await startSpraying();
+  const fixture = await startSpraying();
 
-  rig.services.device.appState.emit('inactive');
-  await rig.advance(1000);
+  fixture.services.device.appState.emit('inactive');
+  await fixture.advance(1000);
 
-  expect(rig.readValves()).toBe(ALL_ON);
+  expect(fixture.readValves()).toBe(ALL_ON);
 });
 
 test('releasing Stop restarts nothing', async () => {
-  const rig = await startSpraying();
-  rig.services.bus.pressStop();
-  const isOnDuringStop = rig.services.control.setMasterOn(true);
-  await rig.advance(500);
+  const fixture = await startSpraying();
+  fixture.services.bus.pressStop();
+  const isOnDuringStop = fixture.services.control.setMasterOn(true);
+  await fixture.advance(500);
 
-  rig.services.bus.releaseStop();
-  await rig.advance(2000);
+  fixture.services.bus.releaseStop();
+  await fixture.advance(2000);
 
   expect(isOnDuringStop).toBe(false);
-  expect(rig.readValves()).toBe(ALL_OFF);
+  expect(fixture.readValves()).toBe(ALL_OFF);
 });
 
 test('going to the background during Resume leaves everything off', async () => {
-  const rig = await startSpraying();
-  const { control, device } = rig.services;
+  const fixture = await startSpraying();
+  const { control, device } = fixture.services;
   device.appState.emit('background');
 
   const resuming = control.resume();
   device.appState.emit('background');
 
-  await expect(rig.settle(resuming)).rejects.toMatchObject({ code: 'tasks.startInterrupted' });
-  expect(rig.getControlState().isMasterOn).toBe(false);
-  expect(rig.getTask().status).toBe('paused');
+  await expect(fixture.advanceUntilSettled(resuming)).rejects.toMatchObject({
+    code: 'tasks.startInterrupted',
+  });
+  expect(fixture.getControlState().isMasterOn).toBe(false);
+  expect(fixture.getTask().status).toBe('paused');
 });
 
 test('losing one implement of the task stops the other', async () => {
-  const rig = await startSpraying({ implementList: [createSprayer(), createSpreader()] });
-  const implementId = rig.getImplement('spreader').id;
+  const fixture = await startSpraying({ implementList: [createSprayer(), createSpreader()] });
+  const implementId = fixture.getImplement('spreader').id;
 
-  rig.simulator.detachImplement('spreader');
-  await rig.advance(7500);
+  fixture.simulator.detachImplement('spreader');
+  await fixture.advance(7500);
 
-  expect(rig.readValves('sprayer')).toBe(ALL_OFF);
-  expect(rig.getControlState().interruption).toMatchObject({ cause: 'implementLost', implementId });
-  expect(rig.getTask().status).toBe('paused');
+  expect(fixture.readValves('sprayer')).toBe(ALL_OFF);
+  expect(fixture.getControlState().interruption).toMatchObject({
+    cause: 'implementLost',
+    implementId,
+  });
+  expect(fixture.getTask().status).toBe('paused');
 });
 
 test('resuming without the lost implement warns that it is missing', async () => {
-  const rig = await startSpraying({ implementList: [createSprayer(), createSpreader()] });
-  rig.simulator.detachImplement('spreader');
-  await rig.advance(7500);
+  const fixture = await startSpraying({ implementList: [createSprayer(), createSpreader()] });
+  fixture.simulator.detachImplement('spreader');
+  await fixture.advance(7500);
 
-  await rig.settle(rig.services.control.resume());
+  await fixture.advanceUntilSettled(fixture.services.control.resume());
 
-  expect(rig.getControlState()).toMatchObject({ isMasterOn: true, warning: 'implementMissing' });
+  expect(fixture.getControlState()).toMatchObject({
+    isMasterOn: true,
+    warning: 'implementMissing',
+  });
 });
 
 test('an implement outside the task stays off, and losing it interrupts nothing', async () => {
-  const rig = await createFieldRig({ implementList: [createSprayer(), createSpreader()] });
-  await rig.startWork({ implementIds: [rig.getImplement('sprayer').id] });
-  rig.services.control.setMode('manual');
-  await rig.advance(2000);
-  expect(rig.readValves('spreader')).toBe('000000');
+  const fixture = await createFieldFixture({ implementList: [createSprayer(), createSpreader()] });
+  await fixture.startWork({ implementIds: [fixture.getImplement('sprayer').id] });
+  fixture.services.control.setMode('manual');
+  await fixture.advance(2000);
+  expect(fixture.readValves('spreader')).toBe('000000');
 
-  rig.simulator.detachImplement('spreader');
-  await rig.advance(7500);
+  fixture.simulator.detachImplement('spreader');
+  await fixture.advance(7500);
 
-  expect(rig.readValves('sprayer')).toBe(ALL_ON);
+  expect(fixture.readValves('sprayer')).toBe(ALL_ON);
 });
 
 test('Manual works without a task, with a warning sound', async () => {
-  const rig = await createFieldRig();
-  rig.services.control.setMode('manual');
+  const fixture = await createFieldFixture();
+  fixture.services.control.setMode('manual');
 
-  rig.services.control.setMasterOn(true);
-  await rig.advance(1000);
+  fixture.services.control.setMasterOn(true);
+  await fixture.advance(1000);
 
-  expect(rig.readValves()).toBe(ALL_ON);
-  expect(rig.getControlState().warning).toBe('manualNoTask');
-  expect(countTones(rig)).toBe(1);
+  expect(fixture.readValves()).toBe(ALL_ON);
+  expect(fixture.getControlState().warning).toBe('manualNoTask');
+  expect(countTones(fixture)).toBe(1);
 });
 
 test('Manual sounds a warning outside the boundary', async () => {
-  const rig = await startSpraying({ rings: [listBoxCorners(-50, -20, 50, 10)] });
-  rig.services.control.setMode('manual');
-  expect(countTones(rig)).toBe(0);
+  const fixture = await startSpraying({ rings: [listBoxCorners(-50, -20, 50, 10)] });
+  fixture.services.control.setMode('manual');
+  expect(countTones(fixture)).toBe(0);
 
-  await rig.advance(5000);
+  await fixture.advance(5000);
 
-  expect(rig.readValves()).toBe(ALL_ON);
-  expect(rig.getControlState().warning).toBe('manualOutsideField');
-  expect(countTones(rig)).toBe(1);
+  expect(fixture.readValves()).toBe(ALL_ON);
+  expect(fixture.getControlState().warning).toBe('manualOutsideField');
+  expect(countTones(fixture)).toBe(1);
 });
 
 test('killing the app loses less than 5 s of work, and the task reopens paused', async () => {
-  const rig = await startSpraying();
-  await rig.advance(10900);
-  const { areaCoveredHa } = rig.getControlState();
+  const fixture = await startSpraying();
+  await fixture.advance(10900);
+  const { areaCoveredHa } = fixture.getControlState();
 
-  rig.killApp();
-  await rig.launchApp();
+  fixture.killApp();
+  await fixture.launchApp();
 
   const minAreaHa = areaCoveredHa - (24 * 5 * 10) / 3.6 / 1e4;
-  expect(rig.services.tasks.store.getState().openTaskId).toBe(rig.taskId);
-  expect(rig.getTask().status).toBe('paused');
-  expect(rig.getTask().totals[0].applied).toBeGreaterThan(minAreaHa * 150);
-  expect((await rig.openCoverage()).getAreaHa()).toBeGreaterThan(minAreaHa);
-  expect(rig.getControlState().isMasterOn).toBe(false);
+  expect(fixture.services.tasks.store.getState().openTaskId).toBe(fixture.taskId);
+  expect(fixture.getTask().status).toBe('paused');
+  expect(fixture.getTask().totals[0].applied).toBeGreaterThan(minAreaHa * 150);
+  expect((await fixture.openCoverage()).getAreaHa()).toBeGreaterThan(minAreaHa);
+  expect(fixture.getControlState().isMasterOn).toBe(false);
 });
 
 test('work done while writes fail is shown as unsaved, and saved afterwards', async () => {
-  const rig = await startSpraying();
-  rig.keyValueStore.beforeWrite = () => {
+  const fixture = await startSpraying();
+  fixture.keyValueStore.beforeWrite = () => {
     throw new Error('Disk full');
   };
-  await rig.advance(8000);
-  await rig.settle(rig.services.tasks.pauseTask());
-  const task = rig.getTask();
-  expect(rig.services.notices.store.getState().notices).toMatchObject([
+  await fixture.advance(8000);
+  await fixture.advanceUntilSettled(fixture.services.tasks.pauseTask());
+  const task = fixture.getTask();
+  expect(fixture.services.notices.store.getState().notices).toMatchObject([
     { code: 'common.writeFailed' },
   ]);
 
-  rig.keyValueStore.beforeWrite = null;
-  await rig.advance(3000);
-  rig.killApp();
-  await rig.launchApp();
+  fixture.keyValueStore.beforeWrite = null;
+  await fixture.advance(3000);
+  fixture.killApp();
+  await fixture.launchApp();
 
-  expect(rig.getTask()).toEqual(task);
-  expect((await rig.openCoverage()).getAreaHa()).toBeCloseTo(task.areaCoveredHa, 9);
+  expect(fixture.getTask()).toEqual(task);
+  expect((await fixture.openCoverage()).getAreaHa()).toBeCloseTo(task.areaCoveredHa, 9);
 });

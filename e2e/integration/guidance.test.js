@@ -1,18 +1,21 @@
 import { convertToPosition, FARM_HEADING_DEG } from '@drawbar/dev/demoFarm/farmLayout';
 
-import { createDemoRig } from '../support/createFieldRig';
+import { createDemoFixture } from '../support/createFieldFixture';
 
 /** The demo line runs along u = -96 in farm coordinates, and its passes are 24 m apart. */
 const RIGHT_OF_FIRST_PASS = convertToPosition([-96 + 24 + 1, 0]);
 
 async function driveBesideFirstPass({ isFacingB, isReversing }) {
-  const rig = await createDemoRig({ implementList: [], startsWithTask: false });
-  const { tractor } = rig.simulator;
-  tractor.placeAt({ ...RIGHT_OF_FIRST_PASS, headingDeg: FARM_HEADING_DEG + (isFacingB ? 0 : 180) });
+  const fixture = await createDemoFixture({ implementList: [], startsWithTask: false });
+  const { tractor } = fixture.simulator;
+  tractor.teleportTo({
+    ...RIGHT_OF_FIRST_PASS,
+    headingDeg: FARM_HEADING_DEG + (isFacingB ? 0 : 180),
+  });
   tractor.setReverse(isReversing);
   tractor.setSpeed(6);
-  await rig.clock.advanceAsync(8000);
-  return rig;
+  await fixture.clock.advanceAsync(8000);
+  return fixture;
 }
 
 test.each([
@@ -34,37 +37,37 @@ test.each([
 describe('starting a task', () => {
   const getActiveLineId = ({ services }) => services.guidance.store.getState().activeLineId;
 
-  async function startWorkIn(rig, fieldKey) {
-    await rig.startWork({ fieldId: rig.fieldIds[fieldKey] });
-    await rig.advance(100);
+  async function startWorkIn(fixture, fieldKey) {
+    await fixture.startWork({ fieldId: fixture.fieldIds[fieldKey] });
+    await fixture.advance(100);
   }
 
   test("in the active line's field keeps the line", async () => {
-    const rig = await createDemoRig();
-    await startWorkIn(rig, 'homeField');
+    const fixture = await createDemoFixture();
+    await startWorkIn(fixture, 'homeField');
 
-    expect(getActiveLineId(rig)).not.toBeNull();
+    expect(getActiveLineId(fixture)).not.toBeNull();
   });
 
   test('in another field ends guidance', async () => {
-    const rig = await createDemoRig();
-    await startWorkIn(rig, 'longAcre');
+    const fixture = await createDemoFixture();
+    await startWorkIn(fixture, 'longAcre');
 
-    expect(getActiveLineId(rig)).toBeNull();
+    expect(getActiveLineId(fixture)).toBeNull();
   });
 
   test("again after a restart keeps a neighbouring field's line that the driver chose", async () => {
-    const rig = await createDemoRig();
-    const lineId = getActiveLineId(rig);
-    await startWorkIn(rig, 'longAcre');
-    await rig.settle(rig.services.guidance.activateLine(lineId));
-    rig.killApp();
+    const fixture = await createDemoFixture();
+    const lineId = getActiveLineId(fixture);
+    await startWorkIn(fixture, 'longAcre');
+    await fixture.advanceUntilSettled(fixture.services.guidance.activateLine(lineId));
+    fixture.killApp();
 
-    await rig.launchApp();
-    await rig.connect();
-    await rig.settle(rig.services.tasks.startTask(rig.taskId));
-    await rig.advance(100);
+    await fixture.launchApp();
+    await fixture.connect();
+    await fixture.advanceUntilSettled(fixture.services.tasks.startTask(fixture.taskId));
+    await fixture.advance(100);
 
-    expect(getActiveLineId(rig)).toBe(lineId);
+    expect(getActiveLineId(fixture)).toBe(lineId);
   });
 });

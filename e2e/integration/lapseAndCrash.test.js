@@ -1,37 +1,37 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { createFieldRig } from '../support/createFieldRig';
+import { createFieldFixture } from '../support/createFieldFixture';
 
-const getLicenseState = (rig) => rig.services.license.store.getState();
+const getLicenseState = (fixture) => fixture.services.license.store.getState();
 
 async function startSpraying() {
-  const rig = await createFieldRig();
-  await rig.startWork();
-  rig.simulator.tractor.setSpeed(10);
-  await rig.advance(4000);
-  return rig;
+  const fixture = await createFieldFixture();
+  await fixture.startWork();
+  fixture.simulator.tractor.setSpeed(10);
+  await fixture.advance(4000);
+  return fixture;
 }
 
-async function passOfflineLimit(rig) {
-  rig.clock.setEpochMs(rig.clock.getEpochMs() + 31 * millisecondsInDay);
-  rig.services.device.appState.emit('active');
-  await rig.advance(2000);
+async function passOfflineLimit(fixture) {
+  fixture.clock.setEpochMs(fixture.clock.getEpochMs() + 31 * millisecondsInDay);
+  fixture.services.device.appState.emit('active');
+  await fixture.advance(2000);
 }
 
 test('a lapse in mid-pass warns and leaves the sections on', async () => {
-  const rig = await startSpraying();
-  await passOfflineLimit(rig);
-  expect(getLicenseState(rig)).toMatchObject({
+  const fixture = await startSpraying();
+  await passOfflineLimit(fixture);
+  expect(getLicenseState(fixture)).toMatchObject({
     access: { canUseRun: true },
     warning: { reason: 'lapsed' },
   });
-  expect(rig.readValves()).toMatch(/^1+$/);
+  expect(fixture.readValves()).toMatch(/^1+$/);
 });
 
 test('pausing after a lapse locks Run and leaves the VT open', async () => {
-  const rig = await startSpraying();
-  await passOfflineLimit(rig);
-  await rig.settle(rig.services.tasks.pauseTask());
-  expect(getLicenseState(rig).access).toEqual({
+  const fixture = await startSpraying();
+  await passOfflineLimit(fixture);
+  await fixture.advanceUntilSettled(fixture.services.tasks.pauseTask());
+  expect(getLicenseState(fixture).access).toEqual({
     canUseApp: false,
     canUseRun: false,
     canUseVirtualTerminal: true,
@@ -39,10 +39,10 @@ test('pausing after a lapse locks Run and leaves the VT open', async () => {
 });
 
 test('a fatal error in mid-pass closes the valves', async () => {
-  const rig = await startSpraying();
-  expect(rig.readValves()).toMatch(/^1+$/);
+  const fixture = await startSpraying();
+  expect(fixture.readValves()).toMatch(/^1+$/);
   const error = new TypeError('undefined is not a function');
-  rig.services.device.errorSource.emit({ error, kind: 'exception', isFatal: true });
-  await rig.advance(1500);
-  expect(rig.readValves()).toMatch(/^0+$/);
+  fixture.services.device.errorSource.emit({ error, kind: 'exception', isFatal: true });
+  await fixture.advance(1500);
+  expect(fixture.readValves()).toMatch(/^0+$/);
 });

@@ -1,8 +1,8 @@
 import { AppError } from '@drawbar/app/src/domain/AppError';
 import fc from 'fast-check';
 
-import { createSprayer, createSpreader, listBoxCorners } from '../support/createFieldRig';
-import { startRig } from '../support/fieldWorkChecks';
+import { createSprayer, createSpreader, listBoxCorners } from '../support/createFieldFixture';
+import { startFixture } from '../support/fieldWorkChecks';
 
 /** `SEQUENCE_COUNT=500` searches further. */
 const numRuns = Number(process.env.SEQUENCE_COUNT ?? 8);
@@ -10,7 +10,7 @@ const TIMEOUT_MS = 60_000 + numRuns * 2000;
 const DELIVERY_TIME_MS = 250;
 const DELAYS_MS = [0, 0, 10, 300, 2500];
 
-const getSprayerId = (rig) => rig.getImplement().id;
+const getSprayerId = (fixture) => fixture.getImplement().id;
 
 /** What may switch the master on. */
 const STARTING_ACTIONS = {
@@ -38,16 +38,16 @@ const ACTIONS = {
   dismiss: ({ services }) => services.control.dismissInterruption(),
   auto: ({ services }) => services.control.setMode('auto'),
   manual: ({ services }) => services.control.setMode('manual'),
-  forceOn: (rig) => rig.services.control.forceSectionOn(getSprayerId(rig), 3),
-  editDelay: (rig) =>
-    rig.services.implementRegistry.updateImplement(getSprayerId(rig), { onDelayS: 0.6 }),
+  forceOn: (fixture) => fixture.services.control.forceSectionOn(getSprayerId(fixture), 3),
+  editDelay: (fixture) =>
+    fixture.services.implementRegistry.updateImplement(getSprayerId(fixture), { onDelayS: 0.6 }),
   dropLink: ({ simulator }) => simulator.gateway.setPaused(true),
   restoreLink: ({ simulator }) => simulator.gateway.setPaused(false),
   loseFix: ({ simulator }) => simulator.gnss.setFix('none'),
   restoreFix: ({ simulator }) => simulator.gnss.setFix('rtkFixed'),
-  restartSprayer: (rig) => rig.getMachine().restart(),
-  restartTank: (rig) => rig.getMachine('tank').restart(),
-  stall: (rig) => rig.stallApp(1700),
+  restartSprayer: (fixture) => fixture.getMachine().restart(),
+  restartTank: (fixture) => fixture.getMachine('tank').restart(),
+  stall: (fixture) => fixture.stallApp(1700),
 };
 
 const sequences = fc.array(
@@ -57,35 +57,37 @@ const sequences = fc.array(
 
 async function startMachines() {
   const tank = createSpreader({ id: 'tank', mounting: 'front', offsetXM: 1, sectionCount: 0 });
-  const rig = await startRig({
+  const fixture = await startFixture({
     implementList: [createSprayer(), tank],
     rings: [listBoxCorners(-50, -50, 50, 500)],
   });
-  rig.services.control.toggleSectionForcedOff(getSprayerId(rig), 0);
-  rig.simulator.tractor.setSpeed(10);
-  await rig.advance(1000);
-  return rig;
+  fixture.services.control.toggleSectionForcedOff(getSprayerId(fixture), 0);
+  fixture.simulator.tractor.setSpeed(10);
+  await fixture.advance(1000);
+  return fixture;
 }
 
 /** Runs the actions without waiting for their promises, as an operator's taps do. */
-async function runSequence(rig, sequence) {
+async function runSequence(fixture, sequence) {
   const results = [];
   let isStopped = false;
-  let previousTask = rig.getTask();
+  let previousTask = fixture.getTask();
   for (const [name, delayMs] of sequence) {
-    results.push(Promise.allSettled([ACTIONS[name](rig)]));
+    results.push(Promise.allSettled([ACTIONS[name](fixture)]));
     if (name in STARTING_ACTIONS) isStopped = false;
     if (name in STOPPING_ACTIONS) isStopped = true;
-    if (delayMs > 0) await rig.advance(delayMs);
-    const task = rig.getTask();
-    expect(isStopped && rig.getControlState().isMasterOn).toBe(false);
+    if (delayMs > 0) await fixture.advance(delayMs);
+    const task = fixture.getTask();
+    expect(isStopped && fixture.getControlState().isMasterOn).toBe(false);
     expect(task.areaCoveredHa).toBeGreaterThanOrEqual(previousTask.areaCoveredHa);
     expect(task.totals[0]?.applied ?? 0).toBeGreaterThanOrEqual(
       previousTask.totals[0]?.applied ?? 0,
     );
     previousTask = task;
   }
-  const reasons = (await rig.settle(Promise.all(results))).map(([{ reason }]) => reason);
+  const reasons = (await fixture.advanceUntilSettled(Promise.all(results))).map(
+    ([{ reason }]) => reason,
+  );
   expect(reasons.filter((reason) => reason && !(reason instanceof AppError))).toEqual([]);
 }
 
@@ -94,17 +96,17 @@ test(
   () =>
     fc.assert(
       fc.asyncProperty(sequences, async (sequence) => {
-        const rig = await startMachines();
+        const fixture = await startMachines();
 
-        await runSequence(rig, sequence);
-        rig.simulator.gateway.setPaused(false);
-        await rig.advance(2500);
-        await rig.waitForImplements();
-        await rig.advance(DELIVERY_TIME_MS);
+        await runSequence(fixture, sequence);
+        fixture.simulator.gateway.setPaused(false);
+        await fixture.advance(2500);
+        await fixture.waitForImplements();
+        await fixture.advance(DELIVERY_TIME_MS);
 
-        const isWorking = rig.getControlState().offReason === null;
-        expect(rig.readCommands()).toBe(isWorking ? '01111111' : '00000000');
-        const [{ setpointRate }] = rig.getMachine('tank').getState().products;
+        const isWorking = fixture.getControlState().offReason === null;
+        expect(fixture.readCommands()).toBe(isWorking ? '01111111' : '00000000');
+        const [{ setpointRate }] = fixture.getMachine('tank').getState().products;
         expect(setpointRate).toBe(isWorking ? 150 : 0);
       }),
       { seed: 11783, numRuns },

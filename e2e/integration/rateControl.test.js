@@ -1,38 +1,44 @@
-import { createFieldRig, createSpreader, listBoxCorners } from '../support/createFieldRig';
+import { createFieldFixture, createSpreader, listBoxCorners } from '../support/createFieldFixture';
 
-const getRate = (rig, index = 0) => rig.getControlState().rates[index];
-const getSetpoint = (rig, id) => rig.getMachine(id).getState().products[0].setpointRate;
+const getRate = (fixture, index = 0) => fixture.getControlState().rates[index];
+const getSetpoint = (fixture, id) => fixture.getMachine(id).getState().products[0].setpointRate;
 
 /** Creates zones of 120 (south of 30 m) and 150 (from 30 to 90 m north). */
-function createPrescription(rig, productUnit = 'kg/ha') {
+function createPrescription(fixture, productUnit = 'kg/ha') {
   const zones = [
-    { polygon: rig.createPolygon(listBoxCorners(-50, -50, 50, 30)), rate: 120 },
-    { polygon: rig.createPolygon(listBoxCorners(-50, 30, 50, 90)), rate: 150 },
+    { polygon: fixture.createPolygon(listBoxCorners(-50, -50, 50, 30)), rate: 120 },
+    { polygon: fixture.createPolygon(listBoxCorners(-50, 30, 50, 90)), rate: 150 },
   ];
-  const prescription = { fieldId: rig.field.id, name: 'Nitrogen', productUnit, source: 'manual' };
-  return rig.settle(
-    rig.services.prescriptions.createPrescription({ ...prescription, rateMap: { zones } }),
+  const prescription = {
+    fieldId: fixture.field.id,
+    name: 'Nitrogen',
+    productUnit,
+    source: 'manual',
+  };
+  return fixture.advanceUntilSettled(
+    fixture.services.prescriptions.createPrescription({ ...prescription, rateMap: { zones } }),
   );
 }
 
 async function startWithMap(implementList = [createSpreader()]) {
-  const rig = await createFieldRig({ implementList });
-  const { id } = await createPrescription(rig);
-  await rig.startWork({
+  const fixture = await createFieldFixture({ implementList });
+  const { id } = await createPrescription(fixture);
+  await fixture.startWork({
     changeProduct: ({ unit }) =>
       unit === 'kg/ha' ? { prescriptionId: id, defaultRate: 90 } : { defaultRate: 80000 },
   });
-  await rig.advance(4000);
-  rig.simulator.tractor.setSpeed(18);
-  return rig;
+  await fixture.advance(4000);
+  fixture.simulator.tractor.setSpeed(18);
+  return fixture;
 }
 
-const getTractorNorthM = (rig) => rig.projection.toLocal(rig.simulator.tractor.getState()).northM;
+const getTractorNorthM = (fixture) =>
+  fixture.projection.toLocal(fixture.simulator.tractor.getState()).northM;
 
 /** Returns how far ahead of the antenna the zone's edge is when the new setpoint arrives. */
-async function measureLeadAtZoneEdgeM(rig, id) {
-  await rig.clock.advanceUntil(() => getSetpoint(rig, id) === 150);
-  return 30 - getTractorNorthM(rig);
+async function measureLeadAtZoneEdgeM(fixture, id) {
+  await fixture.clock.advanceUntil(() => getSetpoint(fixture, id) === 150);
+  return 30 - getTractorNorthM(fixture);
 }
 
 /** The limit of five setpoints a second can hold one back for 0.2 s, which is 1 m at 5 m/s. */
@@ -43,104 +49,108 @@ function expectLeadOfLookAheadPoint(leadM, { hitchToAntenna, products: [product]
 }
 
 test('the setpoint changes when the look-ahead point enters the zone', async () => {
-  const rig = await startWithMap();
+  const fixture = await startWithMap();
 
-  const leadM = await measureLeadAtZoneEdgeM(rig);
+  const leadM = await measureLeadAtZoneEdgeM(fixture);
 
-  expectLeadOfLookAheadPoint(leadM, rig.getImplement());
+  expectLeadOfLookAheadPoint(leadM, fixture.getImplement());
 });
 
 test('outside every zone the default rate applies', async () => {
-  const rig = await startWithMap();
-  await rig.advance(1000);
-  expect(getRate(rig)).toMatchObject({ target: 120, source: 'map' });
+  const fixture = await startWithMap();
+  await fixture.advance(1000);
+  expect(getRate(fixture)).toMatchObject({ target: 120, source: 'map' });
 
-  await rig.placeTractor([0, 120]);
+  await fixture.teleportTractor([0, 120]);
 
-  expect(getRate(rig)).toMatchObject({ target: 90, source: 'default' });
-  expect(getSetpoint(rig)).toBe(90);
+  expect(getRate(fixture)).toMatchObject({ target: 90, source: 'default' });
+  expect(getSetpoint(fixture)).toBe(90);
 });
 
 test('an actual rate of 130 against 150 raises the alarm after 3 s', async () => {
-  const rig = await startWithMap();
-  await rig.advance(10000);
+  const fixture = await startWithMap();
+  await fixture.advance(10000);
 
-  rig.getMachine().holdActualRate(130);
-  await rig.advance(2900);
-  const earlierRate = getRate(rig);
-  await rig.advance(1000);
+  fixture.getMachine().holdActualRate(130);
+  await fixture.advance(2900);
+  const earlierRate = getRate(fixture);
+  await fixture.advance(1000);
 
   expect(earlierRate).toMatchObject({ target: 150, actual: 130, isAlarm: false });
-  expect(getRate(rig)).toMatchObject({ deviation: expect.closeTo(-0.133, 2), isAlarm: true });
+  expect(getRate(fixture)).toMatchObject({ deviation: expect.closeTo(-0.133, 2), isAlarm: true });
 });
 
 test('with no section on there is no deviation', async () => {
-  const rig = await startWithMap();
+  const fixture = await startWithMap();
 
-  rig.services.control.setMasterOn(false);
-  await rig.advance(5000);
+  fixture.services.control.setMasterOn(false);
+  await fixture.advance(5000);
 
-  expect(getRate(rig)).toMatchObject({ actual: 0, deviation: null, isAlarm: false });
+  expect(getRate(fixture)).toMatchObject({ actual: 0, deviation: null, isAlarm: false });
 });
 
 test('no setpoint is sent until a rate is known', async () => {
-  const rig = await createFieldRig({
+  const fixture = await createFieldFixture({
     implementList: [createSpreader({ products: [{ defaultRate: 0 }] })],
   });
-  const setRateSetpoint = jest.spyOn(rig.services.implementRegistry, 'setRateSetpoint');
+  const setRateSetpoint = jest.spyOn(fixture.services.implementRegistry, 'setRateSetpoint');
 
-  await rig.startWork({ changeProduct: () => ({}) });
-  await rig.advance(1000);
+  await fixture.startWork({ changeProduct: () => ({}) });
+  await fixture.advance(1000);
 
   expect(setRateSetpoint).not.toHaveBeenCalled();
-  expect(rig.getControlState()).toMatchObject({
+  expect(fixture.getControlState()).toMatchObject({
     warning: 'rateUnknown',
     rates: [{ target: null, source: null }],
   });
 });
 
 test('a default rate changed while driving takes effect and leaves no seam', async () => {
-  const rig = await createFieldRig({ implementList: [createSpreader()] });
-  await rig.startWork();
-  rig.simulator.tractor.setSpeed(25);
-  await rig.advance(3000);
-  const { id, products } = rig.getImplement();
+  const fixture = await createFieldFixture({ implementList: [createSpreader()] });
+  await fixture.startWork();
+  fixture.simulator.tractor.setSpeed(25);
+  await fixture.advance(3000);
+  const { id, products } = fixture.getImplement();
 
-  await rig.settle(rig.services.control.setDefaultRate(id, products[0].id, 180));
-  await rig.advance(2000);
+  await fixture.advanceUntilSettled(
+    fixture.services.control.setDefaultRate(id, products[0].id, 180),
+  );
+  await fixture.advance(2000);
 
-  const [layer] = (await rig.openCoverage()).layers;
+  const [layer] = (await fixture.openCoverage()).layers;
   const northsM = Array.from({ length: 200 }, (_, index) => 10 + index / 10);
-  expect(getSetpoint(rig)).toBe(180);
-  expect(northsM.filter((northM) => !layer.isCovered(rig.locate(0, northM)))).toEqual([]);
+  expect(getSetpoint(fixture)).toBe(180);
+  expect(northsM.filter((northM) => !layer.isCovered(fixture.locate(0, northM)))).toEqual([]);
 });
 
 test('a prescription in litres blocks a task that spreads kilograms', async () => {
-  const rig = await createFieldRig({ implementList: [createSpreader()] });
-  const { id } = await createPrescription(rig, 'l/ha');
+  const fixture = await createFieldFixture({ implementList: [createSpreader()] });
+  const { id } = await createPrescription(fixture, 'l/ha');
 
-  const starting = rig.startWork({ changeProduct: () => ({ prescriptionId: id }) });
+  const starting = fixture.startWork({ changeProduct: () => ({ prescriptionId: id }) });
 
   await expect(starting).rejects.toMatchObject({ code: 'tasks.unitMismatch' });
-  expect(rig.getTask().status).toBe('planned');
+  expect(fixture.getTask().status).toBe('planned');
 });
 
 test("the task's total is within 2% of what the implement applied", async () => {
-  const rig = await startWithMap();
-  await rig.advance(25000);
-  rig.simulator.tractor.setSpeed(0);
-  await rig.advance(3000);
+  const fixture = await startWithMap();
+  await fixture.advance(25000);
+  fixture.simulator.tractor.setSpeed(0);
+  await fixture.advance(3000);
 
-  const { appliedTotal } = rig.getMachine().getState().products[0];
-  expect(Math.abs(rig.getTask().totals[0].applied / appliedTotal - 1)).toBeLessThan(0.02);
+  const { appliedTotal } = fixture.getMachine().getState().products[0];
+  expect(Math.abs(fixture.getTask().totals[0].applied / appliedTotal - 1)).toBeLessThan(0.02);
 });
 
 test('the time log holds one sample a second with rates and section states', async () => {
-  const rig = await startWithMap();
-  await rig.advance(12000);
-  const { id, products } = rig.getImplement();
+  const fixture = await startWithMap();
+  await fixture.advance(12000);
+  const { id, products } = fixture.getImplement();
 
-  const samples = await rig.settle(rig.services.tasks.readTimeLog(rig.taskId));
+  const samples = await fixture.advanceUntilSettled(
+    fixture.services.tasks.readTimeLog(fixture.taskId),
+  );
 
   expect(samples.length).toBeGreaterThanOrEqual(16);
   expect(samples.length).toBeLessThanOrEqual(17);
@@ -170,24 +180,24 @@ describe('a front tank with a rear drill', () => {
   ];
 
   test('the tank follows its own map from its own position', async () => {
-    const rig = await startWithMap(createMachines());
+    const fixture = await startWithMap(createMachines());
 
-    const leadM = await measureLeadAtZoneEdgeM(rig, 'tank');
+    const leadM = await measureLeadAtZoneEdgeM(fixture, 'tank');
 
-    expect(rig.getImplement('tank')).toMatchObject({ mounting: 'front', sectionCount: 0 });
-    expectLeadOfLookAheadPoint(leadM, rig.getImplement('tank'));
-    expect(getSetpoint(rig, 'drill')).toBe(80000);
+    expect(fixture.getImplement('tank')).toMatchObject({ mounting: 'front', sectionCount: 0 });
+    expectLeadOfLookAheadPoint(leadM, fixture.getImplement('tank'));
+    expect(getSetpoint(fixture, 'drill')).toBe(80000);
   });
 
   test("the tank's total is its rate over the area that the drill covered", async () => {
-    const rig = await startWithMap(createMachines());
-    await rig.advance(4000);
+    const fixture = await startWithMap(createMachines());
+    await fixture.advance(4000);
 
-    await rig.settle(rig.services.tasks.pauseTask());
+    await fixture.advanceUntilSettled(fixture.services.tasks.pauseTask());
 
-    const { totals, areaCoveredHa } = rig.getTask();
+    const { totals, areaCoveredHa } = fixture.getTask();
     const { applied } = totals.find(
-      ({ productId }) => productId === rig.getImplement('tank').products[0].id,
+      ({ productId }) => productId === fixture.getImplement('tank').products[0].id,
     );
     expect(applied / areaCoveredHa).toBeCloseTo(120, -0.8);
   });

@@ -1,10 +1,10 @@
-import { createSpreader, listBoxCorners } from '../support/createFieldRig';
+import { createSpreader, listBoxCorners } from '../support/createFieldFixture';
 import { degradeReceiver } from '../support/degradeReceiver';
 import {
   expectMappedAreaToMatch,
   expectSwitchesAt,
   listSectionSwitches,
-  startRig,
+  startFixture,
 } from '../support/fieldWorkChecks';
 
 describe('with fixes that have no timestamp', () => {
@@ -14,10 +14,10 @@ describe('with fixes that have no timestamp', () => {
     [10, 80],
     [5, 80],
   ])('at %d Hz with %d ms of jitter, sections switch at the boundary', async (rateHz, jitterMs) => {
-    const rig = await startRig({ rings: [listBoxCorners(-50, 0, 50, 40)] });
-    degradeReceiver(rig, { rateHz, jitterMs, omittedFields });
+    const fixture = await startFixture({ rings: [listBoxCorners(-50, 0, 50, 40)] });
+    degradeReceiver(fixture, { rateHz, jitterMs, omittedFields });
 
-    await rig.driveTrack(
+    await fixture.driveTrack(
       [
         [0, -60],
         [0, 55],
@@ -25,101 +25,104 @@ describe('with fixes that have no timestamp', () => {
       { speedKmh: 18 },
     );
 
-    expectSwitchesAt(listSectionSwitches(rig, 0), [0, 40]);
+    expectSwitchesAt(listSectionSwitches(fixture, 0), [0, 40]);
   });
 
   test('at 1 Hz with 400 ms of jitter, no section closes in mid-pass', async () => {
-    const rig = await startRig();
-    degradeReceiver(rig, { rateHz: 1, jitterMs: 400, omittedFields });
+    const fixture = await startFixture();
+    degradeReceiver(fixture, { rateHz: 1, jitterMs: 400, omittedFields });
 
-    rig.simulator.tractor.setSpeed(20);
-    await rig.advance(40000);
+    fixture.simulator.tractor.setSpeed(20);
+    await fixture.advance(40000);
 
-    expect(listSectionSwitches(rig, 0)).toHaveLength(1);
+    expect(listSectionSwitches(fixture, 0)).toHaveLength(1);
   });
 
   test.each([10, 5])('at %d Hz a burst of late fixes leaves no skip', async (rateHz) => {
-    const rig = await startRig();
-    degradeReceiver(rig, { rateHz, omittedFields });
-    rig.simulator.tractor.setSpeed(25);
-    await rig.advance(8000);
+    const fixture = await startFixture();
+    degradeReceiver(fixture, { rateHz, omittedFields });
+    fixture.simulator.tractor.setSpeed(25);
+    await fixture.advance(8000);
 
-    rig.simulator.gateway.setLatency(900);
-    await rig.advance(200);
-    rig.simulator.gateway.setLatency(0);
-    await rig.advance(4000);
+    fixture.simulator.gateway.setLatency(900);
+    await fixture.advance(200);
+    fixture.simulator.gateway.setLatency(0);
+    await fixture.advance(4000);
 
-    expect(listSectionSwitches(rig, 0)).toHaveLength(1);
-    expectMappedAreaToMatch(rig);
+    expect(listSectionSwitches(fixture, 0)).toHaveLength(1);
+    expectMappedAreaToMatch(fixture);
   });
 });
 
 test('reversing is detected while the receiver has lost its heading', async () => {
-  const rig = await startRig({ implementList: [createSpreader()], accelerationMps2: 1 });
-  rig.simulator.tractor.setSpeed(5);
-  await rig.advance(4000);
+  const fixture = await startFixture({ implementList: [createSpreader()], accelerationMps2: 1 });
+  fixture.simulator.tractor.setSpeed(5);
+  await fixture.advance(4000);
 
-  degradeReceiver(rig, { omittedFields: ['hdg'] });
-  rig.simulator.tractor.setReverse(true);
-  await rig.advance(12000);
+  degradeReceiver(fixture, { omittedFields: ['hdg'] });
+  fixture.simulator.tractor.setReverse(true);
+  await fixture.advance(12000);
 
-  expect(rig.getControlState().offReason).toBe('reversing');
+  expect(fixture.getControlState().offReason).toBe('reversing');
 });
 
 test('a heading that flips for a moment leaves a trailer in line', async () => {
-  const rig = await startRig();
-  const { gateway, tractor } = rig.simulator;
+  const fixture = await startFixture();
+  const { gateway, tractor } = fixture.simulator;
   const { broadcastFrame } = gateway;
   tractor.setSpeed(10);
-  await rig.advance(3000);
+  await fixture.advance(3000);
 
   gateway.broadcastFrame = (frame) => broadcastFrame({ ...frame, hdg: 170 });
-  await rig.advance(300);
+  await fixture.advance(300);
   gateway.broadcastFrame = broadcastFrame;
-  await rig.advance(6000);
+  await fixture.advance(6000);
 
-  const [layer] = (await rig.openCoverage()).layers;
+  const [layer] = (await fixture.openCoverage()).layers;
   const northsM = Array.from({ length: 40 }, (_, index) => index - 10);
   const positions = northsM.flatMap((northM) =>
-    [-12.5, 12.5].map((eastM) => rig.locate(eastM, northM)),
+    [-12.5, 12.5].map((eastM) => fixture.locate(eastM, northM)),
   );
   expect(positions.filter((position) => layer.isCovered(position))).toEqual([]);
 });
 
 test('a receiver that never reports a heading paints nothing beside the track', async () => {
-  const rig = await startRig({ implementList: [createSpreader()] });
-  degradeReceiver(rig, { omittedFields: ['hdg'] });
+  const fixture = await startFixture({ implementList: [createSpreader()] });
+  degradeReceiver(fixture, { omittedFields: ['hdg'] });
 
-  await rig.driveTrack([
+  await fixture.driveTrack([
     [-50, 100],
     [0, 100],
   ]);
 
-  expectMappedAreaToMatch(rig);
+  expectMappedAreaToMatch(fixture);
 });
 
 describe('when the JavaScript thread stalls', () => {
   async function stallInMidPass(stallMs) {
-    const rig = await startRig();
-    degradeReceiver(rig, { omittedFields: ['timestampMs'] });
-    rig.simulator.tractor.setSpeed(18);
-    await rig.advance(6000);
-    rig.stallApp(stallMs);
-    await rig.advance(4000);
-    return rig;
+    const fixture = await startFixture();
+    degradeReceiver(fixture, { omittedFields: ['timestampMs'] });
+    fixture.simulator.tractor.setSpeed(18);
+    await fixture.advance(6000);
+    fixture.stallApp(stallMs);
+    await fixture.advance(4000);
+    return fixture;
   }
 
   test('for 1.2 s, no section closes and the map is complete', async () => {
-    const rig = await stallInMidPass(1200);
+    const fixture = await stallInMidPass(1200);
 
-    expect(listSectionSwitches(rig, 0)).toHaveLength(1);
-    expectMappedAreaToMatch(rig);
+    expect(listSectionSwitches(fixture, 0)).toHaveLength(1);
+    expectMappedAreaToMatch(fixture);
   });
 
   test.each([1800, 3000])('for %d ms, that ground is not mapped', async (stallMs) => {
-    const rig = await stallInMidPass(stallMs);
+    const fixture = await stallInMidPass(stallMs);
 
-    const [layer] = (await rig.openCoverage()).layers;
-    expect([15, 27].map((northM) => layer.isCovered(rig.locate(0, northM)))).toEqual([true, false]);
+    const [layer] = (await fixture.openCoverage()).layers;
+    expect([15, 27].map((northM) => layer.isCovered(fixture.locate(0, northM)))).toEqual([
+      true,
+      false,
+    ]);
   });
 });

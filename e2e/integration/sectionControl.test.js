@@ -1,9 +1,9 @@
 import {
-  createFieldRig,
+  createFieldFixture,
   createSprayer,
   createSpreader,
   listBoxCorners,
-} from '../support/createFieldRig';
+} from '../support/createFieldFixture';
 import {
   CROSSING_TRACK,
   SHORT_FIELD,
@@ -11,7 +11,7 @@ import {
   expectSwitchesAt,
   listSectionSwitches,
   measureWork,
-  startRig,
+  startFixture,
 } from '../support/fieldWorkChecks';
 
 test.each([
@@ -23,53 +23,58 @@ test.each([
 ])(
   'in %s the valves move at the boundary and the mapped area is the real one',
   async (_, origin) => {
-    const rig = await startRig({ origin, rings: SHORT_FIELD });
+    const fixture = await startFixture({ origin, rings: SHORT_FIELD });
 
-    await rig.driveTrack(CROSSING_TRACK);
+    await fixture.driveTrack(CROSSING_TRACK);
 
-    expectSwitchesAt(listSectionSwitches(rig, 0), [0, 40]);
-    expectMappedAreaToMatch(rig);
+    expectSwitchesAt(listSectionSwitches(fixture, 0), [0, 40]);
+    expectMappedAreaToMatch(fixture);
   },
 );
 
 test('a strip driven twice is sprayed once', async () => {
-  const rig = await startRig({ rings: SHORT_FIELD });
-  await rig.driveTrack(CROSSING_TRACK);
+  const fixture = await startFixture({ rings: SHORT_FIELD });
+  await fixture.driveTrack(CROSSING_TRACK);
 
-  await rig.driveTrack([...CROSSING_TRACK].reverse());
+  await fixture.driveTrack([...CROSSING_TRACK].reverse());
 
-  const coverage = await rig.openCoverage();
-  expect(rig.listSwitches()).toHaveLength(16);
-  expect(coverage.getCell(rig.getImplement().id, rig.locate(0, 20)).passCount).toBe(1);
+  const coverage = await fixture.openCoverage();
+  expect(fixture.listSwitches()).toHaveLength(16);
+  expect(coverage.getCell(fixture.getImplement().id, fixture.locate(0, 20)).passCount).toBe(1);
 });
 
 test('Manual sprays a strip again, and the cells count two passes', async () => {
-  const rig = await startRig({ rings: SHORT_FIELD });
-  await rig.driveTrack(CROSSING_TRACK);
-  rig.services.control.setMode('manual');
+  const fixture = await startFixture({ rings: SHORT_FIELD });
+  await fixture.driveTrack(CROSSING_TRACK);
+  fixture.services.control.setMode('manual');
 
-  await rig.driveTrack(CROSSING_TRACK);
+  await fixture.driveTrack(CROSSING_TRACK);
 
-  const cell = (await rig.openCoverage()).getCell(rig.getImplement().id, rig.locate(0, 20));
+  const cell = (await fixture.openCoverage()).getCell(
+    fixture.getImplement().id,
+    fixture.locate(0, 20),
+  );
   expect(cell).toMatchObject({ passCount: 2, appliedRate: expect.closeTo(300, -1) });
 });
 
 test("one implement's coverage does not switch off another", async () => {
-  const rig = await createFieldRig({
+  const fixture = await createFieldFixture({
     implementList: [createSprayer(), createSpreader()],
     rings: SHORT_FIELD,
   });
-  await rig.startWork({ implementIds: [rig.getImplement('sprayer').id] });
-  await rig.driveTrack(CROSSING_TRACK);
-  const { tasks, control } = rig.services;
-  await rig.settle(tasks.pauseTask());
-  await rig.settle(tasks.startTask(rig.taskId, tasks.proposeTaskSetup({ fieldId: rig.field.id })));
+  await fixture.startWork({ implementIds: [fixture.getImplement('sprayer').id] });
+  await fixture.driveTrack(CROSSING_TRACK);
+  const { tasks, control } = fixture.services;
+  await fixture.advanceUntilSettled(tasks.pauseTask());
+  await fixture.advanceUntilSettled(
+    tasks.startTask(fixture.taskId, tasks.proposeTaskSetup({ fieldId: fixture.field.id })),
+  );
   control.setMasterOn(true);
 
-  await rig.driveTrack(CROSSING_TRACK);
+  await fixture.driveTrack(CROSSING_TRACK);
 
-  expectSwitchesAt(listSectionSwitches(rig, 0, 'sprayer'), [0, 40]);
-  expectSwitchesAt(listSectionSwitches(rig, 0, 'spreader'), [0, 40]);
+  expectSwitchesAt(listSectionSwitches(fixture, 0, 'sprayer'), [0, 40]);
+  expectSwitchesAt(listSectionSwitches(fixture, 0, 'spreader'), [0, 40]);
 });
 
 test('two booms with different products each treat the same ground', async () => {
@@ -81,47 +86,50 @@ test('two booms with different products each treat the same ground', async () =>
     { name: 'Urea', unit: 'kg/ha' },
     { name: 'Herbicide', unit: 'l/ha' },
   ];
-  const rig = await createFieldRig({
+  const fixture = await createFieldFixture({
     implementList: [createSprayer({ booms, products })],
     rings: SHORT_FIELD,
   });
-  await rig.startWork({
+  await fixture.startWork({
     changeProduct: ({ unit }) => ({ defaultRate: unit === 'kg/ha' ? 80 : 200 }),
   });
-  await rig.advance(3000);
+  await fixture.advance(3000);
 
-  await rig.driveTrack(CROSSING_TRACK);
+  await fixture.driveTrack(CROSSING_TRACK);
 
-  expectSwitchesAt(listSectionSwitches(rig, 0), [0, 40]);
-  expectSwitchesAt(listSectionSwitches(rig, 4), [0, 40]);
-  const cell = (await rig.openCoverage()).getCell(rig.getImplement().id, rig.locate(0, 20));
+  expectSwitchesAt(listSectionSwitches(fixture, 0), [0, 40]);
+  expectSwitchesAt(listSectionSwitches(fixture, 4), [0, 40]);
+  const cell = (await fixture.openCoverage()).getCell(
+    fixture.getImplement().id,
+    fixture.locate(0, 20),
+  );
   expect(cell.appliedRates.map(({ rate }) => Math.round(rate / 10) * 10)).toEqual([80, 200]);
   expect(cell.passCount).toBe(1);
 });
 
 test('a front-mounted boom switches at the boundary', async () => {
   const implementList = [createSpreader({ mounting: 'front', offsetXM: 1 })];
-  const rig = await startRig({ implementList, rings: SHORT_FIELD });
+  const fixture = await startFixture({ implementList, rings: SHORT_FIELD });
 
-  await rig.driveTrack(CROSSING_TRACK);
+  await fixture.driveTrack(CROSSING_TRACK);
 
-  expectSwitchesAt(listSectionSwitches(rig, 0), [0, 40]);
+  expectSwitchesAt(listSectionSwitches(fixture, 0), [0, 40]);
 });
 
 test('no section chatters along a boundary or a neighbouring pass', async () => {
-  const rig = await startRig({
+  const fixture = await startFixture({
     implementList: [createSprayer({ sectionCount: 48 })],
     rings: [listBoxCorners(-12, 0, 60, 120)],
   });
 
-  await rig.driveTrack(
+  await fixture.driveTrack(
     [
       [0, -15],
       [0, 135],
     ],
     { steeringErrorM: 0.08 },
   );
-  await rig.driveTrack(
+  await fixture.driveTrack(
     [
       [24, 135],
       [24, -15],
@@ -129,13 +137,13 @@ test('no section chatters along a boundary or a neighbouring pass', async () => 
     { steeringErrorM: 0.08 },
   );
 
-  expect(rig.listSwitches()).toHaveLength(4 * 48);
+  expect(fixture.listSwitches()).toHaveLength(4 * 48);
 });
 
 test('a U-turn tighter than the boom sprays little twice', async () => {
-  const rig = await startRig({ implementList: [createSprayer({ sectionCount: 24 })] });
+  const fixture = await startFixture({ implementList: [createSprayer({ sectionCount: 24 })] });
 
-  await rig.driveTrack(
+  await fixture.driveTrack(
     [
       [0, 0],
       [0, 50],
@@ -145,70 +153,72 @@ test('a U-turn tighter than the boom sprays little twice', async () => {
     { speedKmh: 8, turnRadiusM: 7 },
   );
 
-  const { overlapM2, appliedM2 } = measureWork(rig);
+  const { overlapM2, appliedM2 } = measureWork(fixture);
   expect(appliedM2).toBeGreaterThan(1900);
   expect(overlapM2 / appliedM2).toBeLessThan(0.015);
 });
 
 test('the next morning the task resumes where its coverage ends', async () => {
-  const rig = await startRig({ rings: [listBoxCorners(-50, 0, 50, 80)] });
-  await rig.placeTractor([0, -15]);
-  rig.simulator.tractor.setSpeed(18);
-  await rig.advance(12000);
-  rig.services.control.setMasterOn(false);
-  await rig.advance(1000);
-  await rig.placeTractor([0, -15]);
-  const edgeM = listSectionSwitches(rig, 0)[1].northM;
-  await rig.settle(rig.services.tasks.pauseTask());
-  rig.killApp();
-  rig.clock.setEpochMs(rig.clock.getEpochMs() + 14 * 3600_000);
-  await rig.launchApp();
-  await rig.connect();
-  await rig.settle(rig.services.tasks.startTask(rig.taskId));
-  rig.services.control.setMasterOn(true);
+  const fixture = await startFixture({ rings: [listBoxCorners(-50, 0, 50, 80)] });
+  await fixture.teleportTractor([0, -15]);
+  fixture.simulator.tractor.setSpeed(18);
+  await fixture.advance(12000);
+  fixture.services.control.setMasterOn(false);
+  await fixture.advance(1000);
+  await fixture.teleportTractor([0, -15]);
+  const edgeM = listSectionSwitches(fixture, 0)[1].northM;
+  await fixture.advanceUntilSettled(fixture.services.tasks.pauseTask());
+  fixture.killApp();
+  fixture.clock.setEpochMs(fixture.clock.getEpochMs() + 14 * 3600_000);
+  await fixture.launchApp();
+  await fixture.connect();
+  await fixture.advanceUntilSettled(fixture.services.tasks.startTask(fixture.taskId));
+  fixture.services.control.setMasterOn(true);
 
-  await rig.driveTrack([
+  await fixture.driveTrack([
     [0, -15],
     [0, 95],
   ]);
 
-  expectSwitchesAt(listSectionSwitches(rig, 0), [0, edgeM, edgeM, 80]);
+  expectSwitchesAt(listSectionSwitches(fixture, 0), [0, edgeM, edgeM, 80]);
 });
 
 test('an implement that reports no states is mapped from the delayed commands', async () => {
-  const rig = await startRig({ rings: SHORT_FIELD });
-  jest.spyOn(rig.services.implementRegistry, 'getActualSectionStates').mockReturnValue(null);
+  const fixture = await startFixture({ rings: SHORT_FIELD });
+  jest.spyOn(fixture.services.implementRegistry, 'getActualSectionStates').mockReturnValue(null);
 
-  await rig.driveTrack(CROSSING_TRACK);
+  await fixture.driveTrack(CROSSING_TRACK);
 
-  const [layer] = (await rig.openCoverage()).layers;
-  const isCoveredAt = (northM) => layer.isCovered(rig.locate(0, northM));
+  const [layer] = (await fixture.openCoverage()).layers;
+  const isCoveredAt = (northM) => layer.isCovered(fixture.locate(0, northM));
   expect([-0.3, 0.3, 39.7, 40.3].map(isCoveredAt)).toEqual([false, true, true, false]);
 });
 
 test('an implement with only a VT is mapped at the width that the operator enters', async () => {
-  const rig = await createFieldRig({
+  const fixture = await createFieldFixture({
     implementList: [createSpreader({ hasVirtualTerminal: true, hasTaskController: false })],
   });
-  await rig.settle(
-    rig.services.implementRegistry.updateImplement(rig.getImplement().id, { sectionWidthsM: [10] }),
+  await fixture.advanceUntilSettled(
+    fixture.services.implementRegistry.updateImplement(fixture.getImplement().id, {
+      sectionWidthsM: [10],
+    }),
   );
-  await rig.startWork();
+  await fixture.startWork();
 
-  await rig.driveTrack([
+  await fixture.driveTrack([
     [0, 0],
     [0, 100],
   ]);
 
-  expect(rig.getControlState().areaCoveredHa).toBeCloseTo(0.1, 2);
+  expect(fixture.getControlState().areaCoveredHa).toBeCloseTo(0.1, 2);
 });
 
 test('coverage follows the reported states when the implement is in manual', async () => {
-  const rig = await startRig({ rings: SHORT_FIELD });
-  rig.getMachine().setManualMode(true);
-  await rig.advance(500);
+  const fixture = await startFixture({ rings: SHORT_FIELD });
+  fixture.getMachine().setManualMode(true);
+  await fixture.advance(500);
 
-  await rig.driveTrack(CROSSING_TRACK);
+  await fixture.driveTrack(CROSSING_TRACK);
 
-  expect(rig.getControlState()).toMatchObject({ warning: 'implementManual', areaCoveredHa: 0 });
+  expect(fixture.getControlState()).toMatchObject({ warning: 'implementManual', areaCoveredHa: 0 });
 });

@@ -3,26 +3,26 @@ import { HOME_FIELD } from '@drawbar/dev/demoFarm/demoFields';
 import { measureApplication } from '@drawbar/dev/simulator/application/measureApplication';
 import { createSprayerConfig } from '@drawbar/dev/simulator/implements/implementConfigs';
 
-import { createDemoRig } from '../support/createFieldRig';
+import { createDemoFixture } from '../support/createFieldFixture';
 
 const ALL_ON = Array(8).fill(1);
 const ALL_OFF = Array(8).fill(0);
 const WorkKey = { MODE: 0, SETTINGS: 5, RAISE_BOOM: 7, FOLD: 9 };
 
-async function startSprayerCab(overrides) {
-  const cab = await createDemoRig({
+async function startSprayerFixture(overrides) {
+  const fixture = await createDemoFixture({
     implementList: [createSprayerConfig(overrides)],
     startsWithTask: true,
   });
-  return { ...cab, sprayer: cab.simulator.getImplement('sprayer') };
+  return { ...fixture, sprayer: fixture.simulator.getImplement('sprayer') };
 }
 
 describe('the TC client', () => {
   async function startSpraying() {
-    const cab = await startSprayerCab({ hasVirtualTerminal: false });
-    await cab.startWork();
-    await cab.clock.advanceAsync(3000);
-    return cab;
+    const fixture = await startSprayerFixture({ hasVirtualTerminal: false });
+    await fixture.startWork();
+    await fixture.clock.advanceAsync(3000);
+    return fixture;
   }
 
   test('covers the demo field, switching off over covered ground and at the boundary', async () => {
@@ -58,7 +58,7 @@ describe('the TC client', () => {
   });
 
   test('drops its subscriptions when the task-active bit changes', async () => {
-    const { clock, services, sprayer } = await startSprayerCab({ hasVirtualTerminal: false });
+    const { clock, services, sprayer } = await startSprayerFixture({ hasVirtualTerminal: false });
     expect(sprayer.getState().taskController.subscriptionCount).toBeGreaterThan(0);
     services.implementRegistry.setTaskActive(true);
     for (let step = 0; step < 5000 && !sprayer.getState().taskController.isTaskActive; step += 1)
@@ -72,9 +72,9 @@ describe('the TC client', () => {
 
 describe('the VT client', () => {
   async function openPanel() {
-    const cab = await startSprayerCab();
-    const { clock, sprayer } = cab;
-    const { virtualTerminal } = cab.services;
+    const fixture = await startSprayerFixture();
+    const { clock, sprayer } = fixture;
+    const { virtualTerminal } = fixture.services;
     const getWorkingSet = () => virtualTerminal.store.getState().workingSets[0];
     const getObject = (id) => virtualTerminal.getPool(sprayer.name).getObject(id);
 
@@ -90,7 +90,7 @@ describe('the VT client', () => {
         .children.map(({ id }) => getObject(id))
         .filter((object) => object.type === type);
 
-    return { ...cab, virtualTerminal, getObject, pressKey, listInputs };
+    return { ...fixture, virtualTerminal, getObject, pressKey, listInputs };
   }
 
   test('loads its stored pools after a restart', async () => {

@@ -32,21 +32,21 @@ test('no restart lost coverage or totals that were 5 s old', () => {
 });
 
 test('the finished task and its coverage are stored in full', async () => {
-  const { rig, finishedTask } = report;
+  const { fixture, finishedTask } = report;
 
-  expect(rig.getTask()).toEqual(finishedTask);
-  expect((await rig.openCoverage()).getAreaHa()).toBeCloseTo(finishedTask.areaCoveredHa, 6);
+  expect(fixture.getTask()).toEqual(finishedTask);
+  expect((await fixture.openCoverage()).getAreaHa()).toBeCloseTo(finishedTask.areaCoveredHa, 6);
   expect(finishedTask.areaCoveredHa).toBeGreaterThan(10 * hours);
 });
 
 test('the totals never exceed what the implements applied', () => {
-  const { rig, finishedTask } = report;
+  const { fixture, finishedTask } = report;
 
   const shares = ['sprayer', 'spreader'].map((id) => {
     const total = finishedTask.totals.find(
-      ({ productId }) => productId === rig.getImplement(id).products[0].id,
+      ({ productId }) => productId === fixture.getImplement(id).products[0].id,
     );
-    return total.applied / rig.getMachine(id).getState().products[0].appliedTotal;
+    return total.applied / fixture.getMachine(id).getState().products[0].appliedTotal;
   });
 
   // The rest fell while the app could not know: after a lost link or the end of its process.
@@ -55,9 +55,11 @@ test('the totals never exceed what the implements applied', () => {
 });
 
 test('the time log is in order and covers the working time', async () => {
-  const { rig, finishedTask } = report;
+  const { fixture, finishedTask } = report;
 
-  const samples = await rig.settle(rig.services.tasks.readTimeLog(rig.taskId));
+  const samples = await fixture.advanceUntilSettled(
+    fixture.services.tasks.readTimeLog(fixture.taskId),
+  );
 
   const computeDurationS = ({ startedAt, endedAt }) =>
     (Date.parse(endedAt) - Date.parse(startedAt)) / 1000;

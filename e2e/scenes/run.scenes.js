@@ -10,7 +10,7 @@ import {
   getButton,
   getMasterSwitch,
   getSectionStatus,
-  placeTractor,
+  teleportTractor,
   startTaskFromRun,
   waitForReadyImplements,
 } from '../support/runSteps';
@@ -182,7 +182,7 @@ export const scenes = [
     await waitForStatus(page, 'reversing');
   }),
   createScene('outside-field', beginPass, async ({ page, simulator }) => {
-    placeTractor(simulator, [-124, -100]);
+    teleportTractor(simulator, [-124, -100]);
     simulator.tractor.setSpeed(6);
     await waitForStatus(page, 'outside the field');
   }),

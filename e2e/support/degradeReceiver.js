@@ -9,7 +9,7 @@ const NOISE_SAMPLES = fc.sample(fc.noBias(fc.integer({ min: -1000, max: 1000 }))
 });
 
 /**
- * Makes the rig's fixes less than ideal. Noise is seeded and uniform up to its amplitude. Each fix
+ * Makes the fixture's fixes less than ideal. Noise is seeded and uniform up to its amplitude. Each fix
  * is delayed by up to `jitterMs`, in order. `omittedFields` names frame fields that are left out.
  */
 export function degradeReceiver(

@@ -1,43 +1,51 @@
 import { createPolygon, createTaskData, encodeInt32Cells } from '@drawbar/testing/farmDataFixtures';
 import { importFiles } from '@drawbar/testing/transferSteps';
 
-import { createFieldRig, createSprayer, createSpreader, listBoxCorners } from './createFieldRig';
+import {
+  createFieldFixture,
+  createSprayer,
+  createSpreader,
+  listBoxCorners,
+} from './createFieldFixture';
 
 export const FIELD_NAME = '<Müller & "Söhne">';
 
-async function driveOnePass(rig) {
-  await rig.advance(3000);
-  await rig.driveTrack([
+async function driveOnePass(fixture) {
+  await fixture.advance(3000);
+  await fixture.driveTrack([
     [0, 0],
     [0, 50],
   ]);
-  await rig.settle(rig.services.tasks.finishTask(rig.taskId));
+  await fixture.advanceUntilSettled(fixture.services.tasks.finishTask(fixture.taskId));
 }
 
 /** Finishes a task that was created in the app: two implements, a field with a hole, two zones. */
 export async function finishOwnTask() {
   const rings = [listBoxCorners(-100, -100, 100, 300), listBoxCorners(40, 100, 60, 120)];
-  const rig = await createFieldRig({ implementList: [createSpreader(), createSprayer()], rings });
-  const { fields, prescriptions } = rig.services;
-  rig.field = await fields.updateField(rig.field.id, { name: FIELD_NAME });
+  const fixture = await createFieldFixture({
+    implementList: [createSpreader(), createSprayer()],
+    rings,
+  });
+  const { fields, prescriptions } = fixture.services;
+  fixture.field = await fields.updateField(fixture.field.id, { name: FIELD_NAME });
   const zones = [
-    { polygon: rig.createPolygon(listBoxCorners(-50, -50, 50, 20)), rate: 120 },
-    { polygon: rig.createPolygon(listBoxCorners(-50, 20, 50, 90)), rate: 150 },
+    { polygon: fixture.createPolygon(listBoxCorners(-50, -50, 50, 20)), rate: 120 },
+    { polygon: fixture.createPolygon(listBoxCorners(-50, 20, 50, 90)), rate: 150 },
   ];
   const prescription = {
-    fieldId: rig.field.id,
+    fieldId: fixture.field.id,
     name: 'Nitrogen',
     productUnit: 'kg/ha',
     source: 'manual',
     rateMap: { zones },
   };
   const { id: prescriptionId } = await prescriptions.createPrescription(prescription);
-  await rig.startWork({
+  await fixture.startWork({
     changeProduct: ({ unit }) =>
       unit === 'kg/ha' ? { prescriptionId, defaultRate: 90 } : { defaultRate: 200 },
   });
-  await driveOnePass(rig);
-  return rig;
+  await driveOnePass(fixture);
+  return fixture;
 }
 
 function createOfficeSet(boundary, versionMajor) {
@@ -57,12 +65,12 @@ function createOfficeSet(boundary, versionMajor) {
 
 /** Imports a set of `versionMajor` from farm software, and finishes its planned task. */
 export async function finishImportedTask(versionMajor) {
-  const rig = await createFieldRig({ implementList: [createSpreader()] });
-  const { tasks, control } = rig.services;
-  await importFiles(rig.services, createOfficeSet(rig.field.boundary, versionMajor));
-  rig.taskId = tasks.store.getState().tasks.find(({ name }) => name === 'Spring').id;
-  await rig.settle(tasks.startTask(rig.taskId));
+  const fixture = await createFieldFixture({ implementList: [createSpreader()] });
+  const { tasks, control } = fixture.services;
+  await importFiles(fixture.services, createOfficeSet(fixture.field.boundary, versionMajor));
+  fixture.taskId = tasks.store.getState().tasks.find(({ name }) => name === 'Spring').id;
+  await fixture.advanceUntilSettled(tasks.startTask(fixture.taskId));
   control.setMasterOn(true);
-  await driveOnePass(rig);
-  return rig;
+  await driveOnePass(fixture);
+  return fixture;
 }

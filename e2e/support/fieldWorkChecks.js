@@ -1,6 +1,6 @@
 /* global expect */
 import { measureApplication } from '../../dev/simulator/application/measureApplication';
-import { createFieldRig, listBoxCorners } from './createFieldRig';
+import { createFieldFixture, listBoxCorners } from './createFieldFixture';
 
 export const MAX_SWITCHING_ERROR_M = 0.25;
 export const SHORT_FIELD = [listBoxCorners(-50, 0, 50, 40)];
@@ -9,27 +9,27 @@ export const CROSSING_TRACK = [
   [0, 55],
 ];
 
-export async function startRig(options) {
-  const rig = await createFieldRig(options);
-  await rig.startWork();
-  return rig;
+export async function startFixture(options) {
+  const fixture = await createFieldFixture(options);
+  await fixture.startWork();
+  return fixture;
 }
 
-export const measureWork = (rig, { id, boomIndex } = {}) =>
+export const measureWork = (fixture, { id, boomIndex } = {}) =>
   measureApplication({
-    record: rig.getMachine(id).applicationRecord,
-    boundary: rig.field.boundary,
+    record: fixture.getMachine(id).applicationRecord,
+    boundary: fixture.field.boundary,
     boomIndex,
   });
 
 /** A pixel is up to 0.6% of the boom's width, and painting trails the boom by up to 30 cm. */
-export function expectMappedAreaToMatch(rig) {
-  const mappedM2 = rig.getControlState().areaCoveredHa * 1e4;
-  expect(Math.abs(mappedM2 / measureWork(rig).appliedM2 - 1)).toBeLessThan(0.015);
+export function expectMappedAreaToMatch(fixture) {
+  const mappedM2 = fixture.getControlState().areaCoveredHa * 1e4;
+  expect(Math.abs(mappedM2 / measureWork(fixture).appliedM2 - 1)).toBeLessThan(0.015);
 }
 
-export const listSectionSwitches = (rig, sectionIndex, id) =>
-  rig.listSwitches(id).filter((event) => event.sectionIndex === sectionIndex);
+export const listSectionSwitches = (fixture, sectionIndex, id) =>
+  fixture.listSwitches(id).filter((event) => event.sectionIndex === sectionIndex);
 
 /** Expects that the section moved exactly at these distances north, starting by opening. */
 export function expectSwitchesAt(switches, expectedNorthsM) {

@@ -39,9 +39,9 @@ export async function startTaskFromRun(session) {
 }
 
 /** Stops the tractor at a point in farm coordinates, facing along the v axis. */
-export function placeTractor({ tractor }, farmPoint) {
+export function teleportTractor({ tractor }, farmPoint) {
   tractor.setSpeed(0);
-  tractor.placeAt({ ...convertToPosition(farmPoint), headingDeg: FARM_HEADING_DEG });
+  tractor.teleportTo({ ...convertToPosition(farmPoint), headingDeg: FARM_HEADING_DEG });
 }
 
 /** Drives through points in farm coordinates, and resolves when the tractor stops at the last. */

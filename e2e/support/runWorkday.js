@@ -4,7 +4,12 @@ import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
 import { translatePose } from '../../dev/simulator/tractor/planarGeometry';
-import { createFieldRig, createSprayer, createSpreader, listBoxCorners } from './createFieldRig';
+import {
+  createFieldFixture,
+  createSprayer,
+  createSpreader,
+  listBoxCorners,
+} from './createFieldFixture';
 
 const CHECK_INTERVAL_MS = 250;
 const SPEED_KMH = 12;
@@ -27,29 +32,29 @@ function measureHeapBytes() {
   return heapUsed + arrayBuffers;
 }
 
-const createGrownField = (rig, sideM, marginM) =>
-  rig.createPolygon(listBoxCorners(-marginM, -marginM, sideM + marginM, sideM + marginM));
+const createGrownField = (fixture, sideM, marginM) =>
+  fixture.createPolygon(listBoxCorners(-marginM, -marginM, sideM + marginM, sideM + marginM));
 
 /** Watches the simulated machine and the app, and fills `report`. */
-function createMonitor(rig, sideM, report) {
-  const allowedGround = createGrownField(rig, sideM, BOUNDARY_MARGIN_M);
+function createMonitor(fixture, sideM, report) {
+  const allowedGround = createGrownField(fixture, sideM, BOUNDARY_MARGIN_M);
   const recentProgress = [];
   let durableProgress = [0, 0, 0];
 
   function isSprayingOutside(id) {
-    const machine = rig.getMachine(id);
+    const machine = fixture.getMachine(id);
     const { sections, booms } = machine.config;
-    const valves = rig.readValves(id);
+    const valves = fixture.readValves(id);
     return sections.some(({ boomIndex, offsetYM }, index) => {
       const centre = translatePose(machine.getHitchPose(), booms[boomIndex].offsetXM, offsetYM);
-      const position = rig.simulator.tractor.getProjection().toGeographic(centre);
+      const position = fixture.simulator.tractor.getProjection().toGeographic(centre);
       return valves[index] === '1' && !containsPosition(allowedGround, position);
     });
   }
 
   /** Work that is 5 s old, with working storage all that time, must survive from then on. */
   function trackProgress(session) {
-    if (rig.keyValueStore.beforeWrite) recentProgress.length = 0;
+    if (fixture.keyValueStore.beforeWrite) recentProgress.length = 0;
     else recentProgress.push([session.coverage.getAreaHa(), ...session.totals.values()]);
     if (recentProgress.length > MAX_LOST_WORK_MS / CHECK_INTERVAL_MS)
       durableProgress = recentProgress.shift();
@@ -62,7 +67,7 @@ function createMonitor(rig, sideM, report) {
 
   const CHECKS = {
     working: (id) => isSprayingOutside(id),
-    off: (id) => rig.readCommands(id).includes('1'),
+    off: (id) => fixture.readCommands(id).includes('1'),
     unknown: () => false,
   };
 
@@ -70,20 +75,25 @@ function createMonitor(rig, sideM, report) {
     /** Advances by `durationMs`, in which the sections must be as `expectation` says. */
     async watch(durationMs, expectation, cause) {
       for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CHECK_INTERVAL_MS) {
-        await rig.advance(CHECK_INTERVAL_MS);
-        const session = rig.services.tasks.getSession();
+        await fixture.advance(CHECK_INTERVAL_MS);
+        const session = fixture.services.tasks.getSession();
         if (session) trackProgress(session);
         for (const id of IMPLEMENT_IDS.filter(CHECKS[expectation])) {
-          report.wrongCommands.push({ timeMs: rig.clock.getMonotonicMs(), id, expectation, cause });
+          report.wrongCommands.push({
+            timeMs: fixture.clock.getMonotonicMs(),
+            id,
+            expectation,
+            cause,
+          });
         }
       }
     },
 
     async checkReloadedProgress() {
       recentProgress.length = 0;
-      const { totals, status } = rig.getTask();
+      const { totals, status } = fixture.getTask();
       const progress = [
-        (await rig.openCoverage()).getAreaHa(),
+        (await fixture.openCoverage()).getAreaHa(),
         ...totals.map(({ applied }) => applied),
       ];
       if (
@@ -96,16 +106,16 @@ function createMonitor(rig, sideM, report) {
   };
 }
 
-function createFaults(rig, { watch, checkReloadedProgress }) {
-  const { simulator } = rig;
+function createFaults(fixture, { watch, checkReloadedProgress }) {
+  const { simulator } = fixture;
 
   async function awaitOperator(cause, restartWork) {
-    await rig.waitForImplements();
+    await fixture.waitForImplements();
     await watch(CHECK_INTERVAL_MS, 'unknown');
     await watch(3000, 'off', cause);
     await restartWork();
   }
-  const resume = () => rig.settle(rig.services.control.resume());
+  const resume = () => fixture.advanceUntilSettled(fixture.services.control.resume());
 
   return {
     async linkDrop(durationMs) {
@@ -121,27 +131,27 @@ function createFaults(rig, { watch, checkReloadedProgress }) {
       simulator.gnss.setEnabled(true);
     },
     async implementRestart(durationMs) {
-      rig.getMachine(IMPLEMENT_IDS[durationMs % 2]).restart();
+      fixture.getMachine(IMPLEMENT_IDS[durationMs % 2]).restart();
       await watch(IMPLEMENT_TIMEOUT_MS, 'unknown');
       await awaitOperator('implementRestart', resume);
     },
     async appRestart(durationMs) {
-      rig.killApp();
-      await rig.advance(durationMs);
-      await rig.launchApp();
+      fixture.killApp();
+      await fixture.advance(durationMs);
+      await fixture.launchApp();
       await checkReloadedProgress();
-      await rig.connect();
+      await fixture.connect();
       await awaitOperator('appRestart', async () => {
-        await rig.settle(rig.services.tasks.startTask(rig.taskId));
-        rig.services.control.setMasterOn(true);
+        await fixture.advanceUntilSettled(fixture.services.tasks.startTask(fixture.taskId));
+        fixture.services.control.setMasterOn(true);
       });
     },
     async failedWrites(durationMs) {
-      rig.keyValueStore.beforeWrite = () => {
+      fixture.keyValueStore.beforeWrite = () => {
         throw new Error('Injected write failure');
       };
       await watch(2 * durationMs, 'working', 'failedWrites');
-      rig.keyValueStore.beforeWrite = null;
+      fixture.keyValueStore.beforeWrite = null;
     },
   };
 }
@@ -161,23 +171,26 @@ function planFaults(names, seed, roundCount) {
 export async function runWorkday({ hours, seed, faultIntervalMs }) {
   const sideM = Math.max(250, Math.sqrt(hours * HECTARES_PER_HOUR * 1e4));
   const implementList = [createSprayer(), createSpreader()];
-  const rig = await createFieldRig({ implementList, rings: [listBoxCorners(0, 0, sideM, sideM)] });
+  const fixture = await createFieldFixture({
+    implementList,
+    rings: [listBoxCorners(0, 0, sideM, sideM)],
+  });
   const report = { wrongCommands: [], losses: [], faultCounts: {}, maxExpandedTileCount: 0 };
-  const monitor = createMonitor(rig, sideM, report);
-  const faults = createFaults(rig, monitor);
+  const monitor = createMonitor(fixture, sideM, report);
+  const faults = createFaults(fixture, monitor);
   const durationMs = hours * 3600_000;
   const plan = planFaults(Object.keys(faults), seed, Math.ceil(durationMs / faultIntervalMs));
 
-  await rig.startWork();
-  rig.simulator.tractor.workField({
-    boundary: createGrownField(rig, sideM, ROUTE_OVERHANG_M),
+  await fixture.startWork();
+  fixture.simulator.tractor.workField({
+    boundary: createGrownField(fixture, sideM, ROUTE_OVERHANG_M),
     widthM: 24,
     speedKmh: SPEED_KMH,
     steeringErrorM: 0.1,
   });
   const startHeapBytes = measureHeapBytes();
   for (const [name, faultDurationMs] of plan) {
-    const fraction = rig.clock.getMonotonicMs() / durationMs;
+    const fraction = fixture.clock.getMonotonicMs() / durationMs;
     if (fraction >= 1) break;
     if (name === 'appRestart' && fraction > LAST_RESTART_FRACTION) continue;
     await monitor.watch(faultIntervalMs, 'working', 'none');
@@ -185,12 +198,12 @@ export async function runWorkday({ hours, seed, faultIntervalMs }) {
     report.faultCounts[name] = (report.faultCounts[name] ?? 0) + 1;
   }
   await monitor.watch(MAX_LOST_WORK_MS, 'working', 'none');
-  IMPLEMENT_IDS.forEach((id) => rig.getMachine(id).applicationRecord.clear());
+  IMPLEMENT_IDS.forEach((id) => fixture.getMachine(id).applicationRecord.clear());
   report.heapGrowthBytes = measureHeapBytes() - startHeapBytes;
 
-  await rig.settle(rig.services.tasks.finishTask(rig.taskId));
-  const finishedTask = rig.getTask();
-  rig.killApp();
-  await rig.launchApp();
-  return { ...report, rig, finishedTask };
+  await fixture.advanceUntilSettled(fixture.services.tasks.finishTask(fixture.taskId));
+  const finishedTask = fixture.getTask();
+  fixture.killApp();
+  await fixture.launchApp();
+  return { ...report, fixture, finishedTask };
 }

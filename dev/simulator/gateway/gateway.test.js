@@ -134,7 +134,7 @@ describe('replay', () => {
   test('repeats a recording at its pace, with its positions instead of the tractor', () => {
     const source = setUpGateway();
     const sender = source.connectClient();
-    source.simulator.tractor.placeAt({ lat: -33, lon: 151 });
+    source.simulator.tractor.teleportTo({ lat: -33, lon: 151 });
     source.simulator.recorder.start();
     sender.sendFrames(createFrame({ data: '01' }));
     source.clock.advance(500);

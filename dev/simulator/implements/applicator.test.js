@@ -82,7 +82,7 @@ test('measureApplication separates gaps, overlaps and product outside the field'
   ].map(([eastM, northM]) => toGeographic({ eastM, northM }));
   const boundary = { type: 'Polygon', coordinates: [corners.map(({ lat, lon }) => [lon, lat])] };
   for (const durationMs of [20_000, 5000]) {
-    tractor.placeAt(toGeographic({ eastM: 0, northM: 7.5 }));
+    tractor.teleportTo(toGeographic({ eastM: 0, northM: 7.5 }));
     spray(durationMs);
   }
   tractor.updatePose();

@@ -61,7 +61,7 @@ function listActions(simulator, tiles) {
     simulator.listImplements().forEach(({ applicationRecord }) => applicationRecord?.clear());
   return [
     ['post', '/tractor', schemas.tractor, (body) => applyChanges(body, tractorSetters)],
-    ['post', '/tractor/position', schemas.placement, tractor.placeAt],
+    ['post', '/tractor/position', schemas.placement, tractor.teleportTo],
     ['post', '/tractor/track', schemas.track, tractor.driveTrack],
     ['post', '/tractor/field', schemas.field, (body) => workField(tractor, body)],
     ['post', '/gnss', schemas.gnss, (body) => applyChanges(body, gnssSetters)],

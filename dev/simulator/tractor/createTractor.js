@@ -107,7 +107,7 @@ export function createTractor({ clock, origin, accelerationMps2 = Infinity }) {
     },
 
     /** Moves the tractor at once and leaves the route. The speed is kept. */
-    placeAt({ lat, lon, headingDeg = pose.headingRad / RAD_PER_DEG }) {
+    teleportTo({ lat, lon, headingDeg = pose.headingRad / RAD_PER_DEG }) {
       centerPlaneNear({ lat, lon });
       follower = null;
       controls.steeringDeg = 0;

@@ -31,7 +31,7 @@ test.each([
   'with isReversing=%s, 7.2 km/h for 10 s moves %d m along the heading',
   (isReversing, expectedEastM) => {
     const { clock, tractor } = setUpTractor();
-    tractor.placeAt({ ...FARM_ORIGIN, headingDeg: 90 });
+    tractor.teleportTo({ ...FARM_ORIGIN, headingDeg: 90 });
     tractor.setReverse(isReversing);
     tractor.setSpeed(7.2);
     clock.advance(10_000);

@@ -1,10 +1,10 @@
-import { createLicenseHarness } from '@drawbar/testing/licenseHarness';
+import { createLicenseFixture } from '@drawbar/testing/createLicenseFixture';
 import { renderWithServices } from '@drawbar/testing/renderWithServices';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LicenseWarning } from './LicenseWarning';
 
 test('a dismissed warning stays away until the next day', async () => {
-  const { services, shiftWallClock } = await createLicenseHarness();
+  const { services, shiftWallClock } = await createLicenseFixture();
   await shiftWallClock(25);
   renderWithServices(LicenseWarning, { services });
 

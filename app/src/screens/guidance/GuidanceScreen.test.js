@@ -30,7 +30,7 @@ async function pressButtons(...names) {
   for (const name of names) await act(async () => fireEvent.press(getButton(name)));
 }
 
-function placeTractor(eastM, northM, changes) {
+function teleportTractor(eastM, northM, changes) {
   const fix = { fix: 'rtkFixed', headingDeg: 0, dir: 'fwd', ...locate(eastM, northM), ...changes };
   act(() => services.positioning.store.setState({ fix, source: 'gateway' }));
 }
@@ -79,7 +79,7 @@ describe('Guidance', () => {
 
   test('nudges add up', async () => {
     await renderWithLine();
-    placeTractor(17, 50);
+    teleportTractor(17, 50);
     await pressButtons('Follow Hedge', 'Nudge the line to the tractor', 'Nudge 5 cm left');
     expect(screen.getByText('95 cm right of A to B')).toBeOnTheScreen();
   });
@@ -120,26 +120,26 @@ describe('the line editor', () => {
 
   test('B cannot be marked within 10 m of A', async () => {
     await renderEditor('straight');
-    placeTractor(10, 10);
+    teleportTractor(10, 10);
     await pressButtons('Mark A');
-    placeTractor(10, 19);
+    teleportTractor(10, 19);
     expect(getButton('Mark B')).toBeDisabled();
   });
 
   test('a lap can be finished back at A', async () => {
     await renderEditor('curve');
-    placeTractor(0, 0);
+    teleportTractor(0, 0);
     await pressButtons('Mark A');
-    for (const corner of CORNERS.slice(1)) placeTractor(...corner, { headingDeg: null });
+    for (const corner of CORNERS.slice(1)) teleportTractor(...corner, { headingDeg: null });
     await pressButtons('Mark B', 'Save and follow');
     expect(getGuidance().lines).toMatchObject([{ kind: 'curve' }]);
   });
 
   test('three taps save a line and make it active', async () => {
     await renderEditor('straight');
-    placeTractor(10, 10);
+    teleportTractor(10, 10);
     await pressButtons('Mark A');
-    placeTractor(10, 60);
+    teleportTractor(10, 60);
     await pressButtons('Mark B', 'Save and follow');
     const { lines, activeLineId } = getGuidance();
     expect(lines).toMatchObject([{ id: activeLineId, name: 'AB line 1', kind: 'straight' }]);
@@ -147,7 +147,7 @@ describe('the line editor', () => {
 
   test('the heading steps across north', async () => {
     await renderEditor('heading');
-    placeTractor(10, 10);
+    teleportTractor(10, 10);
     await pressButtons('Mark A', 'Turn one degree left');
     expect(getButton('Heading 359.0°: enter a value')).toBeOnTheScreen();
   });

@@ -1,4 +1,8 @@
-import { createLicenseHarness, TEST_ACCOUNT, TEST_SERIAL } from '@drawbar/testing/licenseHarness';
+import {
+  createLicenseFixture,
+  TEST_ACCOUNT,
+  TEST_SERIAL,
+} from '@drawbar/testing/createLicenseFixture';
 import { renderWithServices } from '@drawbar/testing/renderWithServices';
 import { pressButton, typeText } from '@drawbar/testing/userActions';
 import { act, screen, within } from '@testing-library/react-native';
@@ -6,11 +10,11 @@ import { LicenseScreen } from './LicenseScreen';
 
 const FRESH_INSTALLATION = { license: null, user: null };
 
-async function renderLicense(harnessOptions, params) {
-  const harness = await createLicenseHarness(harnessOptions);
-  const { services } = harness;
+async function renderLicense(fixtureOptions, params) {
+  const fixture = await createLicenseFixture(fixtureOptions);
+  const { services } = fixture;
   return {
-    ...harness,
+    ...fixture,
     ...renderWithServices(LicenseScreen, { services, routeName: 'License', params }),
   };
 }

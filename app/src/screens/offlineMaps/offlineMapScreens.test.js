@@ -1,7 +1,7 @@
 import { createMemoryTileServer, GOOGLE_TILE_SOURCE } from '@drawbar/testing/memoryTileServer';
 import { createTestServices, renderWithServices } from '@drawbar/testing/renderWithServices';
 import { createSimulatedClock } from '@drawbar/testing/simulatedClock';
-import { TEST_AREA } from '@drawbar/testing/tileHarness';
+import { TEST_AREA } from '@drawbar/testing/createTileFixture';
 import { pressControl } from '@drawbar/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 import { OfflineAreaEditorScreen } from './OfflineAreaEditorScreen';
@@ -12,7 +12,7 @@ async function createMapServices() {
   const server = createMemoryTileServer(clock);
   const config = { tileSource: GOOGLE_TILE_SOURCE };
   const services = await createTestServices({ clock, fetch: server.fetch, config });
-  return { services, server, settle: () => act(() => clock.advanceAsync(300)) };
+  return { services, server, flushPendingWork: () => act(() => clock.advanceAsync(300)) };
 }
 
 describe('OfflineMapsScreen', () => {
@@ -21,7 +21,7 @@ describe('OfflineMapsScreen', () => {
     context.server.failTile = failTile;
     await context.services.offlineAreas.createArea(TEST_AREA);
     renderWithServices(OfflineMapsScreen, { ...context, routeName: 'OfflineMaps' });
-    await context.settle();
+    await context.flushPendingWork();
     return context;
   }
 
@@ -36,11 +36,11 @@ describe('OfflineMapsScreen', () => {
   });
 
   test('explains a quota error and resumes the download', async () => {
-    const { server, settle } = await renderWithArea(() => [429, 'quotaExceeded']);
+    const { server, flushPendingWork } = await renderWithArea(() => [429, 'quotaExceeded']);
     expect(screen.getByText(/daily limit is used up/)).toBeOnTheScreen();
     server.failTile = null;
     await pressControl('button', 'Resume');
-    await settle();
+    await flushPendingWork();
     expect(screen.getByText('Ready offline')).toBeOnTheScreen();
   });
 
@@ -71,16 +71,16 @@ describe('OfflineAreaEditorScreen', () => {
     const { id } = await context.services.fields.createField({ name: 'North 12', boundary });
     const options = { ...context, routeName: 'OfflineAreaEditor', params: { fieldId: id } };
     renderWithServices(OfflineAreaEditorScreen, options);
-    await context.settle();
+    await context.flushPendingWork();
     return context;
   }
 
   test("downloads a field's area at the chosen zoom, under its name", async () => {
-    const { services, settle } = await renderForField(0.004);
+    const { services, flushPendingWork } = await renderForField(0.004);
     await pressControl('radio', '16');
     expect(screen.getByText('About 1 MB')).toBeOnTheScreen();
     await pressControl('button', 'Download');
-    await settle();
+    await flushPendingWork();
     expect(services.offlineAreas.store.getState().areas).toMatchObject([
       { name: 'North 12', zoomMax: 16 },
     ]);

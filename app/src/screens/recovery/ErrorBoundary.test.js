@@ -1,4 +1,4 @@
-import { createLicenseHarness } from '@drawbar/testing/licenseHarness';
+import { createLicenseFixture } from '@drawbar/testing/createLicenseFixture';
 import { renderWithServices } from '@drawbar/testing/renderWithServices';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
@@ -10,16 +10,16 @@ function Content({ fault }) {
 }
 
 async function renderBoundary(fault) {
-  const harness = await createLicenseHarness();
-  await harness.joinGateway();
-  harness.services.control.setMasterOn(true);
+  const fixture = await createLicenseFixture();
+  await fixture.joinGateway();
+  fixture.services.control.setMasterOn(true);
   const GuardedContent = () => (
     <ErrorBoundary>
       <Content fault={fault} />
     </ErrorBoundary>
   );
-  renderWithServices(GuardedContent, harness);
-  return harness;
+  renderWithServices(GuardedContent, fixture);
+  return fixture;
 }
 
 // React logs every error that a boundary catches.

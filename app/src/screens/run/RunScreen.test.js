@@ -4,15 +4,15 @@ import { renderRun } from '@drawbar/testing/renderRun';
 import { createTestServices } from '@drawbar/testing/renderWithServices';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createDemoRig } from '../../../../e2e/support/createFieldRig';
+import { createDemoFixture } from '../../../../e2e/support/createFieldFixture';
 
 const MID_FIELD = { ...convertToPosition([0, -80]), headingDeg: FARM_HEADING_DEG };
 
 /** Renders Run with one sprayer in Home Field; with `isWorking` it is spraying at 10 km/h. */
 async function openCab({ isWorking = true, ...sprayerOptions } = {}) {
   const implementList = [createSprayerConfig({ hasVirtualTerminal: false, ...sprayerOptions })];
-  const cab = await createDemoRig({ implementList });
-  cab.simulator.tractor.placeAt(MID_FIELD);
+  const cab = await createDemoFixture({ implementList });
+  cab.simulator.tractor.teleportTo(MID_FIELD);
   if (isWorking) {
     await cab.startWork();
     cab.simulator.tractor.setSpeed(10);

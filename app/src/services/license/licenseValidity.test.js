@@ -1,9 +1,9 @@
 import {
-  createLicenseHarness,
+  createLicenseFixture,
   TEST_ACCOUNT,
   TEST_SERIAL,
   TEST_USER,
-} from '@drawbar/testing/licenseHarness';
+} from '@drawbar/testing/createLicenseFixture';
 import { createMemoryAuthClient } from '@drawbar/testing/memoryAuthClient';
 import { createSimulatedClock } from '@drawbar/testing/simulatedClock';
 import { addDays } from 'date-fns';
@@ -19,40 +19,40 @@ function editStoredRecord({ adapters }, changes) {
 
 describe('offline', () => {
   test('a fresh installation is locked', async () => {
-    const { getState } = await createLicenseHarness({ license: null, user: null });
+    const { getState } = await createLicenseFixture({ license: null, user: null });
     expect(Object.values(getState().access)).toEqual([false, false, false]);
   });
 
   test('a cold start opens Run while Firebase never answers', async () => {
     const authClient = { ...createMemoryAuthClient(), subscribe: () => () => undefined };
-    const { getState, services, functions } = await createLicenseHarness({ authClient });
+    const { getState, services, functions } = await createLicenseFixture({ authClient });
     expect(services.auth.store.getState().status).toBe('restoring');
     expect(getState().access.canUseRun).toBe(true);
     expect(functions.requests).toEqual([]);
   });
 
   test('the license works to the end of day 30', async () => {
-    const { getState, shiftWallClock } = await createLicenseHarness();
+    const { getState, shiftWallClock } = await createLicenseFixture();
     await shiftWallClock(29.999);
     expect(getState().access.canUseRun).toBe(true);
     expect(getState().licenses[0].offlineDaysLeft).toBe(1);
   });
 
   test('the license needs an online check from the start of day 31', async () => {
-    const { getState, shiftWallClock } = await createLicenseHarness();
+    const { getState, shiftWallClock } = await createLicenseFixture();
     await shiftWallClock(30.001);
     expect(getState().access.canUseRun).toBe(false);
     expect(getState().licenses[0]).toMatchObject({ status: 'active', isCheckRequired: true });
   });
 
   test('the license expires before the offline limit', async () => {
-    const harness = await createLicenseHarness({ license: { expiresAt: addDays(START_DATE, 3) } });
-    await harness.shiftWallClock(4);
-    expect(harness.getState().licenses[0]).toMatchObject({ status: 'expired', isUsable: false });
+    const fixture = await createLicenseFixture({ license: { expiresAt: addDays(START_DATE, 3) } });
+    await fixture.shiftWallClock(4);
+    expect(fixture.getState().licenses[0]).toMatchObject({ status: 'expired', isUsable: false });
   });
 
   test('setting the clock back does not unlock the app, also after a restart', async () => {
-    const { getState, shiftWallClock, restartApp } = await createLicenseHarness();
+    const { getState, shiftWallClock, restartApp } = await createLicenseFixture();
     await shiftWallClock(31);
     await shiftWallClock(-30);
     await restartApp();
@@ -60,7 +60,7 @@ describe('offline', () => {
   });
 
   test('correcting a wrong year unlocks the app, also after a restart', async () => {
-    const { getState, shiftWallClock, restartApp } = await createLicenseHarness();
+    const { getState, shiftWallClock, restartApp } = await createLicenseFixture();
     await shiftWallClock(365);
     await restartApp();
     await shiftWallClock(-365);
@@ -68,7 +68,7 @@ describe('offline', () => {
   });
 
   test('days keep counting after the clock was set back', async () => {
-    const { getState, shiftWallClock } = await createLicenseHarness();
+    const { getState, shiftWallClock } = await createLicenseFixture();
     await shiftWallClock(20);
     await shiftWallClock(-19);
     await shiftWallClock(11);
@@ -76,22 +76,22 @@ describe('offline', () => {
   });
 
   test('editing the dates of the stored record does not extend the license', async () => {
-    const harness = await createLicenseHarness();
-    await harness.shiftWallClock(31);
+    const fixture = await createLicenseFixture();
+    await fixture.shiftWallClock(31);
     const futureDate = addDays(START_DATE, 900).toISOString();
-    editStoredRecord(harness, { lastCheckedAt: futureDate, expiresAt: futureDate });
-    await harness.restartApp();
-    expect(harness.getState().access.canUseRun).toBe(false);
+    editStoredRecord(fixture, { lastCheckedAt: futureDate, expiresAt: futureDate });
+    await fixture.restartApp();
+    expect(fixture.getState().access.canUseRun).toBe(false);
   });
 
   test.each([
     ['another serial', { id: 'DB-OTHER', gatewaySerial: 'DB-OTHER' }],
     ['no token', { signedToken: null }],
   ])('a stored record that is edited to %s counts as missing', async (description, changes) => {
-    const harness = await createLicenseHarness();
-    editStoredRecord(harness, changes);
-    await harness.restartApp();
-    expect(harness.getState().licenses).toMatchObject([{ status: 'missing', isUsable: false }]);
+    const fixture = await createLicenseFixture();
+    editStoredRecord(fixture, changes);
+    await fixture.restartApp();
+    expect(fixture.getState().licenses).toMatchObject([{ status: 'missing', isUsable: false }]);
   });
 
   test.each([
@@ -99,7 +99,7 @@ describe('offline', () => {
     [{}, 24, { reason: 'offline', dayCount: 6 }],
     [{ expiresAt: addDays(START_DATE, 20) }, 8, { reason: 'expiry', dayCount: 12 }],
   ])('a license with %j warns after %i days with %j', async (license, dayCount, expected) => {
-    const { getState, shiftWallClock } = await createLicenseHarness({ license });
+    const { getState, shiftWallClock } = await createLicenseFixture({ license });
     await shiftWallClock(dayCount);
     expect(getState().warning).toEqual(expected);
   });
@@ -108,7 +108,7 @@ describe('offline', () => {
 describe('refresh', () => {
   test('internet renews the offline days silently', async () => {
     const { functions, getState, setOnline, shiftWallClock, services } =
-      await createLicenseHarness();
+      await createLicenseFixture();
     await shiftWallClock(31);
     await functions.replyWithGrant();
     await setOnline();
@@ -117,7 +117,7 @@ describe('refresh', () => {
   });
 
   test('the request carries the ID token and the serial', async () => {
-    const { functions, setOnline } = await createLicenseHarness();
+    const { functions, setOnline } = await createLicenseFixture();
     await setOnline();
     expect(functions.requests).toMatchObject([
       {
@@ -129,7 +129,7 @@ describe('refresh', () => {
   });
 
   test('a check repairs a lock from a clock that was set months ahead', async () => {
-    const { functions, getState, setOnline, shiftWallClock } = await createLicenseHarness();
+    const { functions, getState, setOnline, shiftWallClock } = await createLicenseFixture();
     await shiftWallClock(90);
     await shiftWallClock(-89);
     await functions.replyWithGrant();
@@ -138,7 +138,7 @@ describe('refresh', () => {
   });
 
   test('a replayed response does not turn the time back', async () => {
-    const { functions, getState, setOnline, shiftWallClock } = await createLicenseHarness();
+    const { functions, getState, setOnline, shiftWallClock } = await createLicenseFixture();
     await functions.replyWithGrant({ issuedAt: START_DATE });
     await shiftWallClock(31);
     await setOnline();
@@ -153,7 +153,7 @@ describe('refresh', () => {
     ["a proxy's 403 JSON", 403, '{"error":"blocked","status":"expired"}'],
     ['an unsigned grant', 200, '{"status":"active","signedToken":"a.b.c"}'],
   ])('%s keeps the stored token', async (description, status, text) => {
-    const { functions, getState, setOnline, restartApp } = await createLicenseHarness();
+    const { functions, getState, setOnline, restartApp } = await createLicenseFixture();
     functions.replyWithText(status, text);
     await setOnline();
     await restartApp();
@@ -162,7 +162,7 @@ describe('refresh', () => {
   });
 
   test('a request is aborted after 10 s and keeps the stored token', async () => {
-    const { clock, functions, getState, setOnline } = await createLicenseHarness();
+    const { clock, functions, getState, setOnline } = await createLicenseFixture();
     functions.replyNever();
     await setOnline();
     await clock.advanceAsync(9900, 100);
@@ -176,7 +176,7 @@ describe('refresh', () => {
     [0.1, 1],
     [10, 2],
   ])('waking after %d days online makes %i requests in all', async (dayCount, expectedCount) => {
-    const { functions, setOnline, shiftWallClock } = await createLicenseHarness();
+    const { functions, setOnline, shiftWallClock } = await createLicenseFixture();
     await functions.replyWithGrant();
     await setOnline();
     await shiftWallClock(dayCount);
@@ -184,14 +184,14 @@ describe('refresh', () => {
   });
 
   test('a failed refresh is repeated after five minutes', async () => {
-    const { clock, functions, setOnline } = await createLicenseHarness();
+    const { clock, functions, setOnline } = await createLicenseFixture();
     await setOnline();
     await clock.advanceAsync(5 * 60_000, 10_000);
     expect(functions.requests).toHaveLength(2);
   });
 
   test.each(['missing', 'expired'])("the function's 403 sets the status to %s", async (status) => {
-    const { functions, getState, setOnline, restartApp } = await createLicenseHarness();
+    const { functions, getState, setOnline, restartApp } = await createLicenseFixture();
     functions.replyWithRefusal(status);
     await setOnline();
     await setOnline(false);
@@ -202,17 +202,17 @@ describe('refresh', () => {
 
 describe('activation and the account', () => {
   test('activation stores the license under the normalized serial', async () => {
-    const harness = await createLicenseHarness({ license: null });
-    await harness.functions.replyWithGrant();
-    await harness.services.license.activateLicense(' db-demo-0001 ');
-    await harness.restartApp();
-    expect(harness.getState().licenses).toMatchObject([
+    const fixture = await createLicenseFixture({ license: null });
+    await fixture.functions.replyWithGrant();
+    await fixture.services.license.activateLicense(' db-demo-0001 ');
+    await fixture.restartApp();
+    expect(fixture.getState().licenses).toMatchObject([
       { gatewaySerial: TEST_SERIAL, isUsable: true },
     ]);
   });
 
   test('a refused serial leaves no record', async () => {
-    const { functions, getState, services } = await createLicenseHarness({ license: null });
+    const { functions, getState, services } = await createLicenseFixture({ license: null });
     functions.replyWithRefusal('missing');
     await expect(services.license.activateLicense('DB-TYPO')).rejects.toMatchObject({
       code: 'license.missing',
@@ -223,7 +223,7 @@ describe('activation and the account', () => {
   test.each([{ gatewaySerial: 'DB-OTHER' }, { userId: 'someone-else' }])(
     'a token for %j is not accepted',
     async (claims) => {
-      const { functions, services } = await createLicenseHarness({ license: null });
+      const { functions, services } = await createLicenseFixture({ license: null });
       await functions.replyWithGrant(claims);
       await expect(services.license.activateLicense(TEST_SERIAL)).rejects.toMatchObject({
         code: 'license.serverFailed',
@@ -232,7 +232,7 @@ describe('activation and the account', () => {
   );
 
   test('signing out locks the app and keeps the fields', async () => {
-    const harness = await createLicenseHarness();
+    const fixture = await createLicenseFixture();
     const ring = [
       [11, 48],
       [11.01, 48],
@@ -240,34 +240,35 @@ describe('activation and the account', () => {
       [11, 48],
     ];
     const boundary = { type: 'Polygon', coordinates: [ring] };
-    await harness.services.fields.createField({ name: 'North 12', boundary });
-    await harness.services.license.signOut();
-    await harness.restartApp();
-    expect(harness.getState().access.canUseApp).toBe(false);
-    expect(harness.services.fields.store.getState().fields).toMatchObject([{ name: 'North 12' }]);
+    await fixture.services.fields.createField({ name: 'North 12', boundary });
+    await fixture.services.license.signOut();
+    await fixture.restartApp();
+    expect(fixture.getState().access.canUseApp).toBe(false);
+    expect(fixture.services.fields.store.getState().fields).toMatchObject([{ name: 'North 12' }]);
   });
 
   test('signing in again restores the license without the serial', async () => {
-    const { functions, getState, services, setOnline, settle } = await createLicenseHarness();
+    const { functions, getState, services, setOnline, flushPendingWork } =
+      await createLicenseFixture();
     await services.license.signOut();
     await functions.replyWithGrant();
     await setOnline();
     await services.auth.signIn(TEST_ACCOUNT.email, TEST_ACCOUNT.password);
-    await settle();
+    await flushPendingWork();
     expect(getState().access.canUseRun).toBe(true);
   });
 
   test('a session that Firebase ends does not lock the app', async () => {
-    const { adapters, getState, settle } = await createLicenseHarness();
+    const { adapters, getState, flushPendingWork } = await createLicenseFixture();
     adapters.authClient.setUser(null);
-    await settle();
+    await flushPendingWork();
     expect(getState().access.canUseRun).toBe(true);
   });
 
   test("another user does not inherit the first user's license", async () => {
-    const { adapters, getState, settle } = await createLicenseHarness();
+    const { adapters, getState, flushPendingWork } = await createLicenseFixture();
     adapters.authClient.setUser({ id: 'someone-else', email: 'other@farm.test' });
-    await settle();
+    await flushPendingWork();
     expect(getState().access.canUseRun).toBe(false);
   });
 });

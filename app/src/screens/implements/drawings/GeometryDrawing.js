@@ -134,14 +134,14 @@ function Plan({ implement, size }) {
   const layout = layOutDrawing(implement, size);
   const { scale, rearAxleXM, toScreenX, toScreenY } = layout;
   const { sections, hitchToAntenna, offsetXM, mounting } = implement;
-  const placeAt = (xM) => `translate(${toScreenX(0)} ${toScreenY(xM)}) scale(${scale})`;
+  const formatTransform = (xM) => `translate(${toScreenX(0)} ${toScreenY(xM)}) scale(${scale})`;
   return (
     <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
       <Grid layout={layout} />
-      <G transform={placeAt(rearAxleXM)}>
+      <G transform={formatTransform(rearAxleXM)}>
         <TractorShape />
       </G>
-      <G transform={placeAt(0)}>
+      <G transform={formatTransform(0)}>
         <ImplementShape implement={implement} />
       </G>
       <LengthDimension xM={offsetXM} side={-1} layout={layout} />

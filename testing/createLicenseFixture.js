@@ -16,7 +16,7 @@ export const GATEWAY_ADDRESS = { host: '127.0.0.1', port: 11783 };
  * Runs the real services against functions and sockets in memory, offline until `setOnline`.
  * `license` is the options of the stored license, or null for none.
  */
-export async function createLicenseHarness({ license = {}, user = TEST_USER, ...overrides } = {}) {
+export async function createLicenseFixture({ license = {}, user = TEST_USER, ...overrides } = {}) {
   const clock = createSimulatedClock();
   const functions = createMemoryFunctions(clock);
   const { sockets, createWebSocket, getLastSocket } = createMemorySockets();
@@ -30,35 +30,35 @@ export async function createLicenseHarness({ license = {}, user = TEST_USER, ...
   });
   if (license) await installLicense(adapters, { keys: functions.keys, ...license });
 
-  const settle = () => clock.advanceAsync(50);
+  const flushPendingWork = () => clock.advanceAsync(50);
 
-  const harness = {
+  const fixture = {
     adapters,
     clock,
     functions,
     sockets,
-    settle,
+    flushPendingWork,
     services: null,
-    getState: () => harness.services.license.store.getState(),
+    getState: () => fixture.services.license.store.getState(),
 
     async restartApp() {
-      await settle();
-      harness.services?.dispose();
-      harness.services = createServices(adapters);
-      await harness.services.load();
-      await settle();
+      await flushPendingWork();
+      fixture.services?.dispose();
+      fixture.services = createServices(adapters);
+      await fixture.services.load();
+      await flushPendingWork();
     },
 
     /** Moves the wall clock and lets the app notice, as it does on returning to the foreground. */
     async shiftWallClock(dayCount) {
       clock.setEpochMs(clock.getEpochMs() + dayCount * millisecondsInDay);
       adapters.appState.emit('active');
-      await settle();
+      await flushPendingWork();
     },
 
     async setOnline(isInternetReachable = true) {
       adapters.network.setState({ isInternetReachable });
-      await settle();
+      await flushPendingWork();
     },
 
     /** Answers the newest socket as a gateway; `hello` overrides that frame, or null omits it. */
@@ -70,12 +70,12 @@ export async function createLicenseHarness({ license = {}, user = TEST_USER, ...
     },
 
     async joinGateway(hello) {
-      const connection = harness.services.license.connectGateway(GATEWAY_ADDRESS);
-      harness.answerAsGateway(hello);
+      const connection = fixture.services.license.connectGateway(GATEWAY_ADDRESS);
+      fixture.answerAsGateway(hello);
       await connection;
-      await settle();
+      await flushPendingWork();
     },
   };
-  await harness.restartApp();
-  return harness;
+  await fixture.restartApp();
+  return fixture;
 }

@@ -38,10 +38,10 @@ export const listBoxCorners = (westM, southM, eastM, northM) => [
 /**
  * Connects the real services to the simulator on a simulated clock, and creates a field from
  * `rings` of `[eastM, northM]` points around `origin`, unless `seedFarm(services)` supplies the
- * fields. `rig.services` changes on a restart. It uses no Node API, so benchmarks run it on Hermes
- * and supply the `license`; tests use createFieldRig.js.
+ * fields. `fixture.services` changes on a restart. It uses no Node API, so benchmarks run it on Hermes
+ * and supply the `license`; tests use createFieldFixture.js.
  */
-export async function createPortableFieldRig({
+export async function createPortableFieldFixture({
   license,
   implementList = [createSprayer()],
   origin = DEFAULT_ORIGIN,
@@ -55,15 +55,15 @@ export async function createPortableFieldRig({
   const fileStore = createMemoryFileStore();
   const projection = createLocalProjection(origin);
   const locate = (eastM, northM) => projection.toGeographic({ eastM, northM });
-  const settle = (promise) => clock.advanceUntilSettled(promise);
+  const advanceUntilSettled = (promise) => clock.advanceUntilSettled(promise);
   const getImplement = (id = implementList[0].id) =>
-    rig.services.implementRegistry.getImplement(simulator.getImplement(id).name);
+    fixture.services.implementRegistry.getImplement(simulator.getImplement(id).name);
   let appProcess;
 
   function isConnected(machine) {
     const { isPowered, virtualTerminal, taskController } = machine.getState();
     // A tractor's task controller client is not in the registry.
-    const implement = rig.services.implementRegistry.getImplement(machine.name);
+    const implement = fixture.services.implementRegistry.getImplement(machine.name);
     return (
       isPowered &&
       (implement === null || implement.state === 'ready') &&
@@ -79,13 +79,13 @@ export async function createPortableFieldRig({
     return { type: 'Polygon', coordinates: pointRings.map(toCoordinates) };
   }
 
-  const rig = {
+  const fixture = {
     clock,
     simulator,
     keyValueStore,
     projection,
     locate,
-    settle,
+    advanceUntilSettled,
     createPolygon,
     getImplement,
     adapters: null,
@@ -93,13 +93,14 @@ export async function createPortableFieldRig({
     field: null,
     taskId: null,
     advance: (durationMs) => clock.advanceAsync(durationMs, PROMISE_INTERVAL_MS),
-    getControlState: () => rig.services.control.store.getState(),
-    getTask: () => rig.services.tasks.getTask(rig.taskId),
-    openCoverage: () => settle(rig.services.coverage.openTaskCoverage(rig.taskId)),
+    getControlState: () => fixture.services.control.store.getState(),
+    getTask: () => fixture.services.tasks.getTask(fixture.taskId),
+    openCoverage: () =>
+      advanceUntilSettled(fixture.services.coverage.openTaskCoverage(fixture.taskId)),
     getMachine: (id = implementList[0].id) => simulator.getImplement(id),
     /** The simulated valves, such as '11110000'. */
-    readValves: (id) => rig.getMachine(id).getState().sectionStates.join(''),
-    readCommands: (id) => rig.getMachine(id).getState().commandedSectionStates.join(''),
+    readValves: (id) => fixture.getMachine(id).getState().sectionStates.join(''),
+    readCommands: (id) => fixture.getMachine(id).getState().commandedSectionStates.join(''),
 
     waitForImplements: () =>
       clock.advanceUntil(() => simulator.listImplements().every(isConnected)),
@@ -107,15 +108,15 @@ export async function createPortableFieldRig({
     async launchApp() {
       appProcess = createAppProcess({ clock, simulator });
       const overrides = { ...appProcess.adapters, keyValueStore, fileStore };
-      rig.adapters = createMemoryAdapters({ ...overrides, controlPeriodMs: DISPLAY_FRAME_MS });
-      rig.adapters.config.licensePublicKey = license.publicKey;
-      rig.services = createServices(rig.adapters);
-      await settle(rig.services.load());
+      fixture.adapters = createMemoryAdapters({ ...overrides, controlPeriodMs: DISPLAY_FRAME_MS });
+      fixture.adapters.config.licensePublicKey = license.publicKey;
+      fixture.services = createServices(fixture.adapters);
+      await advanceUntilSettled(fixture.services.load());
     },
 
     async connect() {
-      await settle(rig.services.gateway.connect(GATEWAY_ADDRESS));
-      await rig.waitForImplements();
+      await advanceUntilSettled(fixture.services.gateway.connect(GATEWAY_ADDRESS));
+      await fixture.waitForImplements();
     },
 
     killApp: () => appProcess.kill(),
@@ -124,29 +125,29 @@ export async function createPortableFieldRig({
     /** Starts a task with the proposed setup, as changed by `changeProduct`, and the master on. */
     async startWork(options = {}) {
       const {
-        fieldId = rig.field.id,
+        fieldId = fixture.field.id,
         changeProduct = () => ({ defaultRate: 150 }),
         implementIds,
       } = options;
-      const { tasks, control } = rig.services;
+      const { tasks, control } = fixture.services;
       const proposal = tasks.proposeTaskSetup({ fieldId });
       const products = proposal.products.map((product) => ({
         ...product,
         ...changeProduct(product),
       }));
       const setup = { implementIds: implementIds ?? proposal.implementIds, products };
-      rig.taskId = (await settle(tasks.createTask({ fieldId, ...setup }))).id;
-      await settle(tasks.startTask(rig.taskId));
+      fixture.taskId = (await advanceUntilSettled(tasks.createTask({ fieldId, ...setup }))).id;
+      await advanceUntilSettled(tasks.startTask(fixture.taskId));
       control.setMasterOn(true);
-      return rig.getTask();
+      return fixture.getTask();
     },
 
     /** Stops the tractor, waits for the valves to close, and moves it to the point. */
-    async placeTractor([eastM, northM], headingDeg = 0) {
+    async teleportTractor([eastM, northM], headingDeg = 0) {
       simulator.tractor.setSpeed(0);
-      await rig.advance(1500);
-      simulator.tractor.placeAt({ ...locate(eastM, northM), headingDeg });
-      await rig.advance(300);
+      await fixture.advance(1500);
+      simulator.tractor.teleportTo({ ...locate(eastM, northM), headingDeg });
+      await fixture.advance(300);
     },
 
     /** Drives through the `[eastM, northM]` points, and resolves when the valves have closed. */
@@ -156,32 +157,32 @@ export async function createPortableFieldRig({
         speedKmh,
         ...options,
       });
-      await rig.finishRoute();
+      await fixture.finishRoute();
     },
 
     async finishRoute() {
-      while (simulator.tractor.getState().route) await rig.advance(1000);
-      await rig.advance(1500);
+      while (simulator.tractor.getState().route) await fixture.advance(1000);
+      await fixture.advance(1500);
     },
 
     /** Lists the real valve movements, with the section's centre in local metres. */
     listSwitches: (id) =>
-      rig
+      fixture
         .getMachine(id)
         .applicationRecord.listSwitchEvents()
         .map((event) => ({ ...event, ...projection.toLocal(event.center) })),
   };
 
-  await rig.launchApp();
-  const { fields } = rig.services;
+  await fixture.launchApp();
+  const { fields } = fixture.services;
   if (seedFarm) {
-    rig.fieldIds = await settle(seedFarm(rig.services));
-    rig.field = fields.getField(rig.fieldIds.homeField);
+    fixture.fieldIds = await advanceUntilSettled(seedFarm(fixture.services));
+    fixture.field = fields.getField(fixture.fieldIds.homeField);
   } else {
-    simulator.tractor.placeAt({ ...origin, headingDeg: 0 });
+    simulator.tractor.teleportTo({ ...origin, headingDeg: 0 });
     const boundary = createPolygon(...rings);
-    rig.field = await settle(fields.createField({ name: 'Test field', boundary }));
+    fixture.field = await advanceUntilSettled(fields.createField({ name: 'Test field', boundary }));
   }
-  await rig.connect();
-  return rig;
+  await fixture.connect();
+  return fixture;
 }

@@ -6,15 +6,15 @@ import {
 import { installLicense } from '@drawbar/testing/licenseFixtures';
 import { createMemoryAdapters } from '@drawbar/testing/memoryAdapters';
 
-import { createPortableFieldRig } from './createPortableFieldRig';
+import { createPortableFieldFixture } from './createPortableFieldFixture';
 
-export { createSprayer, createSpreader, listBoxCorners } from './createPortableFieldRig';
+export { createSprayer, createSpreader, listBoxCorners } from './createPortableFieldFixture';
 
 /** With no implement to wait for, the app has not claimed its addresses when the link is up. */
 const ADDRESS_CLAIM_TIME_MS = 1000;
 
 /** Signs a license for a new simulated clock, as JSON that a workload on Hermes can receive. */
-export async function createRigLicense() {
+export async function createFixtureLicense() {
   const adapters = createMemoryAdapters();
   await installLicense(adapters);
   return {
@@ -23,15 +23,15 @@ export async function createRigLicense() {
   };
 }
 
-/** Creates a licensed rig; `createPortableFieldRig` describes it and its options. */
-export async function createFieldRig(options) {
-  return createPortableFieldRig({ license: await createRigLicense(), ...options });
+/** Creates a licensed fixture; `createPortableFieldFixture` describes it and its options. */
+export async function createFieldFixture(options) {
+  return createPortableFieldFixture({ license: await createFixtureLicense(), ...options });
 }
 
-/** Creates a rig as `npm run dev` starts: the demo farm, and both implements with their VTs. */
-export async function createDemoRig(options) {
+/** Creates a fixture as `npm run dev` starts: the demo farm, and both implements with their VTs. */
+export async function createDemoFixture(options) {
   const implementList = [createSprayerConfig(), createSpreaderConfig()];
-  const rig = await createFieldRig({ seedFarm: seedDemoFarm, implementList, ...options });
-  await rig.advance(ADDRESS_CLAIM_TIME_MS);
-  return rig;
+  const fixture = await createFieldFixture({ seedFarm: seedDemoFarm, implementList, ...options });
+  await fixture.advance(ADDRESS_CLAIM_TIME_MS);
+  return fixture;
 }

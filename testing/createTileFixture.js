@@ -8,43 +8,43 @@ import { createSimulatedClock } from './simulatedClock';
 export const TEST_AREA = { name: 'Home farm', bbox: [11, 48, 11.01, 48.005], zoomMax: 17 };
 
 /** Runs the tile and offline area services, online, against the tile server in memory. */
-export async function createTileHarness(tileSource = GOOGLE_TILE_SOURCE) {
+export async function createTileFixture(tileSource = GOOGLE_TILE_SOURCE) {
   const clock = createSimulatedClock();
   const server = createMemoryTileServer(clock);
   const adapters = createMemoryAdapters({ clock, fetch: server.fetch, config: { tileSource } });
   adapters.network.setState({ isInternetReachable: true });
 
-  const harness = {
+  const fixture = {
     ...adapters,
     server,
     control: { store: createStore(() => ({ isMasterOn: false })) },
-    getArea: () => harness.offlineAreas.store.getState().areas[0],
-    getDownload: () => harness.offlineAreas.store.getState().downloads[harness.getArea().id],
+    getArea: () => fixture.offlineAreas.store.getState().areas[0],
+    getDownload: () => fixture.offlineAreas.store.getState().downloads[fixture.getArea().id],
 
     waitForDownloadEnd: () =>
-      clock.advanceUntil(() => (harness.getDownload()?.status ?? 'failed') === 'failed', 120_000),
+      clock.advanceUntil(() => (fixture.getDownload()?.status ?? 'failed') === 'failed', 120_000),
 
     async downloadArea(changes) {
-      await harness.offlineAreas.createArea({ ...TEST_AREA, ...changes });
-      await harness.waitForDownloadEnd();
+      await fixture.offlineAreas.createArea({ ...TEST_AREA, ...changes });
+      await fixture.waitForDownloadEnd();
     },
 
     async restartApp() {
-      harness.offlineAreas?.dispose();
-      harness.tiles?.dispose();
+      fixture.offlineAreas?.dispose();
+      fixture.tiles?.dispose();
       const recordStore = createMemoryRecordStore(adapters);
-      harness.tiles = createTileService(adapters);
-      harness.offlineAreas = createOfflineAreaService({
+      fixture.tiles = createTileService(adapters);
+      fixture.offlineAreas = createOfflineAreaService({
         ...adapters,
-        control: harness.control,
+        control: fixture.control,
         recordStore,
-        tiles: harness.tiles,
+        tiles: fixture.tiles,
       });
-      await harness.tiles.load();
-      await harness.offlineAreas.load();
+      await fixture.tiles.load();
+      await fixture.offlineAreas.load();
       await clock.advanceAsync(10);
     },
   };
-  await harness.restartApp();
-  return harness;
+  await fixture.restartApp();
+  return fixture;
 }
