@@ -5,7 +5,7 @@ import { encodeString } from '@drawbar/app/src/isobus/virtualTerminal/objects/st
 
 export const WORKING_SET_ID = 0;
 export const MASK_ID = 1;
-export const SOFT_KEY_MASK_ID = 2;
+const SOFT_KEY_MASK_ID = 2;
 export const FONT_ID = 3;
 const DESIGNATOR_ID = 4;
 const WHITE = 1;

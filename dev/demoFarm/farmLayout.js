@@ -1,3 +1,4 @@
+import { toRadians } from '@drawbar/app/src/domain/geometry/angles';
 import { createLocalProjection } from '@drawbar/app/src/domain/geometry/localProjection';
 
 /**
@@ -8,8 +9,8 @@ export const FARM_ORIGIN = { lat: 48.11, lon: -1.68 };
 export const FARM_HEADING_DEG = 9;
 
 const projection = createLocalProjection(FARM_ORIGIN);
-const cosine = Math.cos((FARM_HEADING_DEG * Math.PI) / 180);
-const sine = Math.sin((FARM_HEADING_DEG * Math.PI) / 180);
+const cosine = Math.cos(toRadians(FARM_HEADING_DEG));
+const sine = Math.sin(toRadians(FARM_HEADING_DEG));
 
 /** Converts farm coordinates to `{lat, lon}`. */
 export function convertToPosition([u, v]) {

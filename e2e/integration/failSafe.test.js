@@ -1,3 +1,5 @@
+import { KMH_PER_MPS, SQUARE_METERS_PER_HECTARE } from '@drawbar/app/src/domain/units/units';
+
 import {
   createFieldFixture,
   createSprayer,
@@ -243,7 +245,7 @@ test('killing the app loses less than 5 s of work, and the task reopens paused',
   fixture.killApp();
   await fixture.launchApp();
 
-  const minAreaHa = areaCoveredHa - (24 * 5 * 10) / 3.6 / 1e4;
+  const minAreaHa = areaCoveredHa - (24 * 5 * 10) / KMH_PER_MPS / SQUARE_METERS_PER_HECTARE;
   expect(fixture.services.tasks.store.getState().openTaskId).toBe(fixture.taskId);
   expect(fixture.getTask().status).toBe('paused');
   expect(fixture.getTask().totals[0].applied).toBeGreaterThan(minAreaHa * 150);

@@ -3,7 +3,8 @@ import { drawField, openField, QUADRILATERAL, tapMap } from '../support/farmStep
 
 const WORK_TIME_MS = 12_000;
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+const clickLastButton = (page, name) =>
+  page.getByRole('button', { name, exact: true }).last().click();
 
 /** Leaves one finished, one planned and one running task. */
 async function createTasks(session) {
@@ -37,7 +38,7 @@ async function createTasks(session) {
 
 async function openHomeFieldMenu({ page }) {
   await openField(page, HOME_FIELD.name);
-  await clickButton(page, 'More actions');
+  await clickLastButton(page, 'More actions');
 }
 
 const EMPTY_FARM = { hasDemoFarm: false };
@@ -50,8 +51,12 @@ export const scenes = [
     path: '/fields',
     prepare: ({ page }) => page.getByRole('searchbox').fill('qqq'),
   },
-  { name: 'fields-map', path: '/fields', prepare: ({ page }) => clickButton(page, 'Map') },
-  { name: 'fields-new', path: '/fields', prepare: ({ page }) => clickButton(page, 'New field') },
+  { name: 'fields-map', path: '/fields', prepare: ({ page }) => clickLastButton(page, 'Map') },
+  {
+    name: 'fields-new',
+    path: '/fields',
+    prepare: ({ page }) => clickLastButton(page, 'New field'),
+  },
   {
     name: 'fields-detail',
     path: '/fields',
@@ -63,7 +68,7 @@ export const scenes = [
     path: '/fields',
     async prepare(session) {
       await openHomeFieldMenu(session);
-      await clickButton(session.page, 'Delete field');
+      await clickLastButton(session.page, 'Delete field');
     },
   },
   {
@@ -74,7 +79,7 @@ export const scenes = [
       await session.page.waitForTimeout(WORK_TIME_MS / 2);
       await session.callServices(({ tasks }) => tasks.pauseTask());
       await openHomeFieldMenu(session);
-      await clickButton(session.page, 'Reset coverage');
+      await clickLastButton(session.page, 'Reset coverage');
     },
   },
   { name: 'fields-missing', path: '/fields/deleted' },
@@ -97,7 +102,7 @@ export const scenes = [
     path: '/field-editor',
     async prepare({ page }) {
       await tapMap(page, QUADRILATERAL);
-      await clickButton(page, 'Part');
+      await clickLastButton(page, 'Part');
       await tapMap(page, [
         [0.5, 0.5],
         [0.8, 0.4],
@@ -115,7 +120,7 @@ export const scenes = [
     name: 'fields-drive-recording',
     path: '/field-editor?method=drive',
     async prepare({ page, simulator }) {
-      await clickButton(page, 'Start recording');
+      await clickLastButton(page, 'Start recording');
       simulator.tractor.setSpeed(20);
       await page.waitForTimeout(WORK_TIME_MS / 2);
     },
@@ -125,8 +130,8 @@ export const scenes = [
     path: '/fields',
     async prepare({ page }) {
       await openField(page, HOME_FIELD.name);
-      await clickButton(page, 'Add a prescription');
-      await clickButton(page, 'Draw zones');
+      await clickLastButton(page, 'Add a prescription');
+      await clickLastButton(page, 'Draw zones');
       await page.getByRole('textbox', { name: 'Rate' }).fill('140');
       await tapMap(page, QUADRILATERAL);
     },
@@ -138,7 +143,7 @@ export const scenes = [
     path: '/tasks',
     async prepare(session) {
       await createTasks(session);
-      await clickButton(session.page, 'Export several tasks');
+      await clickLastButton(session.page, 'Export several tasks');
       await session.page.getByRole('checkbox').first().click();
     },
   },
@@ -156,7 +161,7 @@ export const scenes = [
     path: '/tasks',
     async prepare(session) {
       await createTasks(session);
-      await clickButton(session.page, 'New task');
+      await clickLastButton(session.page, 'New task');
     },
   },
   {
@@ -165,7 +170,7 @@ export const scenes = [
     async prepare(session) {
       await createTasks(session);
       await session.page.getByRole('button', { name: /Second nitrogen/ }).click();
-      await clickButton(session.page, 'Edit');
+      await clickLastButton(session.page, 'Edit');
     },
   },
 ];

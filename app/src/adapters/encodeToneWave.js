@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { strToU8 } from 'fflate';
 
 const SAMPLE_RATE_HZ = 16_000;
@@ -5,7 +6,8 @@ const HEADER_LENGTH = 44;
 const SILENCE_LEVEL = 128;
 const AMPLITUDE = 120;
 
-const countSamples = (durationMs) => Math.round((durationMs * SAMPLE_RATE_HZ) / 1000);
+const countSamples = (durationMs) =>
+  Math.round((durationMs * SAMPLE_RATE_HZ) / millisecondsInSecond);
 
 /** Encodes one beep and the pause after it as an 8-bit mono PCM WAV file. */
 export function encodeToneWave({ frequencyHz, onTimeMs, offTimeMs }) {

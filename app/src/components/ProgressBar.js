@@ -1,11 +1,12 @@
 import { View } from 'react-native';
+import { clamp } from '../domain/clamp';
 import { createThemedStyles, radius, useAppTheme } from '../theme/theme';
 
 /** `progress` is from 0 to 1; `color` is a theme colour's name. */
 export function ProgressBar({ progress, label, color = 'primary', style }) {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = Math.round(clamp(progress, 0, 1) * 100);
   return (
     <View
       accessible

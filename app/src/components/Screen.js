@@ -4,7 +4,7 @@ import { createThemedStyles, spacing } from '../theme/theme';
 import { useKeyboardLayout } from '../theme/useKeyboardLayout';
 import { ScreenHeader } from './navigation/ScreenHeader';
 
-export const CONTENT_MAX_WIDTH = 820;
+const CONTENT_MAX_WIDTH = 820;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /**

@@ -1,14 +1,18 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import { enUS } from 'date-fns/locale/en-US';
 import { fr } from 'date-fns/locale/fr';
 import { parseDecimal } from '../domain/units/parseDecimal';
-import { convertFromDisplay, convertToDisplay, getDisplayUnit } from '../domain/units/units';
+import {
+  BYTES_PER_MEGABYTE,
+  convertFromDisplay,
+  convertToDisplay,
+  getDisplayUnit,
+} from '../domain/units/units';
 
 const ABSENT_VALUE = '–';
-const BYTES_PER_MEGABYTE = 1e6;
-const MS_PER_MINUTE = 60_000;
 const MAX_INPUT_DIGITS = 3;
 const GROUPED_THOUSANDS_PATTERN = /^\s*[1-9]\d{0,2}[.,]\d{3}\s*$/;
 
@@ -83,7 +87,7 @@ export function createFormatters({ language, unitSystem, t }) {
     formatDateTime: createDateFormatter('PPp'),
 
     formatDuration(durationMs) {
-      const totalMinutes = Math.round(durationMs / MS_PER_MINUTE);
+      const totalMinutes = Math.round(durationMs / millisecondsInMinute);
       const values = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
       return t(values.hours > 0 ? 'common:units.hoursMinutes' : 'common:units.minutes', values);
     },

@@ -3,7 +3,7 @@ import { createSerialQueue } from '../domain/time/createSerialQueue';
 import { createChunkedTextStore } from './createChunkedTextStore';
 import { createUndoLog } from './createUndoLog';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 const RECORD_PREFIX = 'record/';
 const UNREADABLE_PREFIX = 'unreadable/';

@@ -13,7 +13,7 @@ const createPointListSchema = (minLength) =>
 
 const polygonSchema = z.array(createPointListSchema(MIN_CLOSED_RING_LENGTH)).min(1);
 
-export const geometrySchema = z.discriminatedUnion('type', [
+const geometrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Polygon'), coordinates: polygonSchema }),
   z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonSchema).min(1) }),
 ]);

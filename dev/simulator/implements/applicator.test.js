@@ -1,3 +1,4 @@
+import { toDegrees } from '@drawbar/app/src/domain/geometry/angles';
 import { createSimulatedClock } from '@drawbar/testing/simulatedClock';
 
 import { FARM_ORIGIN } from '../../demoFarm/farmLayout';
@@ -61,7 +62,7 @@ test('the rate covers 63% of a setpoint step in one metering lag', () => {
 test('a trailed axle settles on a smaller circle than the hitch', () => {
   const { clock, tractor, applicator } = setUpSprayer({ hitchOffsetXM: 0, hitchToAxleM: 6 });
   const turnRadiusM = 10;
-  tractor.setSteering((Math.atan(2.9 / turnRadiusM) * 180) / Math.PI);
+  tractor.setSteering(toDegrees(Math.atan(2.9 / turnRadiusM)));
   clock.advance(60_000);
   const articulationRad = tractor.updatePose().headingRad - applicator.getHitchPose().headingRad;
   expect(

@@ -1,9 +1,9 @@
+import { SQUARE_METERS_PER_HECTARE } from '@drawbar/app/src/domain/units/units';
+
 import { createApplicationRecord } from '../application/createApplicationRecord';
 import { createLinkage } from './createLinkage';
 import { createMeteringUnit } from './createMeteringUnit';
 import { createSectionValves } from './createSectionValves';
-
-const SQUARE_METRES_PER_HA = 10_000;
 
 /** Creates the physical implement: linkage, valves, metering and the record of applied product. */
 export function createApplicator({ clock, tractor, config, onSwitch }) {
@@ -44,7 +44,7 @@ export function createApplicator({ clock, tractor, config, onSwitch }) {
     record.moveTo(linkage.getHitchPose(), meteringUnits);
     const widestM = Math.max(0, ...openWidthsM);
     if (widestM === 0) return;
-    const computeAreaHa = (widthM) => (widthM * Math.abs(stepM)) / SQUARE_METRES_PER_HA;
+    const computeAreaHa = (widthM) => (widthM * Math.abs(stepM)) / SQUARE_METERS_PER_HECTARE;
     totals.areaHa += computeAreaHa(widestM);
     totals.distanceM += Math.abs(stepM);
     meteringUnits.forEach((unit) =>

@@ -1,3 +1,6 @@
+import { MILLIMETERS_PER_METER } from '@drawbar/app/src/domain/units/units';
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import {
   ConnectorType,
   Ddi,
@@ -11,8 +14,6 @@ import {
 } from '../isobus/dataDictionary';
 import { serializeDeviceDescriptor } from '../isobus/serializeDeviceDescriptor';
 
-const MM_PER_M = 1000;
-const MS_PER_S = 1000;
 const SOFTWARE_VERSION = '1.4.2';
 
 const defineConstant = (ddi, label, value) => ({ ddi, label, value });
@@ -49,8 +50,8 @@ function defineCounter(ddi, label, counters, key, countsPerUnit) {
 function defineOffsets({ mounting, hitchToAxleM }, offsetXM, offsetYM) {
   const referenceXM = mounting === 'trailed' ? -hitchToAxleM : 0;
   return [
-    defineConstant(Ddi.OFFSET_X, 'Offset X', (offsetXM - referenceXM) * MM_PER_M),
-    defineConstant(Ddi.OFFSET_Y, 'Offset Y', offsetYM * MM_PER_M),
+    defineConstant(Ddi.OFFSET_X, 'Offset X', (offsetXM - referenceXM) * MILLIMETERS_PER_METER),
+    defineConstant(Ddi.OFFSET_Y, 'Offset Y', offsetYM * MILLIMETERS_PER_METER),
   ];
 }
 
@@ -95,7 +96,11 @@ function describeBins({ config, applicator }, boomIndex) {
         ),
         defineConstant(defaultDdi, 'Default rate', unit.defaultRate * countsPerUnit),
         defineCounter(totalDdi, 'Total applied', unit, 'appliedTotal', 1),
-        defineConstant(Ddi.SETPOINT_LATENCY, 'Rate latency', config.meteringLagS * MS_PER_S),
+        defineConstant(
+          Ddi.SETPOINT_LATENCY,
+          'Rate latency',
+          config.meteringLagS * millisecondsInSecond,
+        ),
       ],
     };
   });
@@ -132,7 +137,7 @@ function describeSections(config, boom) {
       label: `Section ${firstSectionIndex + index + 1}`,
       attributes: [
         ...defineOffsets(config, offsetXM, offsetYM),
-        defineConstant(Ddi.ACTUAL_WORKING_WIDTH, 'Width', widthM * MM_PER_M),
+        defineConstant(Ddi.ACTUAL_WORKING_WIDTH, 'Width', widthM * MILLIMETERS_PER_METER),
       ],
     }));
 }
@@ -149,8 +154,16 @@ function describeBoom(machine, boom, boomIndex) {
       () => Number(sectionControl.isAutomatic()),
       (value) => sectionControl.setRequested(value === 1),
     ),
-    defineVariable(Ddi.SECTION_ON_TIME, 'Turn-on time', () => config.onDelayS * MS_PER_S),
-    defineVariable(Ddi.SECTION_OFF_TIME, 'Turn-off time', () => config.offDelayS * MS_PER_S),
+    defineVariable(
+      Ddi.SECTION_ON_TIME,
+      'Turn-on time',
+      () => config.onDelayS * millisecondsInSecond,
+    ),
+    defineVariable(
+      Ddi.SECTION_OFF_TIME,
+      'Turn-off time',
+      () => config.offDelayS * millisecondsInSecond,
+    ),
     ...defineCondensedStates(machine, boom),
   ];
   return {
@@ -158,7 +171,11 @@ function describeBoom(machine, boom, boomIndex) {
     label: boom.label,
     attributes: [
       ...defineOffsets(config, boom.offsetXM, boom.offsetYM),
-      defineConstant(Ddi.MAXIMUM_WORKING_WIDTH, 'Working width', boom.widthM * MM_PER_M),
+      defineConstant(
+        Ddi.MAXIMUM_WORKING_WIDTH,
+        'Working width',
+        boom.widthM * MILLIMETERS_PER_METER,
+      ),
       ...(boom.sectionCount > 0 ? sectionAttributes : []),
     ],
     children: [...describeBins(machine, boomIndex), ...describeSections(config, boom)],
@@ -178,7 +195,13 @@ export function describeApplicator(machine, name) {
         properties: 0,
       },
       defineCounter(Ddi.TOTAL_AREA, 'Total area', totals, 'areaHa', 10_000),
-      defineCounter(Ddi.EFFECTIVE_DISTANCE, 'Working distance', totals, 'distanceM', MM_PER_M),
+      defineCounter(
+        Ddi.EFFECTIVE_DISTANCE,
+        'Working distance',
+        totals,
+        'distanceM',
+        MILLIMETERS_PER_METER,
+      ),
       defineCounter(Ddi.EFFECTIVE_TIME, 'Working time', totals, 'timeS', 1),
     ],
     children: [

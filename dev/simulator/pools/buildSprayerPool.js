@@ -1,3 +1,4 @@
+import { KMH_PER_MPS } from '@drawbar/app/src/domain/units/units';
 import {
   mdiArrowCollapseHorizontal,
   mdiArrowDownBold,
@@ -11,7 +12,6 @@ import {
 } from '@mdi/js';
 
 import { encodeChangeChildPosition, encodeHideShow } from '../isobus/virtualTerminalMessages';
-import { KMH_PER_MPS } from '../tractor/planarGeometry';
 import { createPoolBuilder } from './createPoolBuilder';
 import { addContainer, addIcon, addPicture, addPolygon } from './graphics';
 import { SPRAYER_BODY, traceBoom } from './illustrations';

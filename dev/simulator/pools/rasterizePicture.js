@@ -1,3 +1,4 @@
+import { clamp } from '@drawbar/app/src/domain/clamp';
 import svgpath from 'svgpath';
 
 import { findNearestColourIndex, splitColour } from './palette';
@@ -40,8 +41,7 @@ function flattenPath(path, scale) {
 
 function listCrossingsByScanline(polygons, scanlineCount) {
   const crossingsByScanline = Array.from({ length: scanlineCount }, () => []);
-  const toScanline = (y) =>
-    Math.max(0, Math.min(scanlineCount, Math.round(y * SCANLINES_PER_PIXEL)));
+  const toScanline = (y) => clamp(Math.round(y * SCANLINES_PER_PIXEL), 0, scanlineCount);
   for (const polygon of polygons) {
     polygon.forEach(([startX, startY], index) => {
       const [endX, endY] = polygon[(index + 1) % polygon.length];

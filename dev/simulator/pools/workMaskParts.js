@@ -1,7 +1,7 @@
+import { KMH_PER_MPS } from '@drawbar/app/src/domain/units/units';
 import { DATA_MASK_SIZE_PX } from '@drawbar/app/src/isobus/virtualTerminal/capabilities';
 import { mdiSpeedometer, mdiTextureBox } from '@mdi/js';
 
-import { KMH_PER_MPS } from '../tractor/planarGeometry';
 import { addContainer, addDial, addIcon, addLevelBar, addRectangle } from './graphics';
 import { addButton } from './inputs';
 import { Colour } from './palette';

@@ -1,3 +1,5 @@
+import { toDegrees } from '@drawbar/app/src/domain/geometry/angles';
+
 import { createRandom, pickItem } from './random';
 
 /** The countryside is a jittered grid of blocks. The demo farm replaces twelve of them. */
@@ -68,7 +70,7 @@ function addFarmstead(scenery, [start, end], random) {
       lengthM,
       widthM,
       roof: pickItem(random, ROOFS),
-      angleDeg: (angleRad * 180) / Math.PI + turnDeg,
+      angleDeg: toDegrees(angleRad) + turnDeg,
     });
   scenery.parcels.push({
     crop: 'pasture',

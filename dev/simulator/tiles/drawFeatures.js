@@ -1,3 +1,6 @@
+import { toRadians } from '@drawbar/app/src/domain/geometry/angles';
+import { isInRing } from '@drawbar/app/src/domain/geometry/polygons';
+
 import {
   computeBounds,
   fillPolygon,
@@ -66,14 +69,6 @@ export function drawHedge(view, points) {
   }
 }
 
-function containsPoint(ring, [u, v]) {
-  const crossings = listEdges([...ring, ring[0]]).filter(
-    ([[startU, startV], [endU, endV]]) =>
-      startV > v !== endV > v && u < startU + ((v - startV) * (endU - startU)) / (endV - startV),
-  );
-  return crossings.length % 2 === 1;
-}
-
 /** Fills a ring with trees. */
 export function drawWoodland(view, ring) {
   if (view.metresPerPixel > MAX_TREE_METRES_PER_PIXEL) return;
@@ -87,7 +82,7 @@ export function drawWoodland(view, ring) {
     for (let column = maxColumn; column >= minColumn; column -= 1) {
       const random = createRandom(column, row, 3);
       const point = [column, row].map((index) => (index + random()) * WOODLAND_SPACING_M);
-      if (containsPoint(ring, point)) drawTree(view, point, 4 + 3.5 * random());
+      if (isInRing(ring, ...point)) drawTree(view, point, 4 + 3.5 * random());
     }
   }
 }
@@ -98,7 +93,7 @@ export function drawBuilding({ context }, { center: [u, v], lengthM, widthM, roo
   const drawAt = (fraction, draw) => {
     context.save();
     context.translate(u + fraction * SHADOW_OFFSET_M[0], v + fraction * SHADOW_OFFSET_M[1]);
-    context.rotate((angleDeg * Math.PI) / 180);
+    context.rotate(toRadians(angleDeg));
     context.translate(-lengthM / 2, -widthM / 2);
     draw();
     context.restore();

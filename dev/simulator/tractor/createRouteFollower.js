@@ -1,3 +1,5 @@
+import { clamp } from '@drawbar/app/src/domain/clamp';
+
 import { FULL_TURN_RAD, advancePose, translatePose } from './planarGeometry';
 import { measureRouteLengthM } from './routeSegments';
 
@@ -31,7 +33,7 @@ export function createRouteFollower({ segments, steeringErrorM }) {
     getDistanceM: () => distanceM,
     /** Moves by `stepM` (negative in reverse), within the route, and returns the new pose. */
     advance(stepM) {
-      distanceM = Math.min(lengthM, Math.max(0, distanceM + stepM));
+      distanceM = clamp(distanceM + stepM, 0, lengthM);
       seekSegment();
       const { startPose, curvaturePerM } = segments[segmentIndex];
       const pose = translatePose(

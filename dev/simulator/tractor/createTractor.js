@@ -1,15 +1,11 @@
+import { toDegrees, toRadians } from '@drawbar/app/src/domain/geometry/angles';
 import { createLocalProjection } from '@drawbar/app/src/domain/geometry/localProjection';
+import { KMH_PER_MPS } from '@drawbar/app/src/domain/units/units';
 import EventEmitter from 'eventemitter3';
 
 import { createRouteFollower } from './createRouteFollower';
 import { planFieldRoute } from './planFieldRoute';
-import {
-  KMH_PER_MPS,
-  RAD_PER_DEG,
-  advancePose,
-  projectBoundary,
-  wrapPositiveAngle,
-} from './planarGeometry';
+import { advancePose, projectBoundary, wrapPositiveAngle } from './planarGeometry';
 import { roundPolyline, sampleRoute } from './routeSegments';
 
 const WHEELBASE_M = 2.9;
@@ -47,7 +43,7 @@ export function createTractor({ clock, origin, accelerationMps2 = Infinity }) {
   }
 
   function moveBy(stepM) {
-    const curvaturePerM = Math.tan(controls.steeringDeg * RAD_PER_DEG) / WHEELBASE_M;
+    const curvaturePerM = Math.tan(toRadians(controls.steeringDeg)) / WHEELBASE_M;
     if (follower && follower.getDistanceM() + stepM < 0) follower = null;
     pose = follower ? follower.advance(stepM) : advancePose(pose, stepM, curvaturePerM);
     odometerM += Math.abs(stepM);
@@ -107,11 +103,11 @@ export function createTractor({ clock, origin, accelerationMps2 = Infinity }) {
     },
 
     /** Moves the tractor at once and leaves the route. The speed is kept. */
-    teleportTo({ lat, lon, headingDeg = pose.headingRad / RAD_PER_DEG }) {
+    teleportTo({ lat, lon, headingDeg = toDegrees(pose.headingRad) }) {
       centerPlaneNear({ lat, lon });
       follower = null;
       controls.steeringDeg = 0;
-      pose = { ...projection.toLocal({ lat, lon }), headingRad: headingDeg * RAD_PER_DEG };
+      pose = { ...projection.toLocal({ lat, lon }), headingRad: toRadians(headingDeg) };
       events.emit('placed', pose);
     },
 
@@ -136,7 +132,7 @@ export function createTractor({ clock, origin, accelerationMps2 = Infinity }) {
       updatePose();
       return {
         ...projection.toGeographic(pose),
-        headingDeg: wrapPositiveAngle(pose.headingRad) / RAD_PER_DEG,
+        headingDeg: toDegrees(wrapPositiveAngle(pose.headingRad)),
         speedKmh: Math.abs(velocityMps) * KMH_PER_MPS,
         targetSpeedKmh: controls.speedKmh,
         steeringDeg: controls.steeringDeg,

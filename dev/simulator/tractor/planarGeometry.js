@@ -1,10 +1,10 @@
+import { getPolygons } from '@drawbar/app/src/domain/geometry/polygons';
+
 /**
  * Geometry on the simulator's local plane. A point is `{eastM, northM}`; a pose adds `headingRad`,
  * clockwise from north. Positive curvature turns right.
  */
 export const FULL_TURN_RAD = 2 * Math.PI;
-export const RAD_PER_DEG = Math.PI / 180;
-export const KMH_PER_MPS = 3.6;
 
 /** Wraps an angle to [0, 2π). */
 export function wrapPositiveAngle(angleRad) {
@@ -61,8 +61,7 @@ export function advancePose(pose, distanceM, curvaturePerM) {
 
 /** Converts a GeoJSON Polygon or MultiPolygon to arrays of open rings on the local plane. */
 export function projectBoundary(boundary, projection) {
-  const polygons = boundary.type === 'Polygon' ? [boundary.coordinates] : boundary.coordinates;
-  return polygons.map((rings) =>
+  return getPolygons(boundary).map((rings) =>
     rings.map((ring) => ring.slice(0, -1).map(([lon, lat]) => projection.toLocal({ lat, lon }))),
   );
 }

@@ -7,7 +7,7 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { RAIL_DESTINATIONS, ROUTES } from './routes';
 
-export const RAIL_WIDTH = 76;
+const RAIL_WIDTH = 76;
 
 function RailItem({ icon, label, isSelected, onPress }) {
   const styles = useStyles();

@@ -1,6 +1,6 @@
 import EventEmitter from 'eventemitter3';
 
-import { SQUARE_METRES_PER_HECTARE } from '../geometry/geodesicArea';
+import { SQUARE_METERS_PER_HECTARE } from '../units/units';
 import {
   CELLS_PER_TILE,
   TILE_SHIFT,
@@ -38,7 +38,7 @@ export class CoverageLayer {
   }
 
   getAreaHa() {
-    return this.coveredAreaM2 / SQUARE_METRES_PER_HECTARE;
+    return this.coveredAreaM2 / SQUARE_METERS_PER_HECTARE;
   }
 
   /** Returns the bbox of the layer's tiles, or null while it has none. */

@@ -1,6 +1,6 @@
 import EventEmitter from 'eventemitter3';
 
-import { SQUARE_METRES_PER_HECTARE } from '../geometry/geodesicArea';
+import { SQUARE_METERS_PER_HECTARE } from '../units/units';
 import { CoverageLayer } from './CoverageLayer';
 
 /**
@@ -34,7 +34,7 @@ export class TaskCoverage {
   /** Returns the area covered by any layer; ground that several have covered counts once. */
   getAreaHa() {
     const areaM2 = this.layers.reduce((sum, layer) => sum + layer.firstAreaM2, 0);
-    return areaM2 / SQUARE_METRES_PER_HECTARE;
+    return areaM2 / SQUARE_METERS_PER_HECTARE;
   }
 
   /**

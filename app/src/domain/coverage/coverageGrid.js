@@ -5,7 +5,7 @@ import { computeMetresPerDegree } from '../geometry/localProjection';
  * east from 180° W and north from 90° S. A cell is a geohash-9 rectangle of 32 × 32 pixels, and a
  * tile is 8 × 8 cells.
  */
-export const PIXEL_SIZE_DEG = 360 / 2 ** 28;
+const PIXEL_SIZE_DEG = 360 / 2 ** 28;
 export const CELL_SHIFT = 5;
 export const CELL_SIZE_PX = 1 << CELL_SHIFT;
 export const PIXELS_PER_CELL = CELL_SIZE_PX * CELL_SIZE_PX;

@@ -1,18 +1,15 @@
 import polygonClipping from 'polygon-clipping';
 import { AppError } from '../AppError';
 import { hasSelfIntersection } from '../geometry/findSelfIntersection';
-import {
-  computeAreaHa,
-  computeRingAreaM2,
-  SQUARE_METRES_PER_HECTARE,
-} from '../geometry/geodesicArea';
+import { computeAreaHa, computeRingAreaM2 } from '../geometry/geodesicArea';
 import { computeBoundingBox, doBoundingBoxesIntersect, getPolygons } from '../geometry/polygons';
+import { SQUARE_METERS_PER_HECTARE } from '../units/units';
 
 /** Smaller areas count as none, so that rings may touch. */
 const MIN_AREA_M2 = 1;
 
 const hasArea = (coordinates) =>
-  computeAreaHa({ type: 'MultiPolygon', coordinates }) * SQUARE_METRES_PER_HECTARE >= MIN_AREA_M2;
+  computeAreaHa({ type: 'MultiPolygon', coordinates }) * SQUARE_METERS_PER_HECTARE >= MIN_AREA_M2;
 
 const listHolePolygons = ([, ...holes]) => holes.map((hole) => [hole]);
 

@@ -1,7 +1,6 @@
+import { SQUARE_METERS_PER_HECTARE } from '../units/units';
 import { computeMetresPerDegree } from './localProjection';
 import { getPolygons } from './polygons';
-
-export const SQUARE_METRES_PER_HECTARE = 10_000;
 
 /**
  * Returns the WGS84 area of a ring of `[lon, lat]` vertices. The ellipsoid's area element varies
@@ -33,5 +32,5 @@ export function computeAreaHa(geometry) {
       areaM2 += (index === 0 ? 1 : -1) * computeRingAreaM2(ring);
     });
   }
-  return areaM2 / SQUARE_METRES_PER_HECTARE;
+  return areaM2 / SQUARE_METERS_PER_HECTARE;
 }

@@ -1,3 +1,5 @@
+import { clamp } from '../clamp';
+
 // World coordinates run from 0 to 1: x eastwards from 180° W, y southwards from the northern limit.
 
 export const TILE_SIZE_PX = 256;
@@ -12,9 +14,7 @@ export function projectLongitude(lon) {
 
 /** Returns the Web Mercator world y of a latitude, clamped to the projection's limits. */
 export function projectLatitude(lat) {
-  const sine = Math.sin(
-    Math.max(-MAX_LATITUDE_DEG, Math.min(MAX_LATITUDE_DEG, lat)) * RADIANS_PER_DEGREE,
-  );
+  const sine = Math.sin(clamp(lat, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG) * RADIANS_PER_DEGREE);
   return 0.5 - Math.log((1 + sine) / (1 - sine)) / (4 * Math.PI);
 }
 
@@ -52,7 +52,7 @@ export function computeTileBbox({ zoom, x, y }) {
 /** Returns the inclusive range of XYZ tile indexes that covers `bbox` at an integer zoom level. */
 export function computeTileRange([west, south, east, north], zoom) {
   const tileCount = 2 ** zoom;
-  const toIndex = (world) => Math.max(0, Math.min(tileCount - 1, Math.floor(world * tileCount)));
+  const toIndex = (world) => clamp(Math.floor(world * tileCount), 0, tileCount - 1);
   return {
     minX: toIndex(projectLongitude(west)),
     maxX: toIndex(projectLongitude(east)),

@@ -24,7 +24,7 @@ const EMPTY_PROFILE = {
 const roundLength = (lengthM) => Math.round(lengthM * 1e6) / 1e6 + 0;
 
 /** Returns the id of a product, which is unique across implements. */
-export const getProductId = (implementId, { elementNumber }) => `${implementId}-${elementNumber}`;
+const getProductId = (implementId, { elementNumber }) => `${implementId}-${elementNumber}`;
 
 /** An implement that reports no sections is mapped as one section of the width that was entered. */
 function addManualSection(profile, { sectionWidthsM }) {

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import {
   computeAngleDifferenceDeg,
   computeHeadingDeg,
@@ -33,7 +34,7 @@ function computeArticulationDeg(previousPose, mountedPose, { eastM, northM }, hi
     northM + hitchToAxleM * Math.cos(previousHeadingRad),
   );
   const articulationDeg = computeAngleDifferenceDeg(headingDeg, mountedPose.headingDeg);
-  return Math.max(-MAX_ARTICULATION_DEG, Math.min(MAX_ARTICULATION_DEG, articulationDeg));
+  return clamp(articulationDeg, -MAX_ARTICULATION_DEG, MAX_ARTICULATION_DEG);
 }
 
 function computeTrailedPose(mountedPose, articulationDeg, hitchToAxleM) {

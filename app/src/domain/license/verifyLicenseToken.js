@@ -1,5 +1,6 @@
 import { ed25519 } from '@noble/curves/ed25519.js';
 import { toByteArray } from 'base64-js';
+import { millisecondsInSecond } from 'date-fns/constants';
 import { strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
 
@@ -12,8 +13,8 @@ const claimsSchema = z
   .transform(({ sub, gatewaySerial, exp, iat }) => ({
     userId: sub,
     gatewaySerial,
-    expiresAtMs: exp * 1000,
-    issuedAtMs: iat * 1000,
+    expiresAtMs: exp * millisecondsInSecond,
+    issuedAtMs: iat * millisecondsInSecond,
   }));
 
 const decodeBase64Url = (text) => toByteArray(text.padEnd(Math.ceil(text.length / 4) * 4, '='));

@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import {
   computeAngleDifferenceDeg,
   computeHeadingDeg,
@@ -42,7 +44,8 @@ function estimateSpeedKmh(previous, frame, elapsedS) {
 }
 
 function isContinuous(previous, frame, elapsedS) {
-  if (!previous || previous.fix === 'none' || elapsedS * 1000 > MAX_FIX_AGE_MS) return false;
+  if (!previous || previous.fix === 'none' || elapsedS * millisecondsInSecond > MAX_FIX_AGE_MS)
+    return false;
   const speedMps = Math.max(previous.speedKmh, frame.speed ?? 0) / KMH_PER_MPS;
   const maxElapsedS = Number.isFinite(frame.timestampMs) ? elapsedS : elapsedS * MAX_INTERVAL_RATIO;
   return computeDistanceM(previous, frame) <= speedMps * maxElapsedS + JUMP_TOLERANCE_M[frame.fix];
@@ -129,7 +132,7 @@ export function createPositionTracker() {
         arrivalMs,
         travelTimeMs: computeTravelTimeMs(fix, frame),
       });
-      const elapsedS = Math.max(MIN_FIX_INTERVAL_S, (t - (fix?.t ?? t)) / 1000);
+      const elapsedS = Math.max(MIN_FIX_INTERVAL_S, (t - (fix?.t ?? t)) / millisecondsInSecond);
       const hasPosition = frame.fix !== 'none';
       let speedKmh = hasPosition ? Math.abs(frame.speed ?? 0) : 0;
       if (hasPosition && isContinuous(fix, frame, elapsedS) && !isHeadingJump(frame, elapsedS)) {
@@ -162,7 +165,7 @@ export function createPositionTracker() {
     getPose(nowMs) {
       if (fix === null || fix.lat === null) return null;
       const ageMs = nowMs - fix.t;
-      const elapsedS = Math.min(ageMs, MAX_FIX_AGE_MS) / 1000;
+      const elapsedS = Math.min(ageMs, MAX_FIX_AGE_MS) / millisecondsInSecond;
       const isMoving = isDirectionKnown && fix.fix !== 'none';
       const speedMps = isMoving ? ((dir === 'rev' ? -1 : 1) * fix.speedKmh) / KMH_PER_MPS : 0;
       const yawRateDegPerS = isMoving ? heading.yawRateDegPerS : 0;

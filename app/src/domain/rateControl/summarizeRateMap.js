@@ -4,14 +4,7 @@ const CELLS_PER_SLICE = 65536;
 const ZONES_PER_SLICE = 256;
 
 /** Returns [west, south, east, north] of a rate map's grid. */
-export function getGridBounds({
-  minLat,
-  minLon,
-  cellHeightDeg,
-  cellWidthDeg,
-  columnCount,
-  rowCount,
-}) {
+function getGridBounds({ minLat, minLon, cellHeightDeg, cellWidthDeg, columnCount, rowCount }) {
   return [minLon, minLat, minLon + columnCount * cellWidthDeg, minLat + rowCount * cellHeightDeg];
 }
 

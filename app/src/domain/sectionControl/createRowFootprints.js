@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { NO_INTERVALS, overlapsIntervals } from './createBoundaryIndex';
 
 /** Bit flags of a footprint; 0 means that it needs product. */
@@ -23,7 +24,6 @@ function describeSection(leftM, rightM, { overlapPct, boundaryToleranceM }) {
   const spacingM = widthM / sampleCount;
   const thresholdCount = (sampleCount * overlapPct) / 100;
   const marginCount = OVERLAP_HYSTERESIS_M / spacingM;
-  const clampCount = (count, minCount, maxCount) => Math.max(minCount, Math.min(maxCount, count));
   const toleranceM = Math.min(boundaryToleranceM, widthM / 2);
   return {
     leftM,
@@ -32,12 +32,8 @@ function describeSection(leftM, rightM, { overlapPct, boundaryToleranceM }) {
     spacingM,
     firstSampleM: leftM + spacingM / 2,
     coveredCount: Math.min(sampleCount, Math.floor(thresholdCount) + 1),
-    clearlyCoveredCount: clampCount(Math.floor(thresholdCount + marginCount) + 1, 2, sampleCount),
-    clearlyUncoveredCount: clampCount(
-      Math.ceil(thresholdCount - marginCount) - 1,
-      0,
-      sampleCount - 2,
-    ),
+    clearlyCoveredCount: clamp(Math.floor(thresholdCount + marginCount) + 1, 2, sampleCount),
+    clearlyUncoveredCount: clamp(Math.ceil(thresholdCount - marginCount) - 1, 0, sampleCount - 2),
     innerLeftM: leftM + toleranceM,
     innerRightM: rightM - toleranceM,
   };

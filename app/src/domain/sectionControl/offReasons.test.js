@@ -1,3 +1,4 @@
+import { KMH_PER_MPS } from '../units/units';
 import { findOffReason } from './offReasons';
 
 const POSE = { fix: 'rtkFixed', ageMs: 50, speedMps: 3 };
@@ -27,7 +28,7 @@ const REASONS_IN_AUTO = [
   ['staleFix', withPose({ ageMs: 1501 })],
   ['insufficientFix', withPose({ fix: 'gps' })],
   ['dgpsUnconfirmed', withPose({ fix: 'dgps' })],
-  ['tooSlow', withPose({ speedMps: 0.5 / 3.6 })],
+  ['tooSlow', withPose({ speedMps: 0.5 / KMH_PER_MPS })],
   ['reversing', withPose({ speedMps: -1 })],
 ];
 
@@ -50,7 +51,7 @@ test.each([
   ['RTK float', withPose({ fix: 'rtkFloat' })],
   ['confirmed DGPS', { ...withPose({ fix: 'dgps' }), isDgpsConfirmed: true }],
   ['a fix that is 1.5 s old', withPose({ ageMs: 1500 })],
-  ['0.6 km/h', withPose({ speedMps: 0.6 / 3.6 })],
+  ['0.6 km/h', withPose({ speedMps: 0.6 / KMH_PER_MPS })],
 ])('Auto works with %s', (_, changes) => {
   expect(findOffReason({ ...WORKING, ...changes })).toBeNull();
 });

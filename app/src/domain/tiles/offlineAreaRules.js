@@ -1,8 +1,8 @@
 import { createLocalProjection } from '../geometry/localProjection';
 import { listTiles } from '../geometry/webMercator';
+import { BYTES_PER_MEGABYTE } from '../units/units';
 import { createTilePyramid, MIN_AREA_ZOOM } from './createTilePyramid';
 
-export const BYTES_PER_MB = 1e6;
 export const MAX_AREA_TILE_COUNT = 40_000;
 
 const MAX_AREA_ZOOM = 19;
@@ -19,7 +19,7 @@ export function estimateArea({ bbox, zoomMax }) {
   const { tileCount } = createTilePyramid({ bbox, zoomMax });
   return {
     tileCount,
-    sizeMb: (tileCount * ESTIMATED_TILE_BYTES) / BYTES_PER_MB,
+    sizeMb: (tileCount * ESTIMATED_TILE_BYTES) / BYTES_PER_MEGABYTE,
     isTooLarge: tileCount > MAX_AREA_TILE_COUNT,
   };
 }

@@ -2,11 +2,11 @@ import { AppError } from '../../domain/AppError';
 import { getDirectory, getFileName, hasExtension } from './filePaths';
 import { openZip } from './openZip';
 
-const BYTES_PER_MB = 1024 * 1024;
+const BYTES_PER_MEBIBYTE = 1024 * 1024;
 const MAX_ZIP_DEPTH = 3;
 
 export const MAX_IMPORT_MB = 50;
-export const MAX_EXPANDED_MB = 250;
+const MAX_EXPANDED_MB = 250;
 
 function isMacMetadata({ path }) {
   return getFileName(path).startsWith('._') || /(^|\/)__MACOSX\//i.test(path);
@@ -18,8 +18,8 @@ export function isTaskDataFile({ path }) {
 }
 
 function checkSize(code, sizeBytes, limitMb) {
-  if (sizeBytes <= limitMb * BYTES_PER_MB) return;
-  const sizeMb = Math.ceil(sizeBytes / BYTES_PER_MB);
+  if (sizeBytes <= limitMb * BYTES_PER_MEBIBYTE) return;
+  const sizeMb = Math.ceil(sizeBytes / BYTES_PER_MEBIBYTE);
   throw new AppError(code, `Size ${sizeMb} MB exceeds the limit of ${limitMb} MB`, {
     sizeMb,
     limitMb,

@@ -30,9 +30,6 @@ export const TaskStatus = {
 export const TimeType = { EFFECTIVE: '4' };
 export const DataTransferOrigin = { TERMINAL: '2' };
 
-export const MILLIMETRES_PER_METRE = 1000;
-export const MS_PER_SECOND = 1000;
-
 const MAX_PROCESS_DATA_VALUE = 0x7fffffff;
 
 /** Converts a raw process data value to the quantity's unit; NaN when it is negative or absent. */

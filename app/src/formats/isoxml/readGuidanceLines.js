@@ -1,7 +1,8 @@
 import { toDegrees } from '../../domain/geometry/angles';
 import { createLocalProjection, offsetPosition } from '../../domain/geometry/localProjection';
+import { MILLIMETERS_PER_METER } from '../../domain/units/units';
 import { findChild, listChildren, readNumber } from '../xml/elements';
-import { GuidanceType, LineStringType, MILLIMETRES_PER_METRE, PointType } from './codes';
+import { GuidanceType, LineStringType, PointType } from './codes';
 import { readPoints } from './readGeometry';
 
 const MIN_AB_DISTANCE_M = 10;
@@ -37,7 +38,7 @@ function createPivotCurve(pattern, lineString, points) {
   const centre = points[Math.max(0, centreIndex)];
   const rimPoint = points.find((point) => point !== centre);
   const radiusM =
-    readNumber(pattern, 'H') / MILLIMETRES_PER_METRE ||
+    readNumber(pattern, 'H') / MILLIMETERS_PER_METER ||
     (rimPoint && measureOffset(centre, rimPoint).distanceM);
   if (!radiusM) return null;
   const circle = Array.from({ length: PIVOT_SEGMENT_COUNT }, (_, index) =>
@@ -95,7 +96,7 @@ export async function readGuidanceLines(partfield, { name: fieldName, slicer, re
       reporter.addWarning('import.incompleteGuidanceLine', { name, fieldName });
       continue;
     }
-    const widthM = readNumber(lineString, 'C') / MILLIMETRES_PER_METRE;
+    const widthM = readNumber(lineString, 'C') / MILLIMETERS_PER_METER;
     lines.push({ name, ...shape, widthM: widthM > 0 ? widthM : null });
   }
   return lines;

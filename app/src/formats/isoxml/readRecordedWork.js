@@ -1,7 +1,9 @@
-import { SQUARE_METRES_PER_HECTARE } from '../../domain/geometry/geodesicArea';
+import { millisecondsInSecond } from 'date-fns/constants';
+
+import { SQUARE_METERS_PER_HECTARE } from '../../domain/units/units';
 import { Ddi } from '../../isobus/taskController/dataDictionary';
 import { listChildren, readNumber } from '../xml/elements';
-import { MS_PER_SECOND, TimeType } from './codes';
+import { TimeType } from './codes';
 
 const listEffectiveTimes = (task) =>
   listChildren(task, 'TIM').filter(({ attributes }) => attributes.D === TimeType.EFFECTIVE);
@@ -17,7 +19,7 @@ export function readTotals(task, ddi) {
 
 function readDurationMs(time) {
   const spanMs = Date.parse(time.attributes.B) - Date.parse(time.attributes.A);
-  return Math.max(0, spanMs || readNumber(time, 'C') * MS_PER_SECOND || 0);
+  return Math.max(0, spanMs || readNumber(time, 'C') * millisecondsInSecond || 0);
 }
 
 /** Reads the times and the area of the work that a TSK has recorded. */
@@ -31,6 +33,6 @@ export function readRecordedWork(task) {
     startedAt: instants.length > 0 ? new Date(Math.min(...instants)).toISOString() : null,
     endedAt: instants.length > 0 ? new Date(Math.max(...instants)).toISOString() : null,
     durationMs: times.reduce((sum, time) => sum + readDurationMs(time), 0),
-    areaCoveredHa: areaM2 / SQUARE_METRES_PER_HECTARE,
+    areaCoveredHa: areaM2 / SQUARE_METERS_PER_HECTARE,
   };
 }

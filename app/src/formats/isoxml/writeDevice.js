@@ -1,3 +1,4 @@
+import { clamp } from '../../domain/clamp';
 import { ElementType } from '../../isobus/taskController/dataDictionary';
 import { NULL_OBJECT_ID } from '../../isobus/taskController/parseDeviceDescriptor';
 import { createElement, listChildren } from '../xml/elements';
@@ -47,7 +48,7 @@ const formatReference = (objectId) =>
 
 function formatScale(scale) {
   const rounded = Number(scale.toPrecision(FLOAT32_DIGITS)) || 1;
-  return formatDecimal(Math.min(SCALE_RANGE.max, Math.max(SCALE_RANGE.min, rounded)));
+  return formatDecimal(clamp(rounded, SCALE_RANGE.min, SCALE_RANGE.max));
 }
 
 function createDeviceChildren(

@@ -1,13 +1,7 @@
-import { SQUARE_METRES_PER_HECTARE } from '../../domain/geometry/geodesicArea';
 import { getPolygons } from '../../domain/geometry/polygons';
+import { MILLIMETERS_PER_METER, SQUARE_METERS_PER_HECTARE } from '../../domain/units/units';
 import { createElement } from '../xml/elements';
-import {
-  GuidanceType,
-  LineStringType,
-  MILLIMETRES_PER_METRE,
-  PointType,
-  PolygonType,
-} from './codes';
+import { GuidanceType, LineStringType, PointType, PolygonType } from './codes';
 import { formatDecimal, formatName } from './formatValues';
 
 const createPoint = (type, lat, lon) =>
@@ -48,7 +42,7 @@ export function createGuidanceElement({ name, kind, points, widthM }, { versionM
   const B = formatName(name);
   const lineString = createElement(
     'LSG',
-    { A: LineStringType.GUIDANCE, B, C: widthM && Math.round(widthM * MILLIMETRES_PER_METRE) },
+    { A: LineStringType.GUIDANCE, B, C: widthM && Math.round(widthM * MILLIMETERS_PER_METER) },
     points.map(([lat, lon], index) =>
       createPoint(
         hasPatterns ? getGuidancePointType(index, points.length) : PointType.OTHER,
@@ -79,7 +73,7 @@ export async function addField(builder, field, guidanceLines) {
   const attributes = {
     A: id,
     C: formatName(field.name) ?? id,
-    D: Math.round(field.areaHa * SQUARE_METRES_PER_HECTARE),
+    D: Math.round(field.areaHa * SQUARE_METERS_PER_HECTARE),
   };
   builder.root.children.push(createElement('PFD', attributes, children));
   return id;

@@ -1,17 +1,13 @@
-import { SQUARE_METRES_PER_HECTARE } from '../../domain/geometry/geodesicArea';
+import { millisecondsInSecond } from 'date-fns/constants';
+
+import { MILLIMETERS_PER_METER, SQUARE_METERS_PER_HECTARE } from '../../domain/units/units';
 import {
   Ddi,
   SECTIONS_PER_CONDENSED_STATE,
   WorkState,
 } from '../../isobus/taskController/dataDictionary';
 import { createElement } from '../xml/elements';
-import {
-  MILLIMETRES_PER_METRE,
-  MS_PER_SECOND,
-  TimeType,
-  convertRateToRaw,
-  roundToRaw,
-} from './codes';
+import { TimeType, convertRateToRaw, roundToRaw } from './codes';
 import { formatDdi, formatTime } from './formatValues';
 import { addTimeLog } from './writeTimeLog';
 
@@ -55,7 +51,7 @@ function listSectionChannels({ id, sections, booms, device }) {
       sections.reduce(
         (sum, { widthM }, index) => (states[index] === SECTION_ON ? sum + widthM : sum),
         0,
-      ) * MILLIMETRES_PER_METRE,
+      ) * MILLIMETERS_PER_METER,
     );
 
   const channels = [
@@ -95,8 +91,8 @@ function createTotals(task, implementList, products) {
       .map(({ applied }) => createValue(quantity.totalDdi, applied, deviceElementId)),
   );
   return [
-    createValue(Ddi.TOTAL_AREA, task.areaCoveredHa * SQUARE_METRES_PER_HECTARE, rootElementId),
-    createValue(Ddi.TOTAL_TIME, durationMs / MS_PER_SECOND, rootElementId),
+    createValue(Ddi.TOTAL_AREA, task.areaCoveredHa * SQUARE_METERS_PER_HECTARE, rootElementId),
+    createValue(Ddi.TOTAL_TIME, durationMs / millisecondsInSecond, rootElementId),
     ...productTotals,
   ];
 }

@@ -1,11 +1,12 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+import { MILLIMETERS_PER_METER } from '../../domain/units/units';
 import { concatenateChunks } from '../concatenateChunks';
 import { createElement } from '../xml/elements';
 import { serializeXml } from '../xml/serializeXml';
-import { MILLIMETRES_PER_METRE, TimeType } from './codes';
+import { TimeType } from './codes';
 import { formatDdi } from './formatValues';
 
-const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = 86_400_000;
 const EPOCH_1980_MS = Date.UTC(1980, 0, 1);
 const UNITS_PER_DEGREE = 1e7;
 const FIX_STATUS_CODES = { none: 0, gps: 1, dgps: 2, rtkFixed: 4, rtkFloat: 5 };
@@ -28,14 +29,16 @@ const MAX_CHANNEL_COUNT = 255;
 /** Writes one record at `offset` and returns the offset after it. */
 function writeRecord(view, offset, sample, channels) {
   const localMs =
-    sample.epochMs - new Date(sample.epochMs).getTimezoneOffset() * MS_PER_MINUTE - EPOCH_1980_MS;
-  view.setUint32(offset + RecordOffset.TIME, localMs % MS_PER_DAY, true);
-  view.setUint16(offset + RecordOffset.DATE, Math.floor(localMs / MS_PER_DAY), true);
+    sample.epochMs -
+    new Date(sample.epochMs).getTimezoneOffset() * millisecondsInMinute -
+    EPOCH_1980_MS;
+  view.setUint32(offset + RecordOffset.TIME, localMs % millisecondsInDay, true);
+  view.setUint16(offset + RecordOffset.DATE, Math.floor(localMs / millisecondsInDay), true);
   view.setInt32(offset + RecordOffset.LAT, Math.round(sample.lat * UNITS_PER_DEGREE), true);
   view.setInt32(offset + RecordOffset.LON, Math.round(sample.lon * UNITS_PER_DEGREE), true);
   view.setInt32(
     offset + RecordOffset.HEIGHT,
-    Math.round((sample.altM ?? 0) * MILLIMETRES_PER_METRE),
+    Math.round((sample.altM ?? 0) * MILLIMETERS_PER_METER),
     true,
   );
   view.setUint8(

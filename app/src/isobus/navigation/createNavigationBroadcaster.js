@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import { KMH_PER_MPS } from '../../domain/units/units';
 import { FunctionCode, getGenericFunctionCode } from '../network/isoName';
 import { GLOBAL_ADDRESS, Pgn } from '../network/pgn';
@@ -107,7 +109,7 @@ export function createNavigationBroadcaster({ clock, network, getFix }) {
 
   function handleTick() {
     const nowMs = clock.getMonotonicMs();
-    const stepS = (nowMs - previousTickMs) / 1000;
+    const stepS = (nowMs - previousTickMs) / millisecondsInSecond;
     previousTickMs = nowMs;
     elapsedMs += TICK_INTERVAL_MS;
     if (elapsedMs % PRESENCE_CHECK_INTERVAL_MS === 0) updateTractorEcu();

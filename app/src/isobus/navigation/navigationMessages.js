@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { normalizeHeadingDeg, toRadians } from '../../domain/geometry/angles';
 import { KMH_PER_MPS } from '../../domain/units/units';
 import { encodeInteger, NOT_AVAILABLE } from '../network/frameData';
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const UNAVAILABLE_UINT16 = 0xffff;
 const UNAVAILABLE_INT16 = [0xff, 0x7f];
 const UNAVAILABLE_INT32 = [0xff, 0xff, 0xff, 0x7f];
@@ -44,8 +45,8 @@ export function encodeCourseAndSpeed({ headingDeg, dir, speedKmh }) {
 export function encodeGnssPosition({ lat, lon, altM, fix, hdop }, epochMs) {
   return [
     NOT_AVAILABLE,
-    ...encodeInteger(Math.floor(epochMs / MILLISECONDS_PER_DAY), 2),
-    ...encodeScaled(epochMs % MILLISECONDS_PER_DAY, 10, 4),
+    ...encodeInteger(Math.floor(epochMs / millisecondsInDay), 2),
+    ...encodeScaled(epochMs % millisecondsInDay, 10, 4),
     ...encodeScaled(lat, 1e16, 8),
     ...encodeScaled(lon, 1e16, 8),
     ...(Number.isFinite(altM) ? encodeScaled(altM, 1e6, 8) : UNAVAILABLE_INT64),

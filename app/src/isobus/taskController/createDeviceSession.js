@@ -1,3 +1,4 @@
+import { MILLIMETERS_PER_METER, SQUARE_METERS_PER_HECTARE } from '../../domain/units/units';
 import { listInheritedVariables } from './buildElementTree';
 import { createDescriptionRequests } from './createDescriptionRequests';
 import { createMeasurements, CONTROL_STATE_DDIS, listProcessData } from './createMeasurements';
@@ -12,8 +13,6 @@ const TICK_INTERVAL_MS = 1000;
 const MIN_DESCRIPTION_TICK_COUNT = 2;
 /** Geometry that is still missing afterwards is requested once in this many ticks. */
 const DESCRIPTION_RETRY_TICK_COUNT = 5;
-const SQUARE_METRES_PER_HECTARE = 10000;
-const MILLIMETRES_PER_METRE = 1000;
 
 const getVariableKey = ({ elementNumber, ddi }) => elementNumber * 0x10000 + ddi;
 
@@ -197,8 +196,8 @@ export function createDeviceSession(options) {
     getActualRate: (productIndex) => rateChannels[productIndex]?.getActualRate() ?? null,
     /** Returns the implement's own counters; `applied` is in l, kg or seeds by product index. */
     getTotals: () => ({
-      areaHa: readTotal(Ddi.TOTAL_AREA, SQUARE_METRES_PER_HECTARE),
-      distanceM: readTotal(Ddi.TOTAL_DISTANCE, MILLIMETRES_PER_METRE),
+      areaHa: readTotal(Ddi.TOTAL_AREA, SQUARE_METERS_PER_HECTARE),
+      distanceM: readTotal(Ddi.TOTAL_DISTANCE, MILLIMETERS_PER_METER),
       timeS: readTotal(Ddi.TOTAL_TIME, 1),
       applied: device.products.map(({ total }) => total?.value ?? null),
     }),

@@ -1,10 +1,11 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import { computeSectionOffsets } from '../../domain/implements/computeSectionOffsets';
 import { IMPLEMENT_LIMITS } from '../../domain/implements/implementLimits';
+import { MILLIMETERS_PER_METER } from '../../domain/units/units';
 import { listLineage } from './buildElementTree';
 import { Ddi, RATE_QUANTITIES } from './dataDictionary';
 
-const MILLIMETRES_PER_METRE = 1000;
-const MILLISECONDS_PER_SECOND = 1000;
 const FALLBACK_SECTION_WIDTH_MM = 3000;
 const THREE_POINT_CONNECTOR_TYPE = 3;
 /** Drawbar, semi-mounted, hitch hook, clevis, piton, pivot wagon hitch and ball. */
@@ -29,14 +30,14 @@ export const DESCRIPTION_DDIS = [
 ];
 
 const scaleRange = ({ min, max }, factor) => ({ min: min * factor, max: max * factor });
-const WIDTH_RANGE_MM = scaleRange(IMPLEMENT_LIMITS.sectionWidthM, MILLIMETRES_PER_METRE);
-const DELAY_RANGE_MS = scaleRange(IMPLEMENT_LIMITS.delayS, MILLISECONDS_PER_SECOND);
-const DRAWBAR_RANGE_MM = scaleRange(IMPLEMENT_LIMITS.hitchToAxleM, MILLIMETRES_PER_METRE);
+const WIDTH_RANGE_MM = scaleRange(IMPLEMENT_LIMITS.sectionWidthM, MILLIMETERS_PER_METER);
+const DELAY_RANGE_MS = scaleRange(IMPLEMENT_LIMITS.delayS, millisecondsInSecond);
+const DRAWBAR_RANGE_MM = scaleRange(IMPLEMENT_LIMITS.hitchToAxleM, MILLIMETERS_PER_METER);
 const RANGES_BY_DDI = {
   [Ddi.ACTUAL_WIDTH]: WIDTH_RANGE_MM,
   [Ddi.DEFAULT_WIDTH]: WIDTH_RANGE_MM,
   [Ddi.MAXIMUM_WIDTH]: WIDTH_RANGE_MM,
-  [Ddi.OFFSET_X]: scaleRange(IMPLEMENT_LIMITS.offsetM, MILLIMETRES_PER_METRE),
+  [Ddi.OFFSET_X]: scaleRange(IMPLEMENT_LIMITS.offsetM, MILLIMETERS_PER_METER),
   // The outer section of a wide boom is further out than the boom itself can be.
   [Ddi.OFFSET_Y]: { min: -WIDTH_RANGE_MM.max, max: WIDTH_RANGE_MM.max },
   [Ddi.SETPOINT_LATENCY]: DELAY_RANGE_MS,
@@ -65,7 +66,7 @@ const readInheritedValue = (element, ddi) =>
 
 function readSeconds(element, ddi) {
   const milliseconds = element ? readInheritedValue(element, ddi) : null;
-  return milliseconds === null ? null : milliseconds / MILLISECONDS_PER_SECOND;
+  return milliseconds === null ? null : milliseconds / millisecondsInSecond;
 }
 
 function readDefaultRate(element, { defaultDdi, countsPerUnit }) {
@@ -88,7 +89,7 @@ export function listSectionsFromLeft({ sections }) {
 
 function readOffsetFromHitchM(element, ddi, connector) {
   const offsetMm = (readInheritedValue(element, ddi) ?? 0) - (readValue(connector, ddi) ?? 0);
-  return offsetMm / MILLIMETRES_PER_METRE;
+  return offsetMm / MILLIMETERS_PER_METER;
 }
 
 function describeSections(boom, boomIndex, connector) {
@@ -97,7 +98,7 @@ function describeSections(boom, boomIndex, connector) {
   const fallbackWidthMm = boomWidthMm ? boomWidthMm / sections.length : FALLBACK_SECTION_WIDTH_MM;
   const widthsM = sections.map(
     (section) =>
-      (readWidthMm(section, SECTION_WIDTH_DDIS) ?? fallbackWidthMm) / MILLIMETRES_PER_METRE,
+      (readWidthMm(section, SECTION_WIDTH_DDIS) ?? fallbackWidthMm) / MILLIMETERS_PER_METER,
   );
   const offsetsM = hasLateralOffsets(sections)
     ? sections.map((section) => readOffsetFromHitchM(section, Ddi.OFFSET_Y, connector))
@@ -151,7 +152,7 @@ export function describeDevice({ label, booms, products, connector }) {
     mounting: inferMounting(connector, [...sections, ...describedProducts]),
     // The reference point of a trailed implement is the centre of its axle.
     hitchToAxleM: isInRange(connectorOffsetMm, DRAWBAR_RANGE_MM)
-      ? connectorOffsetMm / MILLIMETRES_PER_METRE
+      ? connectorOffsetMm / MILLIMETERS_PER_METER
       : null,
     isWidthEstimated: !booms.every(hasReportedWidths),
     onDelayS: readSeconds(booms[0]?.sections[0], Ddi.SECTION_ON_TIME),

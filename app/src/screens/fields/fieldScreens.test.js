@@ -10,7 +10,7 @@ import { FieldEditorScreen } from './FieldEditorScreen';
 import { FieldsScreen } from './FieldsScreen';
 import { PrescriptionEditorScreen } from './PrescriptionEditorScreen';
 
-const pressButton = (name) =>
+const pressLastButton = (name) =>
   act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 
 async function createFarm(...names) {
@@ -25,7 +25,7 @@ describe('Fields', () => {
     const { services } = await createFarm();
     const { navigation } = renderWithServices(FieldsScreen, { services, routeName: 'Fields' });
     expect(screen.getByText('No fields yet')).toBeTruthy();
-    await pressButton('Import');
+    await pressLastButton('Import');
     expect(navigation.getCurrentRoute().name).toBe('Import');
   });
 
@@ -47,8 +47,8 @@ describe('Field detail', () => {
       routeName: 'FieldDetail',
       params: { fieldId },
     });
-    await pressButton('More actions');
-    await pressButton('Delete field');
+    await pressLastButton('More actions');
+    await pressLastButton('Delete field');
     return services;
   }
 
@@ -69,7 +69,7 @@ describe('Field detail', () => {
 
   test('confirming deletes the field and its tasks', async () => {
     const { fields, tasks } = await openDeleteDialog();
-    await pressButton('Delete');
+    await pressLastButton('Delete');
     await waitFor(() =>
       expect([fields.store.getState().fields, tasks.store.getState().tasks]).toEqual([[], []]),
     );
@@ -84,9 +84,9 @@ describe('Field detail', () => {
       routeName: 'FieldDetail',
       params: { fieldId },
     });
-    await pressButton('More actions');
-    await pressButton('Reset coverage');
-    await pressButton('Reset');
+    await pressLastButton('More actions');
+    await pressLastButton('Reset coverage');
+    await pressLastButton('Reset');
     await waitFor(() => expect(screen.queryByText('Reset coverage')).toBeNull());
     expect(screen.getByText('Planned · 0.0 ha')).toBeTruthy();
   });
@@ -103,8 +103,8 @@ test('the overlapping parts of an imported boundary can be merged and saved', as
     routeName: 'FieldEditor',
     params: { fieldId: field.id },
   });
-  await pressButton('Merge them');
-  await pressButton('Save');
+  await pressLastButton('Merge them');
+  await pressLastButton('Save');
   await waitFor(() => expect(services.fields.getField(field.id).areaHa).toBeCloseTo(1.5, 3));
 });
 
@@ -133,11 +133,11 @@ test('a driven boundary is recorded at the offset to the right of the antenna', 
   });
 
   fireEvent.changeText(screen.getByLabelText('Antenna to field edge'), '2,7');
-  await pressButton('Start recording');
+  await pressLastButton('Start recording');
   act(() => driveCircle(360));
-  await pressButton('Pause');
-  await pressButton('Save');
-  await pressButton('Save field');
+  await pressLastButton('Pause');
+  await pressLastButton('Save');
+  await pressLastButton('Save field');
 
   const expectedAreaHa = (Math.PI * 60 ** 2) / 10_000;
   await waitFor(() =>

@@ -9,14 +9,13 @@ import { countLights, Lightbar } from '../../components/machineControls/Lightbar
 import { SteeringError } from '../../components/machineControls/SteeringError';
 import { NumericText } from '../../components/NumericText';
 import { useAction } from '../../components/useAction';
+import { CENTIMETERS_PER_METER } from '../../domain/units/units';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { createThemedStyles, spacing } from '../../theme/theme';
 import { LineMenu } from './LineMenu';
 import { NudgeControls } from './NudgeControls';
 import { useLineTexts } from './useLineTexts';
-
-const CENTIMETRES_PER_METRE = 100;
 
 function LiveReading() {
   const { t } = useTranslation('guidance');
@@ -51,7 +50,7 @@ function NudgeSummary({ nudgeM }) {
   const styles = useStyles();
   const { formatQuantity } = useFormatters();
   const [resetNudge] = useAction(useServices().guidance.resetNudge);
-  const nudgeCm = Math.round(nudgeM * CENTIMETRES_PER_METRE);
+  const nudgeCm = Math.round(nudgeM * CENTIMETERS_PER_METER);
   if (nudgeCm === 0) return null;
   const distance = formatQuantity(Math.abs(nudgeCm), 'cm', 0);
   return (

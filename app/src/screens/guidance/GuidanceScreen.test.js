@@ -1,4 +1,5 @@
 import { createTestServices, renderWithServices } from '@drawbar/testing/renderWithServices';
+import { pressButton } from '@drawbar/testing/userActions';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createLocalProjection } from '../../domain/geometry/localProjection';
@@ -27,7 +28,7 @@ const getButton = (name) => screen.getByRole('button', { name });
 const createField = () => services.fields.createField({ name: 'North 12', boundary: BOUNDARY });
 
 async function pressButtons(...names) {
-  for (const name of names) await act(async () => fireEvent.press(getButton(name)));
+  for (const name of names) await pressButton(name);
 }
 
 function teleportTractor(eastM, northM, changes) {

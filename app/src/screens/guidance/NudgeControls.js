@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CENTIMETERS_PER_METER } from '../../domain/units/units';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { createThemedStyles, radius, spacing } from '../../theme/theme';
@@ -10,7 +11,6 @@ import { Touchable } from '../../components/Touchable';
 import { useAction } from '../../components/useAction';
 
 const NUDGE_STEP_CM = { metric: 5, imperial: 5.08 };
-const CENTIMETRES_PER_METRE = 100;
 
 function NudgeButton({ icon, caption, ...touchableProps }) {
   const styles = useStyles();
@@ -33,7 +33,7 @@ export function NudgeControls({ style }) {
   const hasReading = useServiceState('guidance', (state) => state.reading !== null);
   const [nudgeLine] = useAction(guidance.nudgeLine);
   const [nudgeToPosition] = useAction(guidance.nudgeToPosition);
-  const stepM = NUDGE_STEP_CM[unitSystem] / CENTIMETRES_PER_METRE;
+  const stepM = NUDGE_STEP_CM[unitSystem] / CENTIMETERS_PER_METER;
   const distance = formatQuantity(NUDGE_STEP_CM[unitSystem], 'cm', 0);
   return (
     <View style={[styles.row, style]}>

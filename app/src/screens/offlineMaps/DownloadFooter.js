@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { AppText } from '../../components/AppText';
-import { BYTES_PER_MB } from '../../domain/tiles/offlineAreaRules';
+import { BYTES_PER_MEGABYTE } from '../../domain/units/units';
 import { useFormatters } from '../../i18n/useFormatters';
 
 function EstimateText({ estimate }) {
   const { t } = useTranslation('offlineMaps');
   const { formatBytes, formatNumber } = useFormatters();
   const { tileCount, sizeMb, isTooLarge } = estimate;
-  const size = formatBytes(Math.ceil(sizeMb) * BYTES_PER_MB);
+  const size = formatBytes(Math.ceil(sizeMb) * BYTES_PER_MEGABYTE);
   const counts = { count: tileCount, formattedCount: formatNumber(tileCount, 0) };
   return (
     <>

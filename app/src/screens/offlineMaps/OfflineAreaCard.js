@@ -9,7 +9,8 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { StatusPill } from '../../components/StatusPill';
-import { BYTES_PER_MB, countMissingTiles } from '../../domain/tiles/offlineAreaRules';
+import { countMissingTiles } from '../../domain/tiles/offlineAreaRules';
+import { BYTES_PER_MEGABYTE } from '../../domain/units/units';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { spacing } from '../../theme/theme';
@@ -71,7 +72,7 @@ export function OfflineAreaCard({ area }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const status = getAreaStatus(area, download);
   const { name, zoomMax } = area;
-  const size = formatBytes(area.sizeMb * BYTES_PER_MB);
+  const size = formatBytes(area.sizeMb * BYTES_PER_MEGABYTE);
 
   return (
     <Card>

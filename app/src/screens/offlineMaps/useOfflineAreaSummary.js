@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { BYTES_PER_MB } from '../../domain/tiles/offlineAreaRules';
+import { BYTES_PER_MEGABYTE } from '../../domain/units/units';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServiceState } from '../../stores/servicesContext';
 
@@ -10,5 +10,5 @@ export function useOfflineAreaSummary() {
   const areas = useServiceState('offlineAreas', (state) => state.areas);
   if (areas.length === 0) return t('summaryEmpty');
   const sizeMb = areas.reduce((total, area) => total + area.sizeMb, 0);
-  return t('summary', { count: areas.length, size: formatBytes(sizeMb * BYTES_PER_MB) });
+  return t('summary', { count: areas.length, size: formatBytes(sizeMb * BYTES_PER_MEGABYTE) });
 }

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/AppError';
 import { withTimeout } from '../../domain/time/withTimeout';
 
-export const AUTH_TIMEOUT_MS = 15_000;
+const AUTH_TIMEOUT_MS = 15_000;
 
 const REASON_BY_FIREBASE_CODE = {
   'auth/invalid-credential': 'wrongCredentials',

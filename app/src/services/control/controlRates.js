@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import { MAX_FIX_AGE_MS } from '../../domain/positioning/createPositionTracker';
 import { OffReason } from '../../domain/sectionControl/offReasons';
 
@@ -13,7 +15,7 @@ function describeSharedOutlet(step, implement, sweptAreaM2) {
   }
   const isApplying = step.offReason === null;
   const speedMps = isApplying && step.isLocated ? Math.max(0, step.pose.speedMps) : 0;
-  const distanceM = (speedMps * Math.min(step.elapsedMs, MAX_FIX_AGE_MS)) / 1000;
+  const distanceM = (speedMps * Math.min(step.elapsedMs, MAX_FIX_AGE_MS)) / millisecondsInSecond;
   return { isCommandedOn: false, isApplying, areaM2: implement.workingWidthM * distanceM };
 }
 

@@ -1,4 +1,3 @@
-import { SQUARE_METRES_PER_HECTARE } from '../../domain/geometry/geodesicArea';
 import { projectImplementPoint } from '../../domain/kinematics/createImplementKinematics';
 import { createDeviationMonitor } from '../../domain/rateControl/createDeviationMonitor';
 import {
@@ -7,6 +6,7 @@ import {
   listProductSectionIndexes,
   resolveTargetRate,
 } from '../../domain/rateControl/targetRate';
+import { SQUARE_METERS_PER_HECTARE } from '../../domain/units/units';
 
 /**
  * Controls the rate of one product and adds what it applies to the task's total. A product that no
@@ -90,7 +90,7 @@ export function createProductController(options) {
     },
 
     addTreatedArea({ totals }, areaM2) {
-      const amount = (getAppliedRate() * areaM2) / SQUARE_METRES_PER_HECTARE;
+      const amount = (getAppliedRate() * areaM2) / SQUARE_METERS_PER_HECTARE;
       totals.set(productId, (totals.get(productId) ?? 0) + amount);
     },
   };

@@ -1,4 +1,5 @@
 import { SectionOverride } from '../../domain/sectionControl/createRowController';
+import { reuseIfEqual } from '../reuseIfEqual';
 
 /** What the operator should know while control goes on, in order of precedence. */
 export const ControlWarning = {
@@ -44,14 +45,6 @@ function findTaskWarning(task, controllers) {
   const hasEstimatedWidth = controllers.some(({ implement }) => implement.isWidthEstimated);
   return hasEstimatedWidth ? ControlWarning.WIDTH_ESTIMATED : null;
 }
-
-const hasSameValues = (first, second) =>
-  first !== undefined &&
-  Object.keys(first).length === Object.keys(second).length &&
-  Object.keys(second).every((key) => first[key] === second[key]);
-
-/** Returns `previous` in place of an equal `next`, so that store selectors see no change. */
-const reuseIfEqual = (previous, next) => (hasSameValues(previous, next) ? previous : next);
 
 function describeSections(overrides, appliedStates, previousSections = []) {
   let hasChanged = previousSections.length !== overrides.length;

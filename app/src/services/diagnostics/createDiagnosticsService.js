@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
@@ -17,7 +18,6 @@ export const MAX_FRAMES_PER_SECOND = 1850;
 
 const SAMPLE_INTERVAL_MS = 1000;
 const MAX_ERROR_COUNT = 30;
-const MS_PER_MINUTE = 60_000;
 
 /** Measures the bus once a second, keeps recent protocol errors, and records frames for sharing. */
 export function createDiagnosticsService(dependencies) {
@@ -115,7 +115,9 @@ export function createDiagnosticsService(dependencies) {
   async function shareRecording() {
     // Measured from the last frame, so that a recording outlasts the drive back to the yard.
     const endMs = timer === null ? sampleStartMs : clock.getMonotonicMs();
-    const readEntry = recorder.createReader(endMs - RECORDING_PERIOD_MINUTES * MS_PER_MINUTE);
+    const readEntry = recorder.createReader(
+      endMs - RECORDING_PERIOD_MINUTES * millisecondsInMinute,
+    );
     snapshots.update();
     const connectionFrames = generateConnectionFrames({
       devices: lastDevices,

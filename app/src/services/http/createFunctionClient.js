@@ -1,7 +1,7 @@
 import { readJsonBody } from './readJsonBody';
 import { runAbortable } from './runAbortable';
 
-export const FUNCTION_TIMEOUT_MS = 10_000;
+const FUNCTION_TIMEOUT_MS = 10_000;
 
 /**
  * Returns `callFunction(name, payload)`, which posts to a Cloud Function as the signed-in user.

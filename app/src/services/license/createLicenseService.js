@@ -1,18 +1,16 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/AppError';
 import { computeAccess, findUsableLicense, NO_ACCESS } from '../../domain/license/computeAccess';
 import { findUpcomingLapse } from '../../domain/license/describeLicense';
 import { normalizeSerial } from '../../domain/license/gatewaySerial';
+import { reuseIfEqual } from '../reuseIfEqual';
 import { createGatewayRejoin } from './createGatewayRejoin';
 import { createLicenseApi } from './createLicenseApi';
 import { createLicenseRegistry } from './createLicenseRegistry';
 import { createRefreshSchedule } from './createRefreshSchedule';
 
 const EVALUATION_INTERVAL_MS = millisecondsInMinute;
-
-const retainIfEqual = (previous, next) => (shallow(previous, next) ? previous : next);
 
 /**
  * Decides what the operator may use, from signed tokens that it verifies offline and refreshes
@@ -59,8 +57,8 @@ export function createLicenseService(dependencies) {
     const { licenses, access: previousAccess, warning } = store.getState();
     const access = computeAccess({ licenses, session, isWorking: isWorking(), previousAccess });
     store.setState({
-      access: retainIfEqual(previousAccess, access),
-      warning: retainIfEqual(warning, findWarning(licenses, access)),
+      access: reuseIfEqual(previousAccess, access),
+      warning: reuseIfEqual(warning, findWarning(licenses, access)),
     });
     // The VT screen, which outlasts a lapse, has a master switch too.
     if (!access.canUseRun && control.store.getState().isMasterOn) control.setMasterOn(false);

@@ -1,19 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/AppError';
 import {
-  BYTES_PER_MB,
   estimateArea,
   getAreaDirectory,
   MAX_AREA_TILE_COUNT,
 } from '../../domain/tiles/offlineAreaRules';
 import { createSerialQueue } from '../../domain/time/createSerialQueue';
 import { getTimestamp } from '../../domain/time/getTimestamp';
+import { sortNewestFirst } from '../../domain/time/sortNewestFirst';
+import { BYTES_PER_MEGABYTE } from '../../domain/units/units';
 import { createOfflineAreaRepository } from '../../storage/offlineAreaRepository';
 import { waitForMasterOff } from '../control/waitForMasterOff';
 import { assertFreeSpace, downloadArea } from './downloadArea';
-
-const sortNewestFirst = (areas) =>
-  [...areas].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 
 /**
  * Downloads and deletes offline map areas, one download at a time. `downloads[areaId]` is
@@ -113,7 +111,7 @@ export function createOfflineAreaService(dependencies) {
         const message = `tileCount=${tileCount} exceeds ${MAX_AREA_TILE_COUNT}`;
         throw new AppError('offlineMaps.tooLarge', message);
       }
-      await assertFreeSpace(fileStore, sizeMb * BYTES_PER_MB);
+      await assertFreeSpace(fileStore, sizeMb * BYTES_PER_MEGABYTE);
       const id = createId();
       const progress = { sizeMb: 0, processedTileCount: 0, missingRanges: [], attribution: null };
       const createdAt = getTimestamp(clock);

@@ -1,11 +1,12 @@
 import { AppError } from '../../domain/AppError';
 import { createTilePyramid } from '../../domain/tiles/createTilePyramid';
-import { appendToRanges, BYTES_PER_MB, getTilePath } from '../../domain/tiles/offlineAreaRules';
+import { appendToRanges, getTilePath } from '../../domain/tiles/offlineAreaRules';
 import { createTimeSlicer } from '../../domain/time/createTimeSlicer';
+import { BYTES_PER_MEGABYTE } from '../../domain/units/units';
 import { TileError } from '../tiles/requestImagery';
 
 /** Imagery must never take the space that coverage and task records need. */
-export const RESERVED_DISK_BYTES = 200 * BYTES_PER_MB;
+export const RESERVED_DISK_BYTES = 200 * BYTES_PER_MEGABYTE;
 
 const BATCH_TILE_COUNT = 6;
 const SLICE_MS = 4;
@@ -89,7 +90,7 @@ export async function downloadArea({
       await fileStore.writeFile(getTilePath(area.id, tile), bytes).catch((error) => {
         throw new AppError('offlineMaps.diskFull', `Cannot write a tile: ${error.message}`);
       });
-      progress.sizeMb += bytes.length / BYTES_PER_MB;
+      progress.sizeMb += bytes.length / BYTES_PER_MEGABYTE;
     } else {
       progress.missingRanges = appendToRanges(progress.missingRanges, progress.processedTileCount);
     }

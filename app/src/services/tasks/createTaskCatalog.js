@@ -1,11 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../../domain/AppError';
+import { sortNewestFirst } from '../../domain/time/sortNewestFirst';
 import { createTaskRepository } from '../../storage/taskRepository';
 
 const getLastWorkMs = (task) => Date.parse(task.periods[task.periods.length - 1].endedAt);
-const sortNewestFirst = (tasks) =>
-  tasks.sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 
 function findLastPausedTaskId(tasks) {
   const pausedTasks = tasks.filter((task) => task.status === 'paused' && task.periods.length > 0);

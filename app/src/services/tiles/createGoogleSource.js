@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
 import { z } from 'zod';
 import { hasOverlap } from '../../domain/tiles/offlineAreaRules';
 import { readImageBody, requestImagery, TileError } from './requestImagery';
@@ -56,7 +56,7 @@ export function createGoogleSource({ baseUrl, apiKey, headers }, transport, onSe
     const reply = await requestImagery(transport, request, parseJsonWith(sessionSchema));
     // A device clock that is ahead of the expiry must not open a session for every request.
     const renewAtMs = Math.max(
-      reply.expiry * 1000 - SESSION_RENEWAL_MARGIN_MS,
+      reply.expiry * millisecondsInSecond - SESSION_RENEWAL_MARGIN_MS,
       transport.clock.getEpochMs() + MIN_SESSION_USE_MS,
     );
     session = { token: reply.session, renewAtMs };

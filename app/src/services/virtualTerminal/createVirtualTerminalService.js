@@ -1,22 +1,20 @@
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { MAX_STORED_VERSION_COUNT } from '../../isobus/virtualTerminal/capabilities';
 import { createVirtualTerminalServer } from '../../isobus/virtualTerminal/server/createVirtualTerminalServer';
 import { createObjectPoolRepository } from '../../storage/objectPoolRepository';
-
-const keepIfEqual = (previous, next) => (shallow(previous, next) ? previous : next);
+import { reuseIfEqual } from '../reuseIfEqual';
 
 /** Keeps the reference of each part that is unchanged, so that its subscribers do not render. */
 function shareUnchangedParts(previous, next) {
   const workingSets = next.workingSets.map((workingSet, index) =>
-    keepIfEqual(previous.workingSets[index], workingSet),
+    reuseIfEqual(previous.workingSets[index], workingSet),
   );
   const parts = Object.entries({ ...next, workingSets }).map(([key, part]) => [
     key,
-    keepIfEqual(previous[key], part),
+    reuseIfEqual(previous[key], part),
   ]);
-  return keepIfEqual(previous, Object.fromEntries(parts));
+  return reuseIfEqual(previous, Object.fromEntries(parts));
 }
 
 /** Runs the Virtual Terminal on the bus. Pools stay outside the store; read them with `getPool`. */

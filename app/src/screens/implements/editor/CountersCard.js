@@ -1,15 +1,14 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatGrid } from '../../../components/StatGrid';
-import { TOTAL_UNIT_BY_RATE_UNIT } from '../../../domain/units/units';
+import { METERS_PER_KILOMETER, TOTAL_UNIT_BY_RATE_UNIT } from '../../../domain/units/units';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useServices } from '../../../stores/servicesContext';
 import { EditorCard } from './EditorCard';
 
 const REFRESH_INTERVAL_MS = 1000;
-const METRES_PER_KILOMETRE = 1000;
-const MILLISECONDS_PER_SECOND = 1000;
 
 function useReportedTotals(implementId) {
   const { implementRegistry, device } = useServices();
@@ -34,9 +33,9 @@ export function CountersCard({ implement }) {
     [
       t('counters.distance'),
       totals.distanceM,
-      (distanceM) => formatQuantity(distanceM / METRES_PER_KILOMETRE, 'km'),
+      (distanceM) => formatQuantity(distanceM / METERS_PER_KILOMETER, 'km'),
     ],
-    [t('counters.time'), totals.timeS, (timeS) => formatDuration(timeS * MILLISECONDS_PER_SECOND)],
+    [t('counters.time'), totals.timeS, (timeS) => formatDuration(timeS * millisecondsInSecond)],
     ...implement.products.map(({ id, name, unit }) => [
       name,
       totals.products.find(({ productId }) => productId === id)?.applied ?? null,

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import { clamp } from '../../../domain/clamp';
 import { IMPLEMENT_LIMITS, MAX_LABEL_LENGTH } from '../../../domain/implements/implementLimits';
 import { MOUNTINGS, resolveImplement } from '../../../domain/implements/resolveImplement';
+import { CENTIMETERS_PER_METER } from '../../../domain/units/units';
 
-const CENTIMETRES_PER_METRE = 100;
 /** Less than the rounding of a displayed value: the operator has not changed it. */
 const EQUALITY_TOLERANCE = 0.0005;
 
@@ -22,7 +23,7 @@ export const NUMBER_FIELDS = {
   overlapPct: { unit: '%', ...IMPLEMENT_LIMITS.overlapPct },
   boundaryToleranceM: {
     unit: 'cm',
-    scale: CENTIMETRES_PER_METRE,
+    scale: CENTIMETERS_PER_METER,
     ...IMPLEMENT_LIMITS.boundaryToleranceM,
   },
 };
@@ -60,7 +61,7 @@ export function createImplementForm({ implement, lookAheadS, formatters, t }) {
     const value = typedValue / scale;
     if (value < 0 || value < min - EQUALITY_TOLERANCE || value > max + EQUALITY_TOLERANCE)
       return null;
-    return Math.min(max, Math.max(min, value));
+    return clamp(value, min, max);
   }
 
   function describeProblem(text, field) {
