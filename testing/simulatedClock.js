@@ -13,7 +13,7 @@ export function createSimulatedClock({ epochMs = DEFAULT_EPOCH_MS } = {}) {
   /** Pending timers, the next one last. */
   const timers = [];
 
-  function schedule(timer, delayMs) {
+  function scheduleTimer(timer, delayMs) {
     timer.dueMs = nowMs + delayMs;
     let index = timers.length;
     while (index > 0 && timers[index - 1].dueMs <= timer.dueMs) index -= 1;
@@ -30,7 +30,7 @@ export function createSimulatedClock({ epochMs = DEFAULT_EPOCH_MS } = {}) {
     if (timers.length === 0 || timers[timers.length - 1].dueMs > endMs) return false;
     const timer = timers.pop();
     nowMs = timer.dueMs;
-    if (timer.intervalMs !== null) schedule(timer, timer.intervalMs);
+    if (timer.intervalMs !== null) scheduleTimer(timer, timer.intervalMs);
     timer.callback();
     return true;
   }
@@ -39,8 +39,8 @@ export function createSimulatedClock({ epochMs = DEFAULT_EPOCH_MS } = {}) {
     getMonotonicMs: () => nowMs,
     getEpochMs: () => Math.round(epochOffsetMs + nowMs),
     setTimeout: (callback, delayMs = 0) =>
-      schedule({ callback, intervalMs: null }, Math.max(0, delayMs)),
-    setInterval: (callback, intervalMs) => schedule({ callback, intervalMs }, intervalMs),
+      scheduleTimer({ callback, intervalMs: null }, Math.max(0, delayMs)),
+    setInterval: (callback, intervalMs) => scheduleTimer({ callback, intervalMs }, intervalMs),
     clearTimeout: cancelTimer,
     clearInterval: cancelTimer,
 

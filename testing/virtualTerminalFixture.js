@@ -54,14 +54,14 @@ function createClient({ clock, memoryBus, terminal, terminalEvents }, index, ver
       terminal.store.getState().workingSets.find((summary) => summary.name === name),
 
     /** Returns the messages received since the last call. */
-    takeMessages() {
+    drainMessages() {
       clock.advance(0);
       return messages.splice(0);
     },
 
     /** Sends a command and returns the first message received after it. */
     send(hex) {
-      client.takeMessages();
+      client.drainMessages();
       sendBytes(parseHex(hex));
       clock.advance(0);
       return messages.shift();
@@ -69,7 +69,7 @@ function createClient({ clock, memoryBus, terminal, terminalEvents }, index, ver
 
     /** Like `send`, for a message whose response takes time. */
     async request(hex) {
-      client.takeMessages();
+      client.drainMessages();
       sendBytes(parseHex(hex));
       await clock.advanceUntil(() => messages.length > 0);
       return messages.shift();

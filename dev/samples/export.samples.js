@@ -49,13 +49,13 @@ const importExport = ({ fileName: path, bytes }) =>
   importPickedFiles([{ path, sizeBytes: bytes.length, readBytes: async () => bytes }]);
 
 function describeFarm({ fields, guidance, tasks, prescriptions }) {
-  const round = (value) => Number(value.toFixed(4));
+  const roundValue = (value) => Number(value.toFixed(4));
   const describeProduct = ({ unit, defaultRate, prescriptionId }) => {
     const { minRate, maxRate, zoneCount } = prescriptions.getPrescription(prescriptionId) ?? {};
     return { unit, defaultRate, minRate, maxRate, zoneCount };
   };
   return [
-    ...fields.store.getState().fields.map(({ name, areaHa }) => [name, round(areaHa)]),
+    ...fields.store.getState().fields.map(({ name, areaHa }) => [name, roundValue(areaHa)]),
     ...guidance.store.getState().lines.map(({ name, kind, points }) => [name, kind, points.length]),
     ...tasks.store
       .getState()

@@ -54,13 +54,13 @@ describe.each(listSets('isoxml'))('ISO-XML set $name', ({ path, expected }) => {
 describe.each(listSets('shapefile'))('shapefile set $name', ({ path, expected }) => {
   test('has the expected polygons and areas', async () => {
     const { fields, errors } = await inspectFarmData(path);
-    const sumOf = (values) => values.reduce((sum, value) => sum + value, 0);
+    const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
     expect(errors).toEqual([]);
-    expect(fields).toHaveLength(sumOf(expected.layers.map((layer) => layer.feature_count)));
+    expect(fields).toHaveLength(sumValues(expected.layers.map((layer) => layer.feature_count)));
     expectArea(
-      sumOf(fields.map((field) => field.areaHa)),
-      sumOf(expected.layers.map((layer) => layer.area_ha)),
+      sumValues(fields.map((field) => field.areaHa)),
+      sumValues(expected.layers.map((layer) => layer.area_ha)),
     );
     const features = expected.layers.flatMap((layer) => layer.features ?? []);
     features.forEach((feature, index) => expectArea(fields[index].areaHa, feature.area_ha));

@@ -63,7 +63,7 @@ async function readContents(path) {
 describe.each(listFarmDataSets(process.env.SAMPLES_DIRECTORY))(
   '$name',
   ({ path, rateAttribute, positions }) => {
-    async function summarize(contents) {
+    async function summarizeContents(contents) {
       const { issues, ...summary } = await summarizeFarmData(createPickedFiles(contents), {
         rateAttribute,
         positions,
@@ -74,9 +74,9 @@ describe.each(listFarmDataSets(process.env.SAMPLES_DIRECTORY))(
 
     test('gives the same result in every variant', async () => {
       const contents = await readContents(path);
-      const expected = await summarize(contents);
+      const expected = await summarizeContents(contents);
       for (const [variant, createVariant] of Object.entries(VARIANTS)) {
-        expect({ variant, ...(await summarize(createVariant(contents))) }).toEqual({
+        expect({ variant, ...(await summarizeContents(createVariant(contents))) }).toEqual({
           variant,
           ...expected,
         });

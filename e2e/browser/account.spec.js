@@ -2,13 +2,13 @@ import { DEMO_GATEWAY_SERIAL, TEST_LOGINS } from '@drawbar/dev/firebase/testLogi
 import { activateLicense, signIn } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
 
-const FRESH_INSTALLATION = { license: null, usesEmulators: true, hasDemoFarm: false };
+const NEW_INSTALLATION = { license: null, usesEmulators: true, hasDemoFarm: false };
 
 test('Acceptance check 1: a fresh install is sent from Run to License', async ({
   page,
   session,
 }) => {
-  await session.openApp('/run', FRESH_INSTALLATION);
+  await session.openApp('/run', NEW_INSTALLATION);
   await expect(page.getByText('License required')).toBeVisible();
   await expect(page).toHaveURL(/\/license/);
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
@@ -18,7 +18,7 @@ test('Acceptance check 2: choosing the gateway opens Run with a fix within 5 s',
   page,
   session,
 }) => {
-  await session.openApp('/', FRESH_INSTALLATION);
+  await session.openApp('/', NEW_INSTALLATION);
   await signIn(page, TEST_LOGINS.active);
   await activateLicense(page, DEMO_GATEWAY_SERIAL);
   await page.getByRole('button', { name: 'Continue to Connect' }).click();
@@ -34,7 +34,7 @@ test('Acceptance check 2: choosing the gateway opens Run with a fix within 5 s',
 });
 
 test('a wrong password and an expired license are refused', async ({ page, session }) => {
-  await session.openApp('/', FRESH_INSTALLATION);
+  await session.openApp('/', NEW_INSTALLATION);
   await signIn(page, { ...TEST_LOGINS.expired, password: 'wrong-password' });
   await expect(page.getByText('The e-mail or password is wrong.')).toBeVisible();
 

@@ -112,7 +112,7 @@ describe('a task that was created in the app', () => {
     const { getRate } = await office.prescriptions.loadRateLookup(task.products[0].prescriptionId);
     expect(
       [0, 50, 200]
-        .map((northM) => fixture.locate(0, northM))
+        .map((northM) => fixture.toGeographic(0, northM))
         .map(({ lat, lon }) => getRate(lat, lon)),
     ).toEqual([120, 150, null]);
   });

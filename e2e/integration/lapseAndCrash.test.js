@@ -11,7 +11,7 @@ async function startSpraying() {
   return fixture;
 }
 
-async function passOfflineLimit(fixture) {
+async function exceedOfflineLimit(fixture) {
   fixture.clock.setEpochMs(fixture.clock.getEpochMs() + 31 * millisecondsInDay);
   fixture.services.device.appState.emit('active');
   await fixture.advance(2000);
@@ -19,7 +19,7 @@ async function passOfflineLimit(fixture) {
 
 test('a lapse in mid-pass warns and leaves the sections on', async () => {
   const fixture = await startSpraying();
-  await passOfflineLimit(fixture);
+  await exceedOfflineLimit(fixture);
   expect(getLicenseState(fixture)).toMatchObject({
     access: { canUseRun: true },
     warning: { reason: 'lapsed' },
@@ -29,7 +29,7 @@ test('a lapse in mid-pass warns and leaves the sections on', async () => {
 
 test('pausing after a lapse locks Run and leaves the VT open', async () => {
   const fixture = await startSpraying();
-  await passOfflineLimit(fixture);
+  await exceedOfflineLimit(fixture);
   await fixture.advanceUntilSettled(fixture.services.tasks.pauseTask());
   expect(getLicenseState(fixture).access).toEqual({
     canUseApp: false,

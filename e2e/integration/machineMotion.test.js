@@ -9,7 +9,7 @@ import {
 } from '../support/fieldWorkChecks';
 
 describe('when creeping below 0.5 km/h', () => {
-  async function creepBetweenTwoRuns(isReversing) {
+  async function driveSlowlyBetweenTwoRuns(isReversing) {
     const fixture = await startFixture({ implementList: [createSpreader()], accelerationMps2: 1 });
     const { tractor } = fixture.simulator;
     tractor.setSpeed(8);
@@ -26,18 +26,18 @@ describe('when creeping below 0.5 km/h', () => {
   }
 
   test('forwards, the ground passed with closed sections stays uncovered', async () => {
-    expectMappedAreaToMatch(await creepBetweenTwoRuns(false));
+    expectMappedAreaToMatch(await driveSlowlyBetweenTwoRuns(false));
   });
 
   test('backwards, the covered ground is not treated again', async () => {
-    const fixture = await creepBetweenTwoRuns(true);
+    const fixture = await driveSlowlyBetweenTwoRuns(true);
 
     expect(measureWork(fixture).overlapM2).toBeLessThan(24 * MAX_SWITCHING_ERROR_M);
   });
 });
 
 describe('when reversing', () => {
-  async function reverseOverFreshGround(mode) {
+  async function reverseOverUncoveredGround(mode) {
     const fixture = await startFixture({ implementList: [createSpreader()] });
     fixture.services.control.setMode(mode);
     fixture.simulator.tractor.setReverse(true);
@@ -47,14 +47,14 @@ describe('when reversing', () => {
   }
 
   test('Auto opens no section', async () => {
-    const fixture = await reverseOverFreshGround('auto');
+    const fixture = await reverseOverUncoveredGround('auto');
 
     expect(fixture.listSwitches()).toEqual([]);
     expect(fixture.getControlState().offReason).toBe('reversing');
   });
 
   test('no coverage is recorded, even in Manual', async () => {
-    const fixture = await reverseOverFreshGround('manual');
+    const fixture = await reverseOverUncoveredGround('manual');
 
     expect(fixture.readValves()).toBe('111111');
     expect(fixture.getControlState().areaCoveredHa).toBe(0);
@@ -83,12 +83,12 @@ describe('with faults in the positions', () => {
     return fixture;
   }
   const isPainted = async (fixture, eastM, northM) =>
-    (await fixture.openCoverage()).layers[0].isCovered(fixture.locate(eastM, northM));
+    (await fixture.openCoverage()).layers[0].isCovered(fixture.toGeographic(eastM, northM));
 
   test('a position jump is not painted across', async () => {
     const fixture = await driveNorth();
 
-    fixture.simulator.tractor.teleportTo({ ...fixture.locate(0, 100), headingDeg: 0 });
+    fixture.simulator.tractor.teleportTo({ ...fixture.toGeographic(0, 100), headingDeg: 0 });
     await fixture.advance(5000);
 
     expect(await isPainted(fixture, 0, 50)).toBe(false);

@@ -120,7 +120,7 @@ test('a default rate changed while driving takes effect and leaves no seam', asy
   const [layer] = (await fixture.openCoverage()).layers;
   const northsM = Array.from({ length: 200 }, (_, index) => 10 + index / 10);
   expect(getSetpoint(fixture)).toBe(180);
-  expect(northsM.filter((northM) => !layer.isCovered(fixture.locate(0, northM)))).toEqual([]);
+  expect(northsM.filter((northM) => !layer.isCovered(fixture.toGeographic(0, northM)))).toEqual([]);
 });
 
 test('a prescription in litres blocks a task that spreads kilograms', async () => {

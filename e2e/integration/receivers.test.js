@@ -81,7 +81,7 @@ test('a heading that flips for a moment leaves a trailer in line', async () => {
   const [layer] = (await fixture.openCoverage()).layers;
   const northsM = Array.from({ length: 40 }, (_, index) => index - 10);
   const positions = northsM.flatMap((northM) =>
-    [-12.5, 12.5].map((eastM) => fixture.locate(eastM, northM)),
+    [-12.5, 12.5].map((eastM) => fixture.toGeographic(eastM, northM)),
   );
   expect(positions.filter((position) => layer.isCovered(position))).toEqual([]);
 });
@@ -120,7 +120,7 @@ describe('when the JavaScript thread stalls', () => {
     const fixture = await stallInMidPass(stallMs);
 
     const [layer] = (await fixture.openCoverage()).layers;
-    expect([15, 27].map((northM) => layer.isCovered(fixture.locate(0, northM)))).toEqual([
+    expect([15, 27].map((northM) => layer.isCovered(fixture.toGeographic(0, northM)))).toEqual([
       true,
       false,
     ]);

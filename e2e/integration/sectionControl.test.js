@@ -40,7 +40,9 @@ test('a strip driven twice is sprayed once', async () => {
 
   const coverage = await fixture.openCoverage();
   expect(fixture.listSwitches()).toHaveLength(16);
-  expect(coverage.getCell(fixture.getImplement().id, fixture.locate(0, 20)).passCount).toBe(1);
+  expect(coverage.getCell(fixture.getImplement().id, fixture.toGeographic(0, 20)).passCount).toBe(
+    1,
+  );
 });
 
 test('Manual sprays a strip again, and the cells count two passes', async () => {
@@ -52,7 +54,7 @@ test('Manual sprays a strip again, and the cells count two passes', async () => 
 
   const cell = (await fixture.openCoverage()).getCell(
     fixture.getImplement().id,
-    fixture.locate(0, 20),
+    fixture.toGeographic(0, 20),
   );
   expect(cell).toMatchObject({ passCount: 2, appliedRate: expect.closeTo(300, -1) });
 });
@@ -101,7 +103,7 @@ test('two booms with different products each treat the same ground', async () =>
   expectSwitchesAt(listSectionSwitches(fixture, 4), [0, 40]);
   const cell = (await fixture.openCoverage()).getCell(
     fixture.getImplement().id,
-    fixture.locate(0, 20),
+    fixture.toGeographic(0, 20),
   );
   expect(cell.appliedRates.map(({ rate }) => Math.round(rate / 10) * 10)).toEqual([80, 200]);
   expect(cell.passCount).toBe(1);
@@ -190,7 +192,7 @@ test('an implement that reports no states is mapped from the delayed commands', 
   await fixture.driveTrack(CROSSING_TRACK);
 
   const [layer] = (await fixture.openCoverage()).layers;
-  const isCoveredAt = (northM) => layer.isCovered(fixture.locate(0, northM));
+  const isCoveredAt = (northM) => layer.isCovered(fixture.toGeographic(0, northM));
   expect([-0.3, 0.3, 39.7, 40.3].map(isCoveredAt)).toEqual([false, true, true, false]);
 });
 

@@ -24,7 +24,7 @@ test('every kind of fault was injected', () => {
 });
 
 test('no section was on when it should have been off', () => {
-  expect(report.wrongCommands).toEqual([]);
+  expect(report.unexpectedCommands).toEqual([]);
 });
 
 test('no restart lost coverage or totals that were 5 s old', () => {

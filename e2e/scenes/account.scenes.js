@@ -2,11 +2,11 @@ import { DEMO_GATEWAY_SERIAL, TEST_LOGINS } from '@drawbar/dev/firebase/testLogi
 import { addDays } from 'date-fns';
 import { activateLicense, setNetworkState, signIn } from '../support/accountSteps';
 
-const FRESH_INSTALLATION = { license: null };
+const NEW_INSTALLATION = { license: null };
 const DISCONNECTED = { isConnected: false };
 const FAILED_REQUEST_PATTERN = /Failed to load resource|WebSocket connection/;
 
-const daysFromNow = (dayCount) => addDays(new Date(), dayCount);
+const getDateInDays = (dayCount) => addDays(new Date(), dayCount);
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 async function searchAgain({ page, simulator }, changeGateway) {
@@ -16,24 +16,24 @@ async function searchAgain({ page, simulator }, changeGateway) {
 }
 
 const licenseScenes = [
-  { name: 'license-sign-in', path: '/', options: FRESH_INSTALLATION },
-  { name: 'license-required', path: '/run', options: FRESH_INSTALLATION },
+  { name: 'license-sign-in', path: '/', options: NEW_INSTALLATION },
+  { name: 'license-required', path: '/run', options: NEW_INSTALLATION },
   {
     name: 'license-sign-in-refused',
     path: '/',
-    options: FRESH_INSTALLATION,
+    options: NEW_INSTALLATION,
     prepare: ({ page }) => signIn(page, { ...TEST_LOGINS.active, password: 'wrong-password' }),
   },
   {
     name: 'license-password-reset',
     path: '/',
-    options: FRESH_INSTALLATION,
+    options: NEW_INSTALLATION,
     prepare: ({ page }) => pressButton(page, 'Forgot password?'),
   },
   {
     name: 'license-activation',
     path: '/',
-    options: FRESH_INSTALLATION,
+    options: NEW_INSTALLATION,
     async prepare({ page }) {
       await signIn(page, TEST_LOGINS.active);
       await activateLicense(page, 'DB 1');
@@ -43,22 +43,22 @@ const licenseScenes = [
   {
     name: 'license-offline-warning',
     path: '/license',
-    options: { license: { issuedAt: daysFromNow(-26) } },
+    options: { license: { issuedAt: getDateInDays(-26) } },
   },
   {
     name: 'license-check-required',
     path: '/run',
-    options: { license: { issuedAt: daysFromNow(-40) } },
+    options: { license: { issuedAt: getDateInDays(-40) } },
   },
   {
     name: 'license-expired',
     path: '/license',
-    options: { license: { issuedAt: daysFromNow(-12), expiresAt: daysFromNow(-2) } },
+    options: { license: { issuedAt: getDateInDays(-12), expiresAt: getDateInDays(-2) } },
   },
   {
     name: 'license-wrong-year',
     path: '/license',
-    options: { license: { issuedAt: daysFromNow(-370) } },
+    options: { license: { issuedAt: getDateInDays(-370) } },
   },
   {
     name: 'license-locked-while-connected',
@@ -73,7 +73,7 @@ const licenseScenes = [
     name: 'license-warning-on-run',
     path: '/run',
     isLandscapeOnly: true,
-    options: { license: { expiresAt: daysFromNow(5) } },
+    options: { license: { expiresAt: getDateInDays(5) } },
   },
 ];
 

@@ -6,7 +6,7 @@ export function createAppProcess({ clock, simulator }) {
   /** During a stall: the timer and message callbacks that wait, by timer or message. */
   let backlog = null;
 
-  function dispatch(key, callback) {
+  function dispatchCallback(key, callback) {
     if (backlog !== null) backlog.set(key, callback);
     else if (isAlive) callback();
   }
@@ -20,11 +20,11 @@ export function createAppProcess({ clock, simulator }) {
   const processClock = {
     ...clock,
     setTimeout(callback, delayMs) {
-      const timer = clock.setTimeout(() => dispatch(timer, callback), delayMs);
+      const timer = clock.setTimeout(() => dispatchCallback(timer, callback), delayMs);
       return timer;
     },
     setInterval(callback, intervalMs) {
-      const timer = clock.setInterval(() => dispatch(timer, callback), intervalMs);
+      const timer = clock.setInterval(() => dispatchCallback(timer, callback), intervalMs);
       intervals.add(timer);
       return timer;
     },
@@ -54,7 +54,7 @@ export function createAppProcess({ clock, simulator }) {
     stall(durationMs) {
       const socket = sockets[sockets.length - 1];
       const { onmessage } = socket;
-      socket.onmessage = (event) => dispatch(event, () => socket.onmessage?.(event));
+      socket.onmessage = (event) => dispatchCallback(event, () => socket.onmessage?.(event));
       backlog = new Map();
       clock.advance(durationMs);
       socket.onmessage = onmessage;

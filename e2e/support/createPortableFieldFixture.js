@@ -54,7 +54,7 @@ export async function createPortableFieldFixture({
   const keyValueStore = createMemoryKeyValueStore(license.entries);
   const fileStore = createMemoryFileStore();
   const projection = createLocalProjection(origin);
-  const locate = (eastM, northM) => projection.toGeographic({ eastM, northM });
+  const toGeographic = (eastM, northM) => projection.toGeographic({ eastM, northM });
   const advanceUntilSettled = (promise) => clock.advanceUntilSettled(promise);
   const getImplement = (id = implementList[0].id) =>
     fixture.services.implementRegistry.getImplement(simulator.getImplement(id).name);
@@ -75,7 +75,7 @@ export async function createPortableFieldFixture({
 
   function createPolygon(...pointRings) {
     const toCoordinates = (ring) =>
-      [...ring, ring[0]].map((point) => locate(...point)).map(({ lat, lon }) => [lon, lat]);
+      [...ring, ring[0]].map((point) => toGeographic(...point)).map(({ lat, lon }) => [lon, lat]);
     return { type: 'Polygon', coordinates: pointRings.map(toCoordinates) };
   }
 
@@ -84,7 +84,7 @@ export async function createPortableFieldFixture({
     simulator,
     keyValueStore,
     projection,
-    locate,
+    toGeographic,
     advanceUntilSettled,
     createPolygon,
     getImplement,
@@ -146,14 +146,14 @@ export async function createPortableFieldFixture({
     async teleportTractor([eastM, northM], headingDeg = 0) {
       simulator.tractor.setSpeed(0);
       await fixture.advance(1500);
-      simulator.tractor.teleportTo({ ...locate(eastM, northM), headingDeg });
+      simulator.tractor.teleportTo({ ...toGeographic(eastM, northM), headingDeg });
       await fixture.advance(300);
     },
 
     /** Drives through the `[eastM, northM]` points, and resolves when the valves have closed. */
     async driveTrack(points, { speedKmh = 18, ...options } = {}) {
       simulator.tractor.driveTrack({
-        points: points.map((point) => locate(...point)),
+        points: points.map((point) => toGeographic(...point)),
         speedKmh,
         ...options,
       });

@@ -73,13 +73,13 @@ function createMonitor(fixture, sideM, report) {
 
   return {
     /** Advances by `durationMs`, in which the sections must be as `expectation` says. */
-    async watch(durationMs, expectation, cause) {
+    async checkCommandsFor(durationMs, expectation, cause) {
       for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CHECK_INTERVAL_MS) {
         await fixture.advance(CHECK_INTERVAL_MS);
         const session = fixture.services.tasks.getSession();
         if (session) trackProgress(session);
         for (const id of IMPLEMENT_IDS.filter(CHECKS[expectation])) {
-          report.wrongCommands.push({
+          report.unexpectedCommands.push({
             timeMs: fixture.clock.getMonotonicMs(),
             id,
             expectation,
@@ -106,13 +106,13 @@ function createMonitor(fixture, sideM, report) {
   };
 }
 
-function createFaults(fixture, { watch, checkReloadedProgress }) {
+function createFaults(fixture, { checkCommandsFor, checkReloadedProgress }) {
   const { simulator } = fixture;
 
-  async function awaitOperator(cause, restartWork) {
+  async function waitForOperator(cause, restartWork) {
     await fixture.waitForImplements();
-    await watch(CHECK_INTERVAL_MS, 'unknown');
-    await watch(3000, 'off', cause);
+    await checkCommandsFor(CHECK_INTERVAL_MS, 'unknown');
+    await checkCommandsFor(3000, 'off', cause);
     await restartWork();
   }
   const resume = () => fixture.advanceUntilSettled(fixture.services.control.resume());
@@ -120,20 +120,20 @@ function createFaults(fixture, { watch, checkReloadedProgress }) {
   return {
     async linkDrop(durationMs) {
       simulator.gateway.setPaused(true);
-      await watch(2000 + durationMs, 'unknown');
+      await checkCommandsFor(2000 + durationMs, 'unknown');
       simulator.gateway.setPaused(false);
-      await awaitOperator('linkDrop', resume);
+      await waitForOperator('linkDrop', resume);
     },
     async gnssDropout(durationMs) {
       simulator.gnss.setEnabled(false);
-      await watch(MAX_FIX_AGE_MS, 'unknown');
-      await watch(durationMs, 'off', 'gnssDropout');
+      await checkCommandsFor(MAX_FIX_AGE_MS, 'unknown');
+      await checkCommandsFor(durationMs, 'off', 'gnssDropout');
       simulator.gnss.setEnabled(true);
     },
     async implementRestart(durationMs) {
       fixture.getMachine(IMPLEMENT_IDS[durationMs % 2]).restart();
-      await watch(IMPLEMENT_TIMEOUT_MS, 'unknown');
-      await awaitOperator('implementRestart', resume);
+      await checkCommandsFor(IMPLEMENT_TIMEOUT_MS, 'unknown');
+      await waitForOperator('implementRestart', resume);
     },
     async appRestart(durationMs) {
       fixture.killApp();
@@ -141,7 +141,7 @@ function createFaults(fixture, { watch, checkReloadedProgress }) {
       await fixture.launchApp();
       await checkReloadedProgress();
       await fixture.connect();
-      await awaitOperator('appRestart', async () => {
+      await waitForOperator('appRestart', async () => {
         await fixture.advanceUntilSettled(fixture.services.tasks.startTask(fixture.taskId));
         fixture.services.control.setMasterOn(true);
       });
@@ -150,7 +150,7 @@ function createFaults(fixture, { watch, checkReloadedProgress }) {
       fixture.keyValueStore.beforeWrite = () => {
         throw new Error('Injected write failure');
       };
-      await watch(2 * durationMs, 'working', 'failedWrites');
+      await checkCommandsFor(2 * durationMs, 'working', 'failedWrites');
       fixture.keyValueStore.beforeWrite = null;
     },
   };
@@ -175,7 +175,7 @@ export async function runWorkday({ hours, seed, faultIntervalMs }) {
     implementList,
     rings: [listBoxCorners(0, 0, sideM, sideM)],
   });
-  const report = { wrongCommands: [], losses: [], faultCounts: {}, maxExpandedTileCount: 0 };
+  const report = { unexpectedCommands: [], losses: [], faultCounts: {}, maxExpandedTileCount: 0 };
   const monitor = createMonitor(fixture, sideM, report);
   const faults = createFaults(fixture, monitor);
   const durationMs = hours * 3600_000;
@@ -193,11 +193,11 @@ export async function runWorkday({ hours, seed, faultIntervalMs }) {
     const fraction = fixture.clock.getMonotonicMs() / durationMs;
     if (fraction >= 1) break;
     if (name === 'appRestart' && fraction > LAST_RESTART_FRACTION) continue;
-    await monitor.watch(faultIntervalMs, 'working', 'none');
+    await monitor.checkCommandsFor(faultIntervalMs, 'working', 'none');
     await faults[name](faultDurationMs);
     report.faultCounts[name] = (report.faultCounts[name] ?? 0) + 1;
   }
-  await monitor.watch(MAX_LOST_WORK_MS, 'working', 'none');
+  await monitor.checkCommandsFor(MAX_LOST_WORK_MS, 'working', 'none');
   IMPLEMENT_IDS.forEach((id) => fixture.getMachine(id).applicationRecord.clear());
   report.heapGrowthBytes = measureHeapBytes() - startHeapBytes;
 

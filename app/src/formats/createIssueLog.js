@@ -2,12 +2,12 @@ import { AppError } from '../domain/AppError';
 
 /**
  * Collects the warnings and errors of an import as `{severity, path, code, details}`.
- * `forFile(path)` returns the reporter that a reader uses for one file.
+ * `createFileLog(path)` returns the reporter that a reader uses for one file.
  */
 export function createIssueLog() {
   const issues = [];
 
-  function forFile(path) {
+  function createFileLog(path) {
     const addError = (code, details = {}) =>
       issues.push({ severity: 'error', path, code, details });
     return {
@@ -27,7 +27,7 @@ export function createIssueLog() {
     };
   }
 
-  return { issues, forFile };
+  return { issues, createFileLog };
 }
 
 /** A fault in one file, which does not stop the other files of the import from being read. */

@@ -7,7 +7,7 @@ import { readShapefileLayer } from './shapefile/readShapefileLayer';
 function reportTablesWithoutShapes(files, findFile, issueLog) {
   for (const { path } of files.filter((file) => hasExtension(file.path, '.dbf'))) {
     if (!findFile(`${removeExtension(path)}.shp`))
-      issueLog.forFile(path).addError('import.missingShapes');
+      issueLog.createFileLog(path).addError('import.missingShapes');
   }
 }
 
@@ -26,7 +26,7 @@ export async function readFarmData(pickedFiles, { slicer, onProgress }) {
   const mainFiles = files.filter(isTaskDataFile);
   for (const file of mainFiles) {
     const set = await issueLog
-      .forFile(file.path)
+      .createFileLog(file.path)
       .attempt(() => readTaskDataSet(file, findFile, job));
     if (set) taskDataSets.push(set);
   }
@@ -39,7 +39,7 @@ export async function readFarmData(pickedFiles, { slicer, onProgress }) {
   const layers = [];
   for (const file of otherFiles.filter(({ path }) => hasExtension(path, '.shp'))) {
     const layer = await issueLog
-      .forFile(file.path)
+      .createFileLog(file.path)
       .attempt(() => readShapefileLayer(file, findFile, job));
     if (layer) layers.push(layer);
   }
@@ -49,7 +49,7 @@ export async function readFarmData(pickedFiles, { slicer, onProgress }) {
   const isEmpty = layers.length === 0 && taskDataSets.every(({ fields }) => fields.length === 0);
   if (isEmpty && !issues.some(({ severity }) => severity === 'error')) {
     const code = mainFiles.length > 0 ? 'import.emptyTaskData' : 'import.nothingFound';
-    issueLog.forFile((mainFiles[0] ?? pickedFiles[0])?.path ?? '').addError(code);
+    issueLog.createFileLog((mainFiles[0] ?? pickedFiles[0])?.path ?? '').addError(code);
   }
   return { taskDataSets, layers, issues };
 }

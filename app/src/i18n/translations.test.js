@@ -43,22 +43,22 @@ test('every literal AppError code has a text', () => {
 });
 
 describe('formatters', () => {
-  const create = (language, unitSystem) =>
+  const createTestFormatters = (language, unitSystem) =>
     createFormatters({ language, unitSystem, t: createI18n(language).t });
 
   test('an area is converted and uses the decimal comma', () => {
-    expect(create('de', 'imperial').formatArea(10)).toBe('24,7 ac');
+    expect(createTestFormatters('de', 'imperial').formatArea(10)).toBe('24,7 ac');
   });
 
   test('a value that rounds to zero has no sign', () => {
-    expect(create('en', 'metric').formatNumber(-0.001, 1)).toBe('0.0');
+    expect(createTestFormatters('en', 'metric').formatNumber(-0.001, 1)).toBe('0.0');
   });
 
   test('an absent value is a dash', () => {
-    expect(create('en', 'imperial').formatValue(null, 'm')).toBe('–');
+    expect(createTestFormatters('en', 'imperial').formatValue(null, 'm')).toBe('–');
   });
 
   test('typed imperial text becomes a metric value', () => {
-    expect(create('fr', 'imperial').parseInput('10,0', 'm')).toBeCloseTo(3.048);
+    expect(createTestFormatters('fr', 'imperial').parseInput('10,0', 'm')).toBeCloseTo(3.048);
   });
 });

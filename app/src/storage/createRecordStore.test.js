@@ -17,7 +17,7 @@ function failWritesAfter(keyValueStore, allowedCount) {
   };
 }
 
-async function restart({ keyValueStore }) {
+async function reopenRecordStore({ keyValueStore }) {
   const recordStore = createMemoryRecordStore({
     keyValueStore: createMemoryKeyValueStore(keyValueStore.entries),
   });
@@ -34,7 +34,7 @@ async function listInterruptionOutcomes(initialNote, change) {
     failWritesAfter(recordStore.keyValueStore, allowedCount);
     await Promise.allSettled([change(recordStore)]);
     isComplete = recordStore.errors.length === 0;
-    const notes = await openNotes(await restart(recordStore)).list();
+    const notes = await openNotes(await reopenRecordStore(recordStore)).list();
     outcomes.add(
       notes
         .map(({ id, text }) => `${id}=${text[0]}×${text.length}`)
@@ -160,7 +160,7 @@ describe('when the rollback at start-up fails', () => {
     const recordStore = await startOnFullDisk();
     failWritesAfter(recordStore.keyValueStore, Infinity);
     await openNotes(recordStore).put({ id: 'a', text: 'edited' });
-    expect(await openNotes(await restart(recordStore)).get('a')).toEqual({
+    expect(await openNotes(await reopenRecordStore(recordStore)).get('a')).toEqual({
       id: 'a',
       text: 'edited',
     });

@@ -1,4 +1,4 @@
-import { measureDistanceM, translatePose, wrapSignedAngle } from '../tractor/planarGeometry';
+import { computePlanarDistanceM, translatePose, wrapSignedAngle } from '../tractor/planarGeometry';
 
 const MAX_SAMPLE_SPACING_M = 4;
 const MAX_SAMPLE_TURN_RAD = 0.03;
@@ -77,7 +77,10 @@ export function createApplicationRecord({ config, getProjection }) {
       currentPose = pose;
       const lastPose = samples[samples.length - 1].pose;
       const turnRad = Math.abs(wrapSignedAngle(pose.headingRad - lastPose.headingRad));
-      if (turnRad < MAX_SAMPLE_TURN_RAD && measureDistanceM(lastPose, pose) < MAX_SAMPLE_SPACING_M)
+      if (
+        turnRad < MAX_SAMPLE_TURN_RAD &&
+        computePlanarDistanceM(lastPose, pose) < MAX_SAMPLE_SPACING_M
+      )
         return;
       rates = meteringUnits.map((unit) => unit.meteredRate);
       addSample(true);

@@ -4,7 +4,7 @@ import { createSimulatedClock } from '@drawbar/testing/simulatedClock';
 import { FARM_ORIGIN } from '../../demoFarm/farmLayout';
 import { measureApplication } from '../application/measureApplication';
 import { createTractor } from '../tractor/createTractor';
-import { measureDistanceM } from '../tractor/planarGeometry';
+import { computePlanarDistanceM } from '../tractor/planarGeometry';
 import { createApplicator } from './createApplicator';
 import { createSprayerConfig } from './implementConfigs';
 
@@ -15,18 +15,18 @@ function setUpSprayer(overrides) {
   const config = createSprayerConfig({ sectionCount: 2, ...overrides });
   const applicator = createApplicator({ clock, tractor, config, onSwitch: jest.fn() });
   tractor.setSpeed(7.2);
-  function spray(durationMs) {
+  function sprayForDuration(durationMs) {
     applicator.valves.commandSections(0, [1, 1]);
     clock.advance(durationMs);
     applicator.closeAllSections();
     clock.advance(1000);
   }
-  return { clock, tractor, applicator, spray };
+  return { clock, tractor, applicator, sprayForDuration };
 }
 
 test('the record holds the position of each switch after its valve delay', () => {
-  const { tractor, applicator, spray } = setUpSprayer({ onDelayS: 0.5, offDelayS: 0.3 });
-  spray(10_000);
+  const { tractor, applicator, sprayForDuration } = setUpSprayer({ onDelayS: 0.5, offDelayS: 0.3 });
+  sprayForDuration(10_000);
   const events = applicator.record
     .listSwitchEvents()
     .filter(({ sectionIndex }) => sectionIndex === 1);
@@ -39,14 +39,14 @@ test('the record holds the position of each switch after its valve delay', () =>
 });
 
 test('an off command that takes effect first cancels the on command', () => {
-  const { applicator, spray } = setUpSprayer({ onDelayS: 0.5, offDelayS: 0.1 });
-  spray(100);
+  const { applicator, sprayForDuration } = setUpSprayer({ onDelayS: 0.5, offDelayS: 0.1 });
+  sprayForDuration(100);
   expect(applicator.record.listSwitchEvents()).toEqual([]);
 });
 
 test('the totals are the sprayed area times the rate', () => {
-  const { applicator, spray } = setUpSprayer({ onDelayS: 0, offDelayS: 0 });
-  spray(50_000);
+  const { applicator, sprayForDuration } = setUpSprayer({ onDelayS: 0, offDelayS: 0 });
+  sprayForDuration(50_000);
   expect(applicator.totals.areaHa).toBeCloseTo(0.24, 5);
   expect(applicator.meteringUnits[0].appliedTotal).toBeCloseTo(36, 3);
 });
@@ -66,13 +66,13 @@ test('a trailed axle settles on a smaller circle than the hitch', () => {
   clock.advance(60_000);
   const articulationRad = tractor.updatePose().headingRad - applicator.getHitchPose().headingRad;
   expect(
-    measureDistanceM(applicator.getHitchPose(), { eastM: turnRadiusM, northM: 0 }),
+    computePlanarDistanceM(applicator.getHitchPose(), { eastM: turnRadiusM, northM: 0 }),
   ).toBeCloseTo(turnRadiusM);
   expect(articulationRad).toBeCloseTo(Math.asin(6 / turnRadiusM), 2);
 });
 
 test('measureApplication separates gaps, overlaps and product outside the field', () => {
-  const { tractor, applicator, spray } = setUpSprayer({ onDelayS: 0, offDelayS: 0 });
+  const { tractor, applicator, sprayForDuration } = setUpSprayer({ onDelayS: 0, offDelayS: 0 });
   const { toGeographic } = tractor.getProjection();
   const corners = [
     [-10, 0],
@@ -84,7 +84,7 @@ test('measureApplication separates gaps, overlaps and product outside the field'
   const boundary = { type: 'Polygon', coordinates: [corners.map(({ lat, lon }) => [lon, lat])] };
   for (const durationMs of [20_000, 5000]) {
     tractor.teleportTo(toGeographic({ eastM: 0, northM: 7.5 }));
-    spray(durationMs);
+    sprayForDuration(durationMs);
   }
   tractor.updatePose();
 

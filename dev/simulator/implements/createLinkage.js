@@ -1,6 +1,6 @@
 import {
-  measureDistanceM,
-  measureHeadingRad,
+  computePlanarDistanceM,
+  computeHeadingRad,
   translatePose,
   wrapSignedAngle,
 } from '../tractor/planarGeometry';
@@ -10,8 +10,8 @@ const MAX_ARTICULATION_RAD = 1.4;
 
 /** Returns a trailer's heading after its hitch moves in a straight line (the tractrix). */
 function computeTrailerHeadingRad(hitchPose, nextHitch, hitchToAxleM) {
-  const travelHeadingRad = measureHeadingRad(hitchPose, nextHitch);
-  const decay = Math.exp(-measureDistanceM(hitchPose, nextHitch) / hitchToAxleM);
+  const travelHeadingRad = computeHeadingRad(hitchPose, nextHitch);
+  const decay = Math.exp(-computePlanarDistanceM(hitchPose, nextHitch) / hitchToAxleM);
   return (
     travelHeadingRad +
     2 * Math.atan(Math.tan((hitchPose.headingRad - travelHeadingRad) / 2) * decay)

@@ -57,7 +57,7 @@ export function createSimulatedImplement({ clock, bus, tractor, config, preferre
     if (client?.isConnected()) panel.refresh(client);
   }
 
-  function update() {
+  function updateMachine() {
     const nowMs = clock.getMonotonicMs();
     tractor.updatePose();
     applicator.update((nowMs - updatedAtMs) / 1000);
@@ -77,7 +77,7 @@ export function createSimulatedImplement({ clock, bus, tractor, config, preferre
   }
 
   const timers = [
-    clock.setInterval(update, UPDATE_INTERVAL_MS),
+    clock.setInterval(updateMachine, UPDATE_INTERVAL_MS),
     clock.setInterval(refreshPanel, PANEL_REFRESH_INTERVAL_MS),
   ];
   ecu.powerOn();

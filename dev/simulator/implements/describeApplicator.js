@@ -112,15 +112,16 @@ function defineCondensedStates({ applicator: { valves }, sectionControl }, boom)
     const offset = groupIndex * SECTIONS_PER_CONDENSED_STATE;
     const count = Math.min(SECTIONS_PER_CONDENSED_STATE, boom.sectionCount - offset);
     const startIndex = boom.firstSectionIndex + offset;
-    const pack = (states) => packWorkStates(states.subarray(startIndex, startIndex + count));
+    const packGroupStates = (states) =>
+      packWorkStates(states.subarray(startIndex, startIndex + count));
     return [
       defineVariable(Ddi.ACTUAL_CONDENSED_WORK_STATE + groupIndex, 'Actual sections', () =>
-        pack(valves.getStates()),
+        packGroupStates(valves.getStates()),
       ),
       defineVariable(
         Ddi.SETPOINT_CONDENSED_WORK_STATE + groupIndex,
         'Target sections',
-        () => pack(valves.getCommandedStates()),
+        () => packGroupStates(valves.getCommandedStates()),
         (value) =>
           sectionControl.applySetpoints(startIndex, unpackWorkStates(value).slice(0, count)),
       ),

@@ -23,7 +23,7 @@ function createRequest(functionCode, payload, responseCode = functionCode) {
   return { data: createMessage(functionCode, payload), responseCode };
 }
 
-function listsVersion(response, label) {
+function hasVersionLabel(response, label) {
   const offsets = Array.from({ length: response[1] }, (_, index) => 2 + index * label.length);
   return offsets.some((offset) => hasLabelAt(response, offset, label));
 }
@@ -47,7 +47,7 @@ export function createVirtualTerminalClient({ clock, controlFunction, poolParts,
       [],
       FunctionCode.GET_VERSIONS_RESPONSE,
     );
-    if (!listsVersion(versions, label)) return false;
+    if (!hasVersionLabel(versions, label)) return false;
     const response = yield createRequest(FunctionCode.LOAD_VERSION, label);
     return response[VERSION_ERROR_OFFSET] === 0;
   }

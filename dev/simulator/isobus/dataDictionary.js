@@ -37,7 +37,7 @@ export const ElementType = { DEVICE: 1, FUNCTION: 2, BIN: 3, SECTION: 4, CONNECT
 export const ConnectorType = { DRAWBAR: 1, THREE_POINT_MOUNTED: 3 };
 export const Trigger = { TIME: 1, DISTANCE: 2, THRESHOLD: 4, CHANGE: 8, TOTAL: 16 };
 export const Property = { DEFAULT_SET: 1, SETTABLE: 2 };
-export const WorkState = { OFF: 0, ON: 1, UNUSED: 3 };
+const WorkState = { OFF: 0, ON: 1, UNUSED: 3 };
 
 /** Packs up to 16 section states (0 or 1) into a condensed work state. */
 export function packWorkStates(states) {

@@ -90,7 +90,7 @@ function addSprayCones(pool, indicators) {
 }
 
 function addBoomView({ pool }, settings, indicators) {
-  const boomPicture = (width, bayCount) =>
+  const addBoomPicture = (width, bayCount) =>
     addPicture(pool, {
       x: (CONTENT_WIDTH - width) / 2,
       y: 0,
@@ -101,9 +101,9 @@ function addBoomView({ pool }, settings, indicators) {
   const box = { width: CONTENT_WIDTH, height: BOOM_PICTURE_HEIGHT + CONE_HEIGHT + 4 };
   const unfolded = addContainer(pool, {
     ...box,
-    children: [boomPicture(CONTENT_WIDTH, 16), addSprayCones(pool, indicators)],
+    children: [addBoomPicture(CONTENT_WIDTH, 16), addSprayCones(pool, indicators)],
   });
-  const folded = addContainer(pool, { ...box, hidden: 1, children: [boomPicture(160, 12)] });
+  const folded = addContainer(pool, { ...box, hidden: 1, children: [addBoomPicture(160, 12)] });
   const getBoomY = () => 70 - Math.round((settings.boomHeightCm - BOOM_HEIGHT_CM.min) / 2.5);
   const boom = addContainer(pool, { ...box, y: getBoomY(), children: [unfolded, folded] });
   const view = addContainer(pool, {

@@ -1,11 +1,11 @@
 import { Colour } from './palette';
 
 function traceRoundedRectangle(x, y, width, height, radius) {
-  const arc = (deltaX, deltaY) => `a${radius} ${radius} 0 0 1 ${deltaX} ${deltaY}`;
+  const formatArc = (deltaX, deltaY) => `a${radius} ${radius} 0 0 1 ${deltaX} ${deltaY}`;
   const [innerWidth, innerHeight] = [width - 2 * radius, height - 2 * radius];
   return [
-    `M${x + radius} ${y}h${innerWidth}${arc(radius, radius)}v${innerHeight}${arc(-radius, radius)}`,
-    `h${-innerWidth}${arc(-radius, -radius)}v${-innerHeight}${arc(radius, -radius)}z`,
+    `M${x + radius} ${y}h${innerWidth}${formatArc(radius, radius)}v${innerHeight}${formatArc(-radius, radius)}`,
+    `h${-innerWidth}${formatArc(-radius, -radius)}v${-innerHeight}${formatArc(radius, -radius)}z`,
   ].join('');
 }
 

@@ -21,7 +21,7 @@ const bindProperty = ({ model, key }) => [
   (value) => Object.assign(model, { [key]: value }),
 ];
 
-function frameInput(pool, id, { x, y, width, colour }, padding = INPUT_PADDING) {
+function addInputFrame(pool, id, { x, y, width, colour }, padding = INPUT_PADDING) {
   const frame = addRectangle(pool, {
     x,
     y,
@@ -54,7 +54,7 @@ export function addNumberInput(pool, input) {
       (value) => Object.assign(model, { [key]: value / countsPerUnit }),
     ),
   });
-  return frameInput(pool, id, input);
+  return addInputFrame(pool, id, input);
 }
 
 /** Adds an input for the index of one of `items`. */
@@ -67,7 +67,7 @@ export function addListInput(pool, input) {
     itemIds: input.items.map((text) => addText(pool, { ...style, text }).id),
     variableId: pool.addNumberVariable(...bindProperty(input)),
   });
-  return frameInput(pool, id, input);
+  return addInputFrame(pool, id, input);
 }
 
 /** Adds an input for a name of as many characters as fit. */
@@ -83,7 +83,7 @@ export function addStringInput(pool, input) {
       value: encodeString(NAME_CHARACTERS),
     }),
   });
-  return frameInput(pool, id, input);
+  return addInputFrame(pool, id, input);
 }
 
 /** Adds a check box at the right end of the input's box. */
@@ -96,7 +96,7 @@ export function addBooleanInput(pool, input) {
     enabled: ENABLED,
     variableId: pool.addNumberVariable(...bindProperty(input)),
   });
-  return frameInput(
+  return addInputFrame(
     pool,
     id,
     { ...input, x: input.x + input.width - INPUT_HEIGHT, width: INPUT_HEIGHT },

@@ -14,7 +14,7 @@ import { createGatewayServer } from './createGatewayServer';
 const CONTROL_PAGE_DIRECTORY = path.join(__dirname, '..', 'controlPage');
 const FONT_DIRECTORY = path.dirname(require.resolve('@expo-google-fonts/poppins/package.json'));
 
-async function listen(server, port, host) {
+async function startListening(server, port, host) {
   await once(server.listen(port, host), 'listening');
   return server.address().port;
 }
@@ -62,9 +62,9 @@ export async function startSimulatorServer({
   }
 
   try {
-    ports.gateway = await listen(servers.gateway, gatewayPort, host);
-    ports.control = await listen(servers.control, controlPort, LOOPBACK_HOST);
-    ports.tiles = await listen(servers.tiles, tilePort, host);
+    ports.gateway = await startListening(servers.gateway, gatewayPort, host);
+    ports.control = await startListening(servers.control, controlPort, LOOPBACK_HOST);
+    ports.tiles = await startListening(servers.tiles, tilePort, host);
   } catch (error) {
     await close();
     throw error;

@@ -36,8 +36,11 @@ function isFarmCorner(column, row) {
 
 function getCorner(column, row) {
   const random = createRandom(column, row, 1);
-  const jitter = () => (isFarmCorner(column, row) ? 0 : MAX_JITTER_M * (2 * random() - 1));
-  return [column * BLOCK_SIZE_M + jitter(), row * BLOCK_SIZE_M + GRID_OFFSET_V_M + jitter()];
+  const drawJitterM = () => (isFarmCorner(column, row) ? 0 : MAX_JITTER_M * (2 * random() - 1));
+  return [
+    column * BLOCK_SIZE_M + drawJitterM(),
+    row * BLOCK_SIZE_M + GRID_OFFSET_V_M + drawJitterM(),
+  ];
 }
 
 /** Splits a quadrilateral at random, alternating direction. Returns the parts and the cuts. */
@@ -60,13 +63,13 @@ function splitBlock([first, second, third, fourth], random, depth) {
 function addFarmstead(scenery, [start, end], random) {
   const angleRad = Math.atan2(end[1] - start[1], end[0] - start[0]);
   const [originU, originV] = interpolatePoint(start, end, 0.3 + 0.3 * random());
-  const locate = ([alongM, acrossM]) => [
+  const toWorldPoint = ([alongM, acrossM]) => [
     originU + alongM * Math.cos(angleRad) - acrossM * Math.sin(angleRad),
     originV + alongM * Math.sin(angleRad) + acrossM * Math.cos(angleRad),
   ];
   const addBuilding = (offset, lengthM, widthM, turnDeg) =>
     scenery.buildings.push({
-      center: locate(offset),
+      center: toWorldPoint(offset),
       lengthM,
       widthM,
       roof: pickItem(random, ROOFS),
@@ -79,7 +82,7 @@ function addFarmstead(scenery, [start, end], random) {
       [70, 2],
       [70, 76],
       [-20, 76],
-    ].map(locate),
+    ].map(toWorldPoint),
   });
   scenery.yards.push(
     [
@@ -91,7 +94,7 @@ function addFarmstead(scenery, [start, end], random) {
       [0, 52],
       [0, 14],
       [14, 14],
-    ].map(locate),
+    ].map(toWorldPoint),
   );
   addBuilding([24, 54], 30 + 16 * random(), 15, 0);
   addBuilding([-2, 26], 18, 8, 90);
@@ -103,7 +106,7 @@ function addFarmstead(scenery, [start, end], random) {
       [-8, 68],
       [62, 10],
       [60, 66],
-    ].map(locate),
+    ].map(toWorldPoint),
   );
 }
 

@@ -95,18 +95,21 @@ function drawMottling({ context, bounds, metresPerPixel }) {
 
 function collectScenery(view) {
   const countryside = generateCountryside(view.bounds);
-  const collect = (kind, getPoints = (points) => points) =>
+  const listVisibleFeatures = (kind, getPoints = (points) => points) =>
     [...(countryside[kind] ?? []), ...(FARM_SCENERY[kind] ?? [])].filter((item) =>
       isVisible(view, getPoints(item), FEATURE_MARGIN_M),
     );
   return {
-    parcels: collect('parcels', ({ ring }) => ring),
-    buildings: collect('buildings', ({ center }) => [center]),
+    parcels: listVisibleFeatures('parcels', ({ ring }) => ring),
+    buildings: listVisibleFeatures('buildings', ({ center }) => [center]),
     ...Object.fromEntries(
-      ['lanes', 'yards', 'waters', 'brooks', 'hedges'].map((kind) => [kind, collect(kind)]),
+      ['lanes', 'yards', 'waters', 'brooks', 'hedges'].map((kind) => [
+        kind,
+        listVisibleFeatures(kind),
+      ]),
     ),
     ...Object.fromEntries(
-      ['silos', 'trees'].map((kind) => [kind, collect(kind, (point) => [point])]),
+      ['silos', 'trees'].map((kind) => [kind, listVisibleFeatures(kind, (point) => [point])]),
     ),
   };
 }

@@ -1,6 +1,6 @@
 import {
-  measureDistanceM,
-  measureHeadingRad,
+  computePlanarDistanceM,
+  computeHeadingRad,
   measureOffset,
   translatePose,
   wrapSignedAngle,
@@ -27,7 +27,9 @@ function orientClockwise(ring) {
 }
 
 function rotateToLongestEdge(ring) {
-  const lengthsM = ring.map((point, index) => measureDistanceM(point, getVertex(ring, index + 1)));
+  const lengthsM = ring.map((point, index) =>
+    computePlanarDistanceM(point, getVertex(ring, index + 1)),
+  );
   const startIndex = lengthsM.indexOf(Math.max(...lengthsM));
   return ring.map((_, index) => getVertex(ring, startIndex + index));
 }
@@ -35,14 +37,14 @@ function rotateToLongestEdge(ring) {
 /** Moves each edge of a clockwise ring inward; edges that the offset inverts are removed first. */
 function insetRing(ring, distanceM) {
   const inset = ring.map((point, index) => {
-    const headingRad = measureHeadingRad(getVertex(ring, index - 1), point);
+    const headingRad = computeHeadingRad(getVertex(ring, index - 1), point);
     const turnRad = wrapSignedAngle(
-      measureHeadingRad(point, getVertex(ring, index + 1)) - headingRad,
+      computeHeadingRad(point, getVertex(ring, index + 1)) - headingRad,
     );
     return translatePose({ ...point, headingRad }, -distanceM * Math.tan(turnRad / 2), distanceM);
   });
   const invertedIndex = inset.findIndex((point, index) => {
-    const headingRad = measureHeadingRad(getVertex(ring, index - 1), ring[index]);
+    const headingRad = computeHeadingRad(getVertex(ring, index - 1), ring[index]);
     return measureOffset({ ...getVertex(inset, index - 1), headingRad }, point).forwardM < 0;
   });
   if (invertedIndex < 0) return inset;
@@ -52,8 +54,8 @@ function insetRing(ring, distanceM) {
 
 /** One closed lap that starts on the ring's first edge and overlaps its start by `overlapM`. */
 function planLap(ring, radiusM, overlapM) {
-  const edgePose = { ...ring[0], headingRad: measureHeadingRad(ring[0], ring[1]) };
-  const startM = Math.min(radiusM + LAP_LEAD_IN_M, measureDistanceM(ring[0], ring[1]) / 2);
+  const edgePose = { ...ring[0], headingRad: computeHeadingRad(ring[0], ring[1]) };
+  const startM = Math.min(radiusM + LAP_LEAD_IN_M, computePlanarDistanceM(ring[0], ring[1]) / 2);
   return roundPolyline(
     [
       translatePose(edgePose, startM),
@@ -117,7 +119,7 @@ function planDetour(holeOffsets, passM, radiusM) {
 }
 
 function planPasses({ outerRing, holes, widthM, radiusM }) {
-  const frame = { ...outerRing[0], headingRad: measureHeadingRad(outerRing[0], outerRing[1]) };
+  const frame = { ...outerRing[0], headingRad: computeHeadingRad(outerRing[0], outerRing[1]) };
   const toOffsets = (ring) => ring.map((point) => measureOffset(frame, point));
   const [lap, interior] = [widthM / 2, widthM].map((insetM) =>
     toOffsets(insetRing(outerRing, insetM)),

@@ -17,12 +17,12 @@ export function wrapSignedAngle(angleRad) {
 }
 
 /** Returns the distance between two points. */
-export function measureDistanceM(from, to) {
+export function computePlanarDistanceM(from, to) {
   return Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
 }
 
 /** Returns the heading from one point to another. */
-export function measureHeadingRad(from, to) {
+export function computeHeadingRad(from, to) {
   return Math.atan2(to.eastM - from.eastM, to.northM - from.northM);
 }
 

@@ -1,8 +1,8 @@
 import {
   FULL_TURN_RAD,
   advancePose,
-  measureDistanceM,
-  measureHeadingRad,
+  computePlanarDistanceM,
+  computeHeadingRad,
   translatePose,
   wrapPositiveAngle,
   wrapSignedAngle,
@@ -37,8 +37,8 @@ export function roundPolyline(points, radiusM) {
   const legs = points
     .slice(1)
     .map((point, index) => ({
-      lengthM: measureDistanceM(points[index], point),
-      headingRad: measureHeadingRad(points[index], point),
+      lengthM: computePlanarDistanceM(points[index], point),
+      headingRad: computeHeadingRad(points[index], point),
     }))
     .filter(({ lengthM }) => lengthM > MIN_LENGTH_M);
   if (legs.length === 0) throw new RangeError('points must hold two distinct positions');
@@ -74,14 +74,14 @@ function createArc(direction, fromHeadingRad, toHeadingRad, radiusM) {
 function planDubinsPath({ from, to, radiusM, firstDirection, lastDirection }) {
   const firstCenter = translatePose(from, 0, firstDirection * radiusM);
   const lastCenter = translatePose(to, 0, lastDirection * radiusM);
-  const centerDistanceM = measureDistanceM(firstCenter, lastCenter);
+  const centerDistanceM = computePlanarDistanceM(firstCenter, lastCenter);
   const crossingM = (firstDirection - lastDirection) * radiusM;
   if (centerDistanceM < Math.abs(crossingM)) return null;
   const lengthM = Math.sqrt(centerDistanceM ** 2 - crossingM ** 2);
   const headingRad =
     centerDistanceM < MIN_LENGTH_M
       ? from.headingRad
-      : measureHeadingRad(firstCenter, lastCenter) + Math.atan2(crossingM, lengthM);
+      : computeHeadingRad(firstCenter, lastCenter) + Math.atan2(crossingM, lengthM);
   return chainSegments(from, [
     createArc(firstDirection, from.headingRad, headingRad, radiusM),
     { lengthM, curvaturePerM: 0 },

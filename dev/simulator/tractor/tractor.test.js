@@ -9,7 +9,7 @@ import { measureApplication } from '../application/measureApplication';
 import { createApplicator } from '../implements/createApplicator';
 import { createSprayerConfig } from '../implements/implementConfigs';
 import { createTractor } from './createTractor';
-import { measureDistanceM, wrapSignedAngle } from './planarGeometry';
+import { computePlanarDistanceM, wrapSignedAngle } from './planarGeometry';
 import { getEndPose, listConnections } from './routeSegments';
 
 const projection = createLocalProjection(FARM_ORIGIN);
@@ -77,9 +77,9 @@ test('a Dubins path ends at its target pose', () => {
     headingRad: fc.integer({ min: 0, max: 23 }).map((step) => (step * Math.PI) / 12),
   });
   const property = fc.property(pose, pose, (from, to) => {
-    fc.pre(measureDistanceM(from, to) > 0);
+    fc.pre(computePlanarDistanceM(from, to) > 0);
     const endPose = getEndPose(listConnections(from, to, 8)[0]);
-    expect(measureDistanceM(endPose, to)).toBeCloseTo(0, 3);
+    expect(computePlanarDistanceM(endPose, to)).toBeCloseTo(0, 3);
     expect(wrapSignedAngle(endPose.headingRad - to.headingRad)).toBeCloseTo(0, 3);
   });
   fc.assert(property, { seed: 11783, numRuns: 300 });

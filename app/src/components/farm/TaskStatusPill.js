@@ -16,8 +16,10 @@ export function TaskStatusPill({ task, field }) {
   const { t } = useTranslation('tasks');
   const { formatPercent } = useFormatters();
   const status = t(`status.${task.status}`);
-  const isUnderway = task.status === 'running' || task.status === 'paused';
+  const isInProgress = task.status === 'running' || task.status === 'paused';
   const label =
-    field && isUnderway ? `${status} · ${formatPercent(computeTaskProgress(task, field))}` : status;
+    field && isInProgress
+      ? `${status} · ${formatPercent(computeTaskProgress(task, field))}`
+      : status;
   return <StatusPill label={label} {...TASK_STATUS_STYLES[task.status]} />;
 }

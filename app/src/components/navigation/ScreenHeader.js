@@ -39,7 +39,7 @@ export function ScreenHeader({ title, subtitle, actions = [], accessory }) {
   const { isShort, isLandscape } = useLayout();
   const leadingAction = useLeadingAction();
   const hasWorkControls = useHasWorkControls();
-  const isCrowded = isShort && hasWorkControls && Boolean(accessory);
+  const isCompact = isShort && hasWorkControls && Boolean(accessory);
   const verticalPadding = isShort ? spacing.xs : spacing.md;
   const padding = {
     paddingTop: insets.top + verticalPadding,
@@ -65,7 +65,7 @@ export function ScreenHeader({ title, subtitle, actions = [], accessory }) {
           >
             {title}
           </AppText>
-          {subtitle && !isCrowded ? (
+          {subtitle && !isCompact ? (
             <AppText variant="caption" color="onNavyMuted" {...TEXT_PROPS}>
               {subtitle}
             </AppText>

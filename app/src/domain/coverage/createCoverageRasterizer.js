@@ -63,8 +63,8 @@ export function createCoverageRasterizer(layer, { rateScale = null } = {}) {
   const changedTiles = new Set();
   // Shared by all rasters, so that one evicted and drawn again never repeats a revision.
   let lastRevision = 0;
-  const noteTileChange = (tile) => changedTiles.add(tile);
-  layer.events.on('tileChanged', noteTileChange);
+  const recordTileChange = (tile) => changedTiles.add(tile);
+  layer.events.on('tileChanged', recordTileChange);
 
   /** Calls `visit(column, row)` for the rasters of `level` that the tile touches. */
   function visitRastersOfTile(tile, level, visit) {
@@ -183,7 +183,7 @@ export function createCoverageRasterizer(layer, { rateScale = null } = {}) {
       };
     },
     dispose() {
-      layer.events.off('tileChanged', noteTileChange);
+      layer.events.off('tileChanged', recordTileChange);
     },
   };
 }

@@ -12,11 +12,15 @@ import { traceFieldPasses } from './traceFieldPasses';
 import { tracePass } from './tracePass';
 
 const projection = createLocalProjection({ lat: 48.11, lon: -1.68 });
-const locate = (eastM, northM) => projection.toGeographic({ eastM, northM });
+const toGeographic = (eastM, northM) => projection.toGeographic({ eastM, northM });
 const createPath = (...vertices) =>
-  createGuidancePath(vertices.map((vertex) => toPoint(locate(...vertex))));
+  createGuidancePath(vertices.map((vertex) => toPoint(toGeographic(...vertex))));
 const computeReading = (path, eastM, northM, headingDeg = 0) =>
-  computeGuidanceReading(path, { widthM: 6, nudgeM: 0 }, { ...locate(eastM, northM), headingDeg });
+  computeGuidanceReading(
+    path,
+    { widthM: 6, nudgeM: 0 },
+    { ...toGeographic(eastM, northM), headingDeg },
+  );
 
 const NORTHWARD_LINE = createPath([0, 0], [0, 100]);
 const RIGHT_TURN = createPath([0, 0], [0, 100], [100, 100]);
@@ -120,7 +124,7 @@ test('the index finds a point as near as a dense search of every segment', () =>
 
 describe('passes', () => {
   const traceLocal = (path, offsetM, eastM, northM) =>
-    tracePass(path, offsetM, locate(eastM, northM)).map((point) =>
+    tracePass(path, offsetM, toGeographic(eastM, northM)).map((point) =>
       projection.toLocal(toPosition(point)),
     );
 
@@ -175,12 +179,12 @@ describe('passes over a field', () => {
       [east, north],
       [west, north],
       [west, south],
-    ].map((corner) => toPoint(locate(...corner)).reverse());
+    ].map((corner) => toPoint(toGeographic(...corner)).reverse());
   const boundary = {
     type: 'Polygon',
     coordinates: [createRing(-10, -50, 50, 150), createRing(20, 40, 30, 60)],
   };
-  const trace = (widthM) =>
+  const tracePasses = (widthM) =>
     traceFieldPasses(
       NORTHWARD_LINE,
       { widthM, nudgeM: 0 },
@@ -190,7 +194,7 @@ describe('passes over a field', () => {
 
   test('end at the boundary and leave out a hole', async () => {
     const toNorthM = (point) => Math.round(projection.toLocal(toPosition(point)).northM);
-    const extents = (await trace(24)).map(({ passNumber, points }) => [
+    const extents = (await tracePasses(24)).map(({ passNumber, points }) => [
       passNumber,
       toNorthM(points[0]),
       toNorthM(points[points.length - 1]),
@@ -204,7 +208,7 @@ describe('passes over a field', () => {
   });
 
   test('are limited to 60, which include the line itself', async () => {
-    const passNumbers = new Set((await trace(0.7)).map(({ passNumber }) => passNumber));
+    const passNumbers = new Set((await tracePasses(0.7)).map(({ passNumber }) => passNumber));
     expect(passNumbers.size).toBe(60);
     expect(passNumbers).toContain(0);
   });

@@ -45,7 +45,7 @@ export function createHeadingPoints(pointA, headingDeg) {
 }
 
 /** Returns whether `point` is far enough from `pointA` to be B. */
-export const isFarEnoughFromA = (pointA, point) =>
+export const hasMinDistanceFromA = (pointA, point) =>
   computeDistanceM(toPosition(pointA), toPosition(point)) >= MIN_AB_DISTANCE_M;
 
 /** Returns whether `point` lies on the track from `from` to `to`, and not clearly beyond `to`. */
@@ -68,7 +68,8 @@ export function finishCurve(recordedPoints, pointB) {
   const points = [...recordedPoints];
   while (points.length > 1 && isOnTrackBehind(...points.slice(-2), pointB)) points.pop();
   points.push(pointB);
-  while (points.length > 2 && !isFarEnoughFromA(points[0], points[points.length - 1])) points.pop();
+  while (points.length > 2 && !hasMinDistanceFromA(points[0], points[points.length - 1]))
+    points.pop();
   return points;
 }
 

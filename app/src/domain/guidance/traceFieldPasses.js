@@ -5,7 +5,7 @@ import { traceLocalPass } from './tracePass';
 const MAX_PASS_COUNT = 60;
 const CURVE_STEP_COUNT = 60;
 
-const interpolate = (from, to, fraction) => ({
+const interpolatePoint = (from, to, fraction) => ({
   eastM: from.eastM + fraction * (to.eastM - from.eastM),
   northM: from.northM + fraction * (to.northM - from.northM),
 });
@@ -51,16 +51,16 @@ function findCrossings(start, end, edges) {
 }
 
 function splitAtEdges(points, edges) {
-  const pieces = [points.slice(0, 1)];
+  const polylines = [points.slice(0, 1)];
   for (let index = 1; index < points.length; index++) {
     for (const fraction of findCrossings(points[index - 1], points[index], edges)) {
-      const crossing = interpolate(points[index - 1], points[index], fraction);
-      pieces[pieces.length - 1].push(crossing);
-      pieces.push([crossing]);
+      const crossing = interpolatePoint(points[index - 1], points[index], fraction);
+      polylines[polylines.length - 1].push(crossing);
+      polylines.push([crossing]);
     }
-    pieces[pieces.length - 1].push(points[index]);
+    polylines[polylines.length - 1].push(points[index]);
   }
-  return pieces.filter((piece) => piece.length > 1);
+  return polylines.filter((polyline) => polyline.length > 1);
 }
 
 /** Returns the numbers of the passes that reach the field, those nearest to the line if there are many. */
@@ -81,11 +81,11 @@ export async function traceFieldPasses(path, spacing, { boundary, bbox }, slicer
   const [west, south, east, north] = bbox;
   const southWest = projection.toLocal({ lat: south, lon: west });
   const northEast = projection.toLocal({ lat: north, lon: east });
-  const centre = interpolate(southWest, northEast, 0.5);
+  const centre = interpolatePoint(southWest, northEast, 0.5);
   const reachM = Math.hypot(northEast.eastM - southWest.eastM, northEast.northM - southWest.northM);
   const edges = await measureEdges(path, boundary, slicer);
   const isInField = ([first, second]) =>
-    containsPosition(boundary, projection.toGeographic(interpolate(first, second, 0.5)));
+    containsPosition(boundary, projection.toGeographic(interpolatePoint(first, second, 0.5)));
 
   const passes = [];
   for (const passNumber of listPassNumbers(edges, spacing)) {
@@ -99,10 +99,10 @@ export async function traceFieldPasses(path, spacing, { boundary, bbox }, slicer
       ({ from, lengthM }) =>
         Math.abs(from.offsetM - offsetM) <= lengthM + reachM / CURVE_STEP_COUNT,
     );
-    for (const piece of splitAtEdges(points, nearEdges).filter(isInField)) {
+    for (const polyline of splitAtEdges(points, nearEdges).filter(isInField)) {
       passes.push({
         passNumber,
-        points: piece.map((point) => toPoint(projection.toGeographic(point))),
+        points: polyline.map((point) => toPoint(projection.toGeographic(point))),
       });
     }
     await slicer.yieldIfDue();

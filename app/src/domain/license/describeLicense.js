@@ -18,7 +18,7 @@ function describeRefusedLicense(record) {
     lastCheckedAt: record.lastCheckedAt,
     isUsable: false,
     isCheckRequired: false,
-    isYearSuspect: false,
+    isYearImplausible: false,
     daysUntilExpiry: 0,
     offlineDaysLeft: 0,
   };
@@ -40,7 +40,7 @@ export function describeLicense({ record, claims }, nowMs) {
     lastCheckedAt: new Date(claims.issuedAtMs).toISOString(),
     isUsable: isActive && !isCheckRequired,
     isCheckRequired,
-    isYearSuspect: nowMs - claims.issuedAtMs >= YEAR_STEP_MS,
+    isYearImplausible: nowMs - claims.issuedAtMs >= YEAR_STEP_MS,
     daysUntilExpiry: countDaysUntil(claims.expiresAtMs, nowMs),
     offlineDaysLeft: countDaysUntil(offlineLimitMs, nowMs),
   };
@@ -51,7 +51,7 @@ export const countUsableDays = (license) =>
   Math.min(license.daysUntilExpiry, license.offlineDaysLeft);
 
 /** Returns `{reason: 'expiry' | 'offline', dayCount}` for a usable license near its end, or null. */
-export function findUpcomingLapse({ daysUntilExpiry, offlineDaysLeft }) {
+export function findUpcomingExpiry({ daysUntilExpiry, offlineDaysLeft }) {
   if (offlineDaysLeft <= OFFLINE_WARNING_DAYS && offlineDaysLeft < daysUntilExpiry) {
     return { reason: 'offline', dayCount: offlineDaysLeft };
   }

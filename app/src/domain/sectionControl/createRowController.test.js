@@ -11,12 +11,12 @@ import { SectionOverride, createRowController } from './createRowController';
 const ORIGIN = { lat: 48.11, lon: -1.68 };
 /** A heading that is not along the pixel grid, so that every edge is stepped. */
 const HEADING_DEG = 27;
-const locate = (forwardM, rightM) => offsetPosition(ORIGIN, HEADING_DEG, forwardM, rightM);
+const toGeographic = (forwardM, rightM) => offsetPosition(ORIGIN, HEADING_DEG, forwardM, rightM);
 const listCorners = ([fromM, toM], [leftM, rightM]) => [
-  locate(fromM, leftM),
-  locate(toM, leftM),
-  locate(toM, rightM),
-  locate(fromM, rightM),
+  toGeographic(fromM, leftM),
+  toGeographic(toM, leftM),
+  toGeographic(toM, rightM),
+  toGeographic(fromM, rightM),
 ];
 const createRing = (...ranges) => listCorners(...ranges).map(({ lat, lon }) => [lon, lat]);
 const createPolygon = (...rings) => ({ type: 'Polygon', coordinates: rings });
@@ -51,7 +51,7 @@ function createBoom({ sectionWidthM = 3, boundary = null, ...settings } = {}) {
     forwardM,
     { rightM = 0, forwardMps = 4, yawRateRadPerS = 0, isPainting } = {},
   ) {
-    const hitch = locate(forwardM, rightM);
+    const hitch = toGeographic(forwardM, rightM);
     const frame = createPixelFrame({
       hitch,
       headingDeg: HEADING_DEG,

@@ -12,7 +12,7 @@ const WORKING = {
   isDgpsConfirmed: false,
   pose: POSE,
 };
-const withPose = (changes) => ({ pose: { ...POSE, ...changes } });
+const createPoseInput = (changes) => ({ pose: { ...POSE, ...changes } });
 
 const REASONS_IN_BOTH_MODES = [
   ['noGateway', { linkStatus: 'disconnected' }],
@@ -24,12 +24,12 @@ const REASONS_IN_BOTH_MODES = [
 const REASONS_IN_AUTO = [
   ['noTask', { isTaskRunning: false }],
   ['noFix', { pose: null }],
-  ['noFix', withPose({ fix: 'none' })],
-  ['staleFix', withPose({ ageMs: 1501 })],
-  ['insufficientFix', withPose({ fix: 'gps' })],
-  ['dgpsUnconfirmed', withPose({ fix: 'dgps' })],
-  ['tooSlow', withPose({ speedMps: 0.5 / KMH_PER_MPS })],
-  ['reversing', withPose({ speedMps: -1 })],
+  ['noFix', createPoseInput({ fix: 'none' })],
+  ['staleFix', createPoseInput({ ageMs: 1501 })],
+  ['insufficientFix', createPoseInput({ fix: 'gps' })],
+  ['dgpsUnconfirmed', createPoseInput({ fix: 'dgps' })],
+  ['tooSlow', createPoseInput({ speedMps: 0.5 / KMH_PER_MPS })],
+  ['reversing', createPoseInput({ speedMps: -1 })],
 ];
 
 test.each([...REASONS_IN_BOTH_MODES, ...REASONS_IN_AUTO])(
@@ -48,10 +48,10 @@ test.each(REASONS_IN_AUTO)('Manual is not off for %s', (_, changes) => {
 });
 
 test.each([
-  ['RTK float', withPose({ fix: 'rtkFloat' })],
-  ['confirmed DGPS', { ...withPose({ fix: 'dgps' }), isDgpsConfirmed: true }],
-  ['a fix that is 1.5 s old', withPose({ ageMs: 1500 })],
-  ['0.6 km/h', withPose({ speedMps: 0.6 / KMH_PER_MPS })],
+  ['RTK float', createPoseInput({ fix: 'rtkFloat' })],
+  ['confirmed DGPS', { ...createPoseInput({ fix: 'dgps' }), isDgpsConfirmed: true }],
+  ['a fix that is 1.5 s old', createPoseInput({ ageMs: 1500 })],
+  ['0.6 km/h', createPoseInput({ speedMps: 0.6 / KMH_PER_MPS })],
 ])('Auto works with %s', (_, changes) => {
   expect(findOffReason({ ...WORKING, ...changes })).toBeNull();
 });

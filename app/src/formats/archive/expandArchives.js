@@ -55,7 +55,7 @@ export async function expandArchives(pickedFiles, { slicer, issueLog }) {
     let expandedFiles = files;
     for (const file of zipFiles) {
       const zip = await issueLog
-        .forFile(file.path)
+        .createFileLog(file.path)
         .attempt(async () => openZip(await file.readBytes(slicer), slicer));
       // A zipped set beside TASKDATA.XML is the copy that it was unpacked from.
       if (!zip || (setDirectories.has(getDirectory(file.path)) && zip.files.some(isTaskDataFile)))

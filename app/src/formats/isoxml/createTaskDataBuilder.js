@@ -7,7 +7,7 @@ const FILE_NUMBER_DIGITS = 5;
 export function createTaskDataBuilder(root, { usedIds = new Set(), hasBinaryFiles, slicer }) {
   const lastNumbers = new Map();
 
-  function allocate(prefix, formatNumber) {
+  function allocateId(prefix, formatNumber) {
     let number = lastNumbers.get(prefix) ?? 0;
     do number++;
     while (usedIds.has(prefix + formatNumber(number)));
@@ -23,8 +23,8 @@ export function createTaskDataBuilder(root, { usedIds = new Set(), hasBinaryFile
     versionMajor: Number(root.attributes.VersionMajor),
     /** `[{name, bytes}]`, without TASKDATA.XML. */
     files: [],
-    createId: (tag) => allocate(`${tag}-`, String),
+    createId: (tag) => allocateId(`${tag}-`, String),
     createFileName: (tag) =>
-      allocate(tag, (number) => String(number).padStart(FILE_NUMBER_DIGITS, '0')),
+      allocateId(tag, (number) => String(number).padStart(FILE_NUMBER_DIGITS, '0')),
   };
 }

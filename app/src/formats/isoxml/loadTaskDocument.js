@@ -47,10 +47,13 @@ export async function loadTaskDocument(mainFile, findSetFile, job) {
     }
     const fileName = `${element.attributes.A}.XML`;
     const file = findSetFile(fileName);
-    if (!file) job.issueLog.forFile(mainFile.path).addError('import.missingFile', { fileName });
+    if (!file)
+      job.issueLog.createFileLog(mainFile.path).addError('import.missingFile', { fileName });
     if (!file || loadedFiles.has(file)) continue;
     loadedFiles.add(file);
-    const contents = await job.issueLog.forFile(file.path).attempt(() => readXmlFile(file, job));
+    const contents = await job.issueLog
+      .createFileLog(file.path)
+      .attempt(() => readXmlFile(file, job));
     contents?.children.forEach((child) => sourcePaths.set(child, file.path));
   }
   return { root: { ...root, children: [...sourcePaths.keys()] }, sourcePaths };

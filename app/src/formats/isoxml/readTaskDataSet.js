@@ -51,7 +51,7 @@ function reportDuplicateIds({ root, sourcePaths }, issueLog) {
   )) {
     const id = element.attributes.A;
     if (ids.has(id))
-      issueLog.forFile(sourcePaths.get(element)).addWarning('import.duplicateId', { id });
+      issueLog.createFileLog(sourcePaths.get(element)).addWarning('import.duplicateId', { id });
     ids.add(id);
   }
 }
@@ -94,7 +94,7 @@ export async function readTaskDataSet(mainFile, findFile, job) {
     findSetFile,
     productNames,
     name: readName(element, nameAttribute),
-    reporter: job.issueLog.forFile(sourcePaths.get(element)),
+    reporter: job.issueLog.createFileLog(sourcePaths.get(element)),
   });
 
   const fields = [];
@@ -127,7 +127,11 @@ export async function readTaskDataSet(mainFile, findFile, job) {
   }
 
   const documentFiles = [...new Set([mainFile.path, ...sourcePaths.values()])].map(findFile);
-  const attachedFiles = listAttachedFiles(root, findSetFile, job.issueLog.forFile(mainFile.path));
+  const attachedFiles = listAttachedFiles(
+    root,
+    findSetFile,
+    job.issueLog.createFileLog(mainFile.path),
+  );
   return {
     fields,
     files: [...documentFiles, ...attachedFiles],

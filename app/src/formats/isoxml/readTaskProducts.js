@@ -94,7 +94,7 @@ async function readGridLayers(gridElement, zones, context) {
     context.reporter.addError('import.missingFile', { fileName });
     return [];
   }
-  const layers = await context.issueLog.forFile(file.path).attempt(async () => {
+  const layers = await context.issueLog.createFileLog(file.path).attempt(async () => {
     const layout = readGridLayout(gridElement);
     const bytes = await file.readBytes(context.slicer);
     if (gridElement.attributes.I === GridType.ZONE_CODES)
@@ -106,7 +106,7 @@ async function readGridLayers(gridElement, zones, context) {
 }
 
 /** Removes and returns the default of `value`. Default zones often omit the product reference. */
-function takeDefaultValue(defaultValues, value) {
+function consumeDefaultValue(defaultValues, value) {
   const matchers = [
     (candidate) => candidate.key === value.key,
     (candidate) =>
@@ -181,7 +181,7 @@ export async function readTaskProducts(task, context) {
   const defaultValues = defaultZone?.values.filter(({ quantity }) => quantity) ?? [];
   const entries = layers
     .filter(({ value }) => value.quantity)
-    .map((layer) => ({ ...layer, defaultValue: takeDefaultValue(defaultValues, layer.value) }));
+    .map((layer) => ({ ...layer, defaultValue: consumeDefaultValue(defaultValues, layer.value) }));
   entries.push(...defaultValues.map((value) => ({ value, defaultValue: value })));
   const listValues = () => entries.map(({ value }) => value);
   entries.push(...listUnplannedValues(task, listValues()).map((value) => ({ value })));

@@ -25,7 +25,7 @@ function normalizeCoordinates(element) {
 async function removeLinks(bytes, removedIds, slicer) {
   if (removedIds.size === 0) return bytes;
   const linkList = await createIssueLog()
-    .forFile(LINK_LIST_NAME)
+    .createFileLog(LINK_LIST_NAME)
     .attempt(() => parseXml(bytes, { slicer }));
   if (!linkList) return bytes;
   for (const group of linkList.children) {

@@ -41,11 +41,11 @@ export const suggestRateColumn = (layer) =>
 export function suggestNameColumn(layer) {
   const features = layer.features.slice(0, NAME_SAMPLE_SIZE);
   // A column such as `crop_name` repeats a few values, whereas field names mostly differ.
-  const holdsNames = (column) =>
+  const isNameColumn = (column) =>
     !column.values &&
     new Set(features.map(({ row }) => column.readText(row)).filter(Boolean)).size >=
       features.length / 2;
-  return findColumn(layer.columns.filter(holdsNames), NAME_COLUMN_PATTERNS)?.name ?? null;
+  return findColumn(layer.columns.filter(isNameColumn), NAME_COLUMN_PATTERNS)?.name ?? null;
 }
 
 /**

@@ -89,7 +89,7 @@ async function addValueRange(column, features, slicer) {
  */
 export async function readShapefileLayer(shpFile, findFile, { slicer, issueLog, onProgress }) {
   const basePath = removeExtension(shpFile.path);
-  const reporter = issueLog.forFile(shpFile.path);
+  const reporter = issueLog.createFileLog(shpFile.path);
   const trackProgress = (path, start, share) => (fraction) =>
     onProgress?.({ path, fraction: start + fraction * share });
   const readPart = (extension, onPartProgress) =>

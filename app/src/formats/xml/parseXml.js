@@ -93,9 +93,9 @@ function appendNodes(parent, nodes, continuedDepth) {
   }
 }
 
-function parsePiece(piece, firstLine) {
+function parseChunk(chunk, firstLine) {
   try {
-    return parser.parse(piece);
+    return parser.parse(chunk);
   } catch {
     throw createMalformedError(firstLine);
   }
@@ -121,7 +121,7 @@ export async function parseXml(bytes, { slicer, onProgress }) {
       .map((tag) => `</${tag}>`)
       .reverse()
       .join('');
-    appendNodes(tree, parsePiece(prefix + body + suffix, line), continuedDepth);
+    appendNodes(tree, parseChunk(prefix + body + suffix, line), continuedDepth);
     line += countLineBreaks(body);
     pendingText = pendingText.slice(body.length);
     if (pendingText.length > CHUNK_BYTES * 2) break;

@@ -32,7 +32,7 @@ export function createDescriptorExchange(options) {
   let storedDescriptor = null;
   let transfers = [];
 
-  const hasRoomFor = (byteCount) =>
+  const hasCapacityFor = (byteCount) =>
     transfers.reduce((sum, { length }) => sum + length, byteCount) <= MAX_DESCRIPTOR_BYTE_COUNT;
 
   function answerStructureLabel(data) {
@@ -56,28 +56,31 @@ export function createDescriptorExchange(options) {
   }
 
   function answerTransferRequest(data) {
-    const status = hasRoomFor(readUnsigned(data, 1, 4)) ? SUCCESS : OUT_OF_MEMORY;
+    const status = hasCapacityFor(readUnsigned(data, 1, 4)) ? SUCCESS : OUT_OF_MEMORY;
     sendData([MessageCode.REQUEST_TRANSFER_RESPONSE, status]);
   }
 
   function receiveTransfer(data) {
     const bytes = data.subarray(1);
-    const status = hasRoomFor(bytes.length) ? SUCCESS : OUT_OF_MEMORY;
+    const status = hasCapacityFor(bytes.length) ? SUCCESS : OUT_OF_MEMORY;
     if (status === SUCCESS) transfers.push(bytes);
     sendData([MessageCode.TRANSFER_RESPONSE, status, ...encodeInteger(bytes.length, 4)]);
   }
 
   /** A transfer is either a whole pool or, after a language change, an update of the stored one. */
   function assemblePool() {
-    const parse = (bytes) => ({ bytes, descriptor: parseDeviceDescriptor(bytes, getVersion()) });
+    const parsePool = (bytes) => ({
+      bytes,
+      descriptor: parseDeviceDescriptor(bytes, getVersion()),
+    });
     const transferredBytes = concatBytes(...transfers);
-    if (storedDescriptor === null) return parse(transferredBytes);
-    const merged = () => parse(concatBytes(storedDescriptor.bytes, transferredBytes));
+    if (storedDescriptor === null) return parsePool(transferredBytes);
+    const parseMergedPool = () => parsePool(concatBytes(storedDescriptor.bytes, transferredBytes));
     try {
-      const pool = parse(transferredBytes);
-      return pool.descriptor.elements.length > 0 ? pool : merged();
+      const pool = parsePool(transferredBytes);
+      return pool.descriptor.elements.length > 0 ? pool : parseMergedPool();
     } catch {
-      return merged();
+      return parseMergedPool();
     }
   }
 
@@ -114,7 +117,7 @@ export function createDescriptorExchange(options) {
     ]);
   }
 
-  function activate(data) {
+  function handleActivation(data) {
     if (data[1] === DEACTIVATE) {
       sendActivationResponse(null);
       onDeactivated();
@@ -152,7 +155,7 @@ export function createDescriptorExchange(options) {
     [MessageCode.REQUEST_LOCALIZATION_LABEL]: answerLocalizationLabel,
     [MessageCode.REQUEST_TRANSFER]: answerTransferRequest,
     [MessageCode.TRANSFER]: receiveTransfer,
-    [MessageCode.ACTIVATE]: activate,
+    [MessageCode.ACTIVATE]: handleActivation,
     [MessageCode.DELETE]: deletePool,
     [MessageCode.CHANGE_DESIGNATOR]: refuseDesignatorChange,
   };

@@ -46,14 +46,14 @@ export function createMeasurements({ device, stateVariables, sendCommand }) {
   ];
   const subscriptions = [];
   const polledVariables = [];
-  const supports = (variable, method) => (variable.triggerMethods & method) !== 0;
+  const supportsMethod = (variable, method) => (variable.triggerMethods & method) !== 0;
   const subscribeToChanges = (variable) =>
     subscriptions.push({ variable, command: Command.MEASURE_ON_CHANGE, value: ANY_CHANGE });
 
   for (const { variables, intervalMs, prefersChange } of groups) {
     for (const variable of variables) {
-      const supportsTime = supports(variable, TriggerMethod.TIME);
-      if (supports(variable, TriggerMethod.CHANGE) && (prefersChange || !supportsTime)) {
+      const supportsTime = supportsMethod(variable, TriggerMethod.TIME);
+      if (supportsMethod(variable, TriggerMethod.CHANGE) && (prefersChange || !supportsTime)) {
         subscribeToChanges(variable);
       } else if (supportsTime) {
         subscriptions.push({ variable, command: Command.MEASURE_BY_TIME, value: intervalMs });
@@ -63,7 +63,7 @@ export function createMeasurements({ device, stateVariables, sendCommand }) {
     }
   }
   descriptionVariables
-    .filter((variable) => supports(variable, TriggerMethod.CHANGE))
+    .filter((variable) => supportsMethod(variable, TriggerMethod.CHANGE))
     .forEach(subscribeToChanges);
 
   const requestValue = (variable) => sendCommand(Command.REQUEST_VALUE, variable, NO_VALUE);

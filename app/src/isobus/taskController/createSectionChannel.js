@@ -15,15 +15,15 @@ function locateState({ boom, section, position, ddi, isCondensed }) {
 }
 
 function createSection(boom, section, position) {
-  const locate = (method) => locateState({ boom, section, position, ...method });
+  const locateSectionState = (method) => locateState({ boom, section, position, ...method });
   const listParentVariables = (ddi) =>
     listInheritedVariables(section.parent, ddi).filter(({ isProperty }) => !isProperty);
   return {
     element: section,
-    setpoint: boom.controlMethod && locate(boom.controlMethod),
+    setpoint: boom.controlMethod && locateSectionState(boom.controlMethod),
     actual:
-      locate({ ddi: Ddi.ACTUAL_CONDENSED_WORK_STATE, isCondensed: true }) ??
-      locate({ ddi: Ddi.ACTUAL_WORK_STATE }),
+      locateSectionState({ ddi: Ddi.ACTUAL_CONDENSED_WORK_STATE, isCondensed: true }) ??
+      locateSectionState({ ddi: Ddi.ACTUAL_WORK_STATE }),
     parentStates: listParentVariables(Ddi.ACTUAL_WORK_STATE),
     parentSetpoints: boom.controlMethod ? listParentVariables(Ddi.SETPOINT_WORK_STATE) : [],
   };

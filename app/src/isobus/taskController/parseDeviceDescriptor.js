@@ -22,23 +22,23 @@ function createReader(bytes) {
   const textDecoder = new TextDecoder();
   let offset = 0;
 
-  function advance(byteCount) {
+  function advanceOffset(byteCount) {
     if (offset + byteCount > bytes.length) {
       throw createDescriptorError('descriptorInvalid', `The DDOP is truncated at offset ${offset}`);
     }
     offset += byteCount;
     return offset - byteCount;
   }
-  const readBytes = (byteCount) => bytes.subarray(advance(byteCount), offset);
-  const readUint8 = () => view.getUint8(advance(1));
+  const readBytes = (byteCount) => bytes.subarray(advanceOffset(byteCount), offset);
+  const readUint8 = () => view.getUint8(advanceOffset(1));
 
   return {
     readBytes,
     readUint8,
     isAtEnd: () => offset === bytes.length,
-    readUint16: () => view.getUint16(advance(2), true),
-    readInt32: () => view.getInt32(advance(4), true),
-    readFloat32: () => view.getFloat32(advance(4), true),
+    readUint16: () => view.getUint16(advanceOffset(2), true),
+    readInt32: () => view.getInt32(advanceOffset(4), true),
+    readFloat32: () => view.getFloat32(advanceOffset(4), true),
     // Some devices pad their designators with NUL bytes.
     readText: () => textDecoder.decode(readBytes(readUint8())).replaceAll('\0', ''),
   };

@@ -10,11 +10,11 @@ import { parseDeviceDescriptor } from './parseDeviceDescriptor';
 const DEVICE = '445643 0000 03c39641 0131 0200e0af008008a0 0137 01020304050607 656e50000000ff';
 const ROOT = '444554 0100 01 00 0000 0000 0200 0200 0300';
 
-const parseHex = (...objects) =>
+const parseHexObjects = (...objects) =>
   parseDeviceDescriptor(decodeHex(objects.join('').replaceAll(' ', '')));
 
 test('reads the fields of all five object types', () => {
-  const descriptor = parseHex(
+  const descriptor = parseHexObjects(
     DEVICE,
     ROOT,
     '445044 0200 0600 03 09 00 0400',
@@ -37,7 +37,7 @@ test('reads the fields of all five object types', () => {
 });
 
 test('reads the extended structure label of version 4', () => {
-  expect(parseHex(DEVICE, '02abcd', ROOT)).toMatchObject({
+  expect(parseHexObjects(DEVICE, '02abcd', ROOT)).toMatchObject({
     version: 4,
     device: { extendedStructureLabel: 'abcd' },
   });
@@ -45,11 +45,11 @@ test('reads the extended structure label of version 4', () => {
 
 test('refuses elements that are their own ancestors', () => {
   const cycle = ['444554 0500 02 00 0100 0600 0000', '444554 0600 02 00 0200 0500 0000'];
-  expect(() => parseHex(DEVICE, ROOT, ...cycle)).toThrow('element 5 with parentId 6');
+  expect(() => parseHexObjects(DEVICE, ROOT, ...cycle)).toThrow('element 5 with parentId 6');
 });
 
 test('refuses an empty pool', () => {
-  expect(() => parseHex()).toThrow('0 device objects');
+  expect(() => parseHexObjects()).toThrow('0 device objects');
 });
 
 test('describes a mutated pool or refuses it with an AppError', () => {

@@ -17,7 +17,7 @@ function DeleteFieldDialog({ field, onDismiss }) {
     prescriptions: useFieldPrescriptions(field.id).length,
     lines: useFieldLines(field.id).length,
   };
-  const dependants = Object.entries(counts)
+  const dependents = Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([key, count]) => t(`counts.${key}`, { count }));
 
@@ -30,8 +30,8 @@ function DeleteFieldDialog({ field, onDismiss }) {
     <ConfirmDialog
       isDestructive
       title={t('delete.title', { name: field.name })}
-      message={t(dependants.length > 0 ? 'delete.messageWithRecords' : 'delete.message', {
-        records: dependants.join(', '),
+      message={t(dependents.length > 0 ? 'delete.messageWithRecords' : 'delete.message', {
+        records: dependents.join(', '),
       })}
       confirmLabel={t('common:actions.delete')}
       onConfirm={deleteField}

@@ -18,21 +18,21 @@ export function FieldCard({ field, onPress }) {
   const lineCount = useFieldLines(field.id).length;
   const prescriptionCount = useFieldPrescriptions(field.id).length;
   const unfinishedTask = sortTasks(useFieldTasks(field.id)).find(({ status }) => status !== 'done');
-  const facts = [
+  const summaryParts = [
     formatArea(field.areaHa),
     lineCount > 0 && t('counts.lines', { count: lineCount }),
     prescriptionCount > 0 && t('counts.prescriptions', { count: prescriptionCount }),
   ].filter(Boolean);
 
   return (
-    <Card label={[field.name, ...facts].join(', ')} onPress={onPress} style={styles.card}>
+    <Card label={[field.name, ...summaryParts].join(', ')} onPress={onPress} style={styles.card}>
       <FieldThumbnail field={field} isActive={unfinishedTask?.status === 'running'} />
       <View style={styles.texts}>
         <AppText variant="title" numberOfLines={2}>
           {field.name}
         </AppText>
         <AppText variant="caption" color="muted">
-          {facts.join(' · ')}
+          {summaryParts.join(' · ')}
         </AppText>
         {unfinishedTask && <TaskStatusPill task={unfinishedTask} field={field} />}
       </View>

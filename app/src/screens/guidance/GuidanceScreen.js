@@ -29,7 +29,7 @@ const PORTRAIT_MAP_SHARE = 0.42;
 const MAP_INSETS = { top: 56, bottom: spacing.lg };
 
 /** Prefers the field of the open task, then the one around the tractor, then the active line's. */
-function findLikelyFieldId({ tasks, positioning, fields, guidance }) {
+function findDefaultFieldId({ tasks, positioning, fields, guidance }) {
   const { tasks: taskList, openTaskId } = tasks.store.getState();
   const { lines, activeLineId } = guidance.store.getState();
   const pose = positioning.getPose();
@@ -140,8 +140,8 @@ export function GuidanceScreen({ navigation, route }) {
   const { t } = useTranslation();
   const services = useServices();
   const fields = useServiceState('fields', (state) => state.fields);
-  const [likelyFieldId] = useState(() => findLikelyFieldId(services));
-  const fieldId = route.params?.fieldId ?? likelyFieldId;
+  const [defaultFieldId] = useState(() => findDefaultFieldId(services));
+  const fieldId = route.params?.fieldId ?? defaultFieldId;
   const field = fields.find(({ id }) => id === fieldId) ?? fields[0];
   return (
     <Screen title={t('navigation.routes.Guidance')}>

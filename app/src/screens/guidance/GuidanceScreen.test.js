@@ -1,6 +1,6 @@
 import { createTestServices, renderWithServices } from '@drawbar/testing/renderWithServices';
 import { pressButton } from '@drawbar/testing/userActions';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { createLocalProjection } from '../../domain/geometry/localProjection';
 import { toPoint } from '../../domain/guidance/guidanceLines';
@@ -8,7 +8,7 @@ import { GuidanceEditorScreen } from './GuidanceEditorScreen';
 import { GuidanceScreen } from './GuidanceScreen';
 
 const projection = createLocalProjection({ lat: 48.11, lon: -1.68 });
-const locate = (eastM, northM) => projection.toGeographic({ eastM, northM });
+const toGeographic = (eastM, northM) => projection.toGeographic({ eastM, northM });
 const CORNERS = [
   [0, 0],
   [200, 0],
@@ -18,7 +18,7 @@ const CORNERS = [
 ];
 const BOUNDARY = {
   type: 'Polygon',
-  coordinates: [CORNERS.map((corner) => toPoint(locate(...corner)).reverse())],
+  coordinates: [CORNERS.map((corner) => toPoint(toGeographic(...corner)).reverse())],
 };
 
 let services;
@@ -32,7 +32,13 @@ async function pressButtons(...names) {
 }
 
 function teleportTractor(eastM, northM, changes) {
-  const fix = { fix: 'rtkFixed', headingDeg: 0, dir: 'fwd', ...locate(eastM, northM), ...changes };
+  const fix = {
+    fix: 'rtkFixed',
+    headingDeg: 0,
+    dir: 'fwd',
+    ...toGeographic(eastM, northM),
+    ...changes,
+  };
   act(() => services.positioning.store.setState({ fix, source: 'gateway' }));
 }
 
@@ -45,7 +51,7 @@ describe('Guidance', () => {
     renderWithServices(GuidanceScreen, { services, routeName: 'Guidance' });
 
   async function renderWithLine() {
-    const points = [locate(10, 10), locate(10, 110)].map(toPoint);
+    const points = [toGeographic(10, 10), toGeographic(10, 110)].map(toPoint);
     await services.guidance.createLine({
       fieldId: (await createField()).id,
       name: 'Hedge',

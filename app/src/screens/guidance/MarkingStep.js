@@ -10,7 +10,7 @@ import { PermissionNotice } from '../../components/PermissionNotice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { computeDistanceM } from '../../domain/geometry/localProjection';
 import {
-  isFarEnoughFromA,
+  hasMinDistanceFromA,
   MIN_AB_DISTANCE_M,
   toPosition,
 } from '../../domain/guidance/guidanceLines';
@@ -83,7 +83,7 @@ export function MarkingStep({ draft, onMark }) {
   });
 
   // A lap of the headland ends where it began.
-  const hasLeftA = points.some((point) => isFarEnoughFromA(points[0], point));
+  const hasLeftA = points.some((point) => hasMinDistanceFromA(points[0], point));
   const isTooShort = step === 'b' && distanceM < MIN_AB_DISTANCE_M && !hasLeftA;
 
   const buttonProps = {

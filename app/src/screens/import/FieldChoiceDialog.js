@@ -13,7 +13,9 @@ export function FieldChoiceDialog({ field, isOpen, onDismiss }) {
   const { importer } = useServices();
   const existingFields = useServiceState('fields', (state) => state.fields);
   const [followUp, setFollowUp] = useState(null);
-  const target = existingFields.find(({ id }) => id === (field.choice.fieldId ?? field.namesakeId));
+  const target = existingFields.find(
+    ({ id }) => id === (field.choice.fieldId ?? field.sameNameFieldId),
+  );
   const setChoice = (action, fieldId) => importer.setFieldChoice(field.key, { action, fieldId });
 
   const actions = {

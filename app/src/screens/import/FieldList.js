@@ -73,7 +73,9 @@ export function FieldList({ fields, onSelect }) {
   const [dialog, setDialog] = useState({ key: null, isOpen: false });
   const { visibleItems, ...paging } = usePagedItems(fields, FIRST_PAGE_SIZE);
   if (fields.length === 0) return null;
-  const conflictingFields = fields.filter(({ namesakeId, boundary }) => namesakeId && boundary);
+  const conflictingFields = fields.filter(
+    ({ sameNameFieldId, boundary }) => sameNameFieldId && boundary,
+  );
   const dialogField = fields.find(({ key }) => key === dialog.key);
 
   return (

@@ -33,7 +33,7 @@ export function FileChooser({ fieldId }) {
       <ImportError />
       <IssueList issues={issues} />
       <View style={[styles.cards, isShort && styles.row]}>
-        <Card style={[styles.hero, isShort ? styles.column : styles.tallHero]}>
+        <Card style={[styles.banner, isShort ? styles.column : styles.tallBanner]}>
           {!isShort && <IconChip icon="file-import-outline" size={84} />}
           <AppText variant={isShort ? 'title' : 'headline'} align="center" role="heading">
             {field ? t('chooser.titleForField', { name: field.name }) : t('chooser.title')}
@@ -76,8 +76,8 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.lg },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
-  hero: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  tallHero: { gap: spacing.md, paddingVertical: spacing.xl },
+  banner: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  tallBanner: { gap: spacing.md, paddingVertical: spacing.xl },
   buttons: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.xs },
   formats: { justifyContent: 'center' },
 });

@@ -10,7 +10,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { StatGrid } from '../../components/StatGrid';
 import { StatusPill } from '../../components/StatusPill';
 import { useAction } from '../../components/useAction';
-import { findUpcomingLapse, OFFLINE_LIMIT_DAYS } from '../../domain/license/describeLicense';
+import { findUpcomingExpiry, OFFLINE_LIMIT_DAYS } from '../../domain/license/describeLicense';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { spacing } from '../../theme/theme';
@@ -25,7 +25,7 @@ const APPEARANCE_BY_STATE = {
 function UsableLicenseDetails({ license }) {
   const { t } = useTranslation('license');
   const { formatDate } = useFormatters();
-  const lapse = findUpcomingLapse(license);
+  const expiry = findUpcomingExpiry(license);
   const stats = [
     { label: t('card.validUntil'), value: formatDate(license.expiresAt) },
     { label: t('card.offlineUse'), value: t('card.daysLeft', { count: license.offlineDaysLeft }) },
@@ -36,16 +36,16 @@ function UsableLicenseDetails({ license }) {
       <ProgressBar
         label={t('card.offlineUse')}
         progress={license.offlineDaysLeft / OFFLINE_LIMIT_DAYS}
-        color={lapse?.reason === 'offline' ? 'boundary' : 'primary'}
+        color={expiry?.reason === 'offline' ? 'boundary' : 'primary'}
       />
       <AppText variant="small" color="muted">
         {t('card.lastChecked', { date: formatDate(license.lastCheckedAt) })}
       </AppText>
-      {lapse && (
+      {expiry && (
         <InlineNotice
           tone="warning"
-          title={t(`warning.${lapse.reason}`, { count: lapse.dayCount })}
-          message={t(`warning.${lapse.reason}Advice`)}
+          title={t(`warning.${expiry.reason}`, { count: expiry.dayCount })}
+          message={t(`warning.${expiry.reason}Advice`)}
         />
       )}
     </>
@@ -65,7 +65,8 @@ export function LicenseCard({ license }) {
   });
   const state = license.isCheckRequired ? 'checkRequired' : license.status;
   const { tone, icon } = APPEARANCE_BY_STATE[state];
-  const shouldOfferCheck = isSignedIn && (!license.isUsable || findUpcomingLapse(license) !== null);
+  const shouldOfferCheck =
+    isSignedIn && (!license.isUsable || findUpcomingExpiry(license) !== null);
 
   return (
     <Card>
@@ -75,7 +76,7 @@ export function LicenseCard({ license }) {
           <AppText variant="title">{license.gatewaySerial}</AppText>
           <StatusPill tone={tone} label={t(`status.${state}`)} />
         </View>
-        {license.status !== 'active' && !license.isYearSuspect && (
+        {license.status !== 'active' && !license.isYearImplausible && (
           <IconButton icon="close" color="muted" label={t('card.remove')} onPress={removeLicense} />
         )}
       </View>
@@ -86,7 +87,7 @@ export function LicenseCard({ license }) {
           {t(`card.help.${state}`, { date: formatDate(license.expiresAt) })}
         </AppText>
       )}
-      {license.isYearSuspect && (
+      {license.isYearImplausible && (
         <InlineNotice
           icon="calendar-alert"
           message={t('card.checkDate', { date: formatDate(device.clock.getEpochMs()) })}

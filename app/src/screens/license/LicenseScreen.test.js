@@ -8,7 +8,7 @@ import { pressButton, typeText } from '@drawbar/testing/userActions';
 import { act, screen, within } from '@testing-library/react-native';
 import { LicenseScreen } from './LicenseScreen';
 
-const FRESH_INSTALLATION = { license: null, user: null };
+const NEW_INSTALLATION = { license: null, user: null };
 
 async function renderLicense(fixtureOptions, params) {
   const fixture = await createLicenseFixture(fixtureOptions);
@@ -26,19 +26,19 @@ async function signIn({ email, password }) {
 }
 
 test('says "License required" when a locked screen led here', async () => {
-  await renderLicense(FRESH_INSTALLATION, { isLicenseRequired: true });
+  await renderLicense(NEW_INSTALLATION, { isLicenseRequired: true });
   expect(screen.getByText('License required')).toBeOnTheScreen();
 });
 
 test('marks an invalid e-mail and an empty password', async () => {
-  await renderLicense(FRESH_INSTALLATION);
+  await renderLicense(NEW_INSTALLATION);
   await signIn({ email: 'owner@', password: '' });
   expect(screen.getByText('Enter a valid e-mail address.')).toBeOnTheScreen();
   expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
 });
 
 test('shows progress, and after 15 s asks to check the connection', async () => {
-  const { adapters, clock } = await renderLicense(FRESH_INSTALLATION);
+  const { adapters, clock } = await renderLicense(NEW_INSTALLATION);
   adapters.authClient.signIn = () => new Promise(() => undefined);
   await signIn(TEST_ACCOUNT);
   expect(screen.getByRole('button', { name: 'Signing in…' })).toBeBusy();
@@ -47,7 +47,7 @@ test('shows progress, and after 15 s asks to check the connection', async () => 
 });
 
 test('sends a reset link to the typed address', async () => {
-  const { adapters } = await renderLicense(FRESH_INSTALLATION);
+  const { adapters } = await renderLicense(NEW_INSTALLATION);
   await typeText('E-mail', TEST_ACCOUNT.email);
   await pressButton('Forgot password?');
   await pressButton('Send link');
@@ -55,7 +55,7 @@ test('sends a reset link to the typed address', async () => {
 });
 
 test('leads from sign-in through activation to Connect', async () => {
-  const { functions, navigation } = await renderLicense(FRESH_INSTALLATION);
+  const { functions, navigation } = await renderLicense(NEW_INSTALLATION);
   await functions.replyWithGrant();
   await signIn(TEST_ACCOUNT);
   await typeText('Gateway serial number', TEST_SERIAL);

@@ -2,7 +2,7 @@ import { Component } from 'react';
 import { useServices, useServiceState } from '../../stores/servicesContext';
 import { RecoveryScreen } from './RecoveryScreen';
 
-class RenderErrorTrap extends Component {
+class RenderErrorBoundary extends Component {
   state = { hasFailed: false };
 
   static getDerivedStateFromError() {
@@ -30,10 +30,10 @@ export function ErrorBoundary({ onReopen, children }) {
 
   if (hasFatalError) return <RecoveryScreen onReopen={reopenApp} />;
   return (
-    <RenderErrorTrap
+    <RenderErrorBoundary
       onError={(error) => crashReports.reportError({ error, kind: 'render', isFatal: true })}
     >
       {children}
-    </RenderErrorTrap>
+    </RenderErrorBoundary>
   );
 }

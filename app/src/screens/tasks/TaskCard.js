@@ -54,7 +54,7 @@ export function TaskCard({ task, isSelected, onPress }) {
           color={isSelected ? 'primaryText' : 'muted'}
         />
       </View>
-      <View style={styles.facts}>
+      <View style={styles.summaryParts}>
         <Fact icon="tractor-variant" text={describeImplements(task)} />
         <Fact icon="clock-outline" text={describePeriod(task)} />
       </View>
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   summary: { justifyContent: 'space-between' },
   grow: { flex: 1 },
-  facts: { flexGrow: 1, gap: 2 },
+  summaryParts: { flexGrow: 1, gap: 2 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -15,7 +15,7 @@ import { useField } from '../../stores/farmSelectors';
 import { useServiceState } from '../../stores/servicesContext';
 import { spacing } from '../../theme/theme';
 import { TaskButtons, TaskDialogs } from './TaskActions';
-import { TaskFacts, TaskProducts } from './TaskSections';
+import { TaskProperties, TaskProducts } from './TaskSections';
 
 const MAP_HEIGHT = 260;
 
@@ -63,7 +63,7 @@ export function TaskDetailScreen({ route }) {
             <TaskButtons task={task} onChangeDialog={setDialog} />
           </Card>
           <TaskProducts task={task} />
-          <TaskFacts task={task} field={field} />
+          <TaskProperties task={task} field={field} />
         </ScrollContent>
       </MapSplitLayout>
       <TaskDialogs task={task} dialog={dialog} onChangeDialog={setDialog} />

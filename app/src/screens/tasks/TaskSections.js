@@ -42,7 +42,7 @@ export function TaskProducts({ task }) {
   );
 }
 
-export function TaskFacts({ task, field }) {
+export function TaskProperties({ task, field }) {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const { formatDateTime, formatDuration } = useFormatters();

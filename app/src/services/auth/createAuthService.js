@@ -27,7 +27,7 @@ export function createAuthService({ authClient, clock, settings }) {
   const store = createStore(() => ({ status: 'restoring', user: null }));
   let unsubscribe = null;
 
-  async function awaitResponse(request, unreachableCode) {
+  async function waitForResponse(request, unreachableCode) {
     const createTimeoutError = () =>
       new AppError(unreachableCode, `No Auth response within timeoutMs=${AUTH_TIMEOUT_MS}`);
     try {
@@ -43,7 +43,7 @@ export function createAuthService({ authClient, clock, settings }) {
     getIdToken: () => authClient.getIdToken(),
 
     signIn: (email, password) =>
-      awaitResponse(authClient.signIn(email, password), 'license.signInUnreachable'),
+      waitForResponse(authClient.signIn(email, password), 'license.signInUnreachable'),
 
     /** Resolves for an unknown address too, so that the form does not disclose accounts. */
     sendPasswordReset(email) {
@@ -52,7 +52,7 @@ export function createAuthService({ authClient, clock, settings }) {
         .catch((error) => {
           if (error.code !== 'auth/user-not-found') throw error;
         });
-      return awaitResponse(request, 'license.resetUnreachable');
+      return waitForResponse(request, 'license.resetUnreachable');
     },
 
     // Firebase restores a session over the network, so start-up does not wait for it.

@@ -28,7 +28,7 @@ export function createControllerSet({ implementRegistry }) {
     if (previous?.implement === implement && previous.session === session) return previous;
     const state = getState(implement);
     const controller = createImplementController({ implement, state, session, implementRegistry });
-    if (previous) controller.takeOver(previous);
+    if (previous) controller.inheritState(previous);
     else resetValves(state);
     return controller;
   }

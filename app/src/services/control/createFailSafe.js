@@ -43,7 +43,7 @@ export function createFailSafe(dependencies, { store, switchOff, setMasterOn, so
     store.setState({
       interruption: { cause, position, implementId, canResume: suspended !== null },
     });
-    if (cause !== 'background') sounds.soundInterruption();
+    if (cause !== 'background') sounds.playInterruptionSound();
   }
 
   function handleLinkDown({ isDeliberate }) {

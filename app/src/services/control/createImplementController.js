@@ -115,7 +115,7 @@ export function createImplementController({ implement, state, session, implement
     },
 
     /** Continues the work of the controller that this one replaces, without a seam. */
-    takeOver(predecessor) {
+    inheritState(predecessor) {
       const lastStep = predecessor.endSwaths();
       if (predecessor.session !== session || predecessor.state !== state) return;
       for (const { productId, reading } of products) {

@@ -26,7 +26,7 @@ export function createWarningSounds({ clock, sound }) {
   let lastToneMs = -Infinity;
 
   return {
-    soundInterruption() {
+    playInterruptionSound() {
       sound.playTone(INTERRUPTION_TONE);
       sound.vibrate(INTERRUPTION_VIBRATION_MS);
     },

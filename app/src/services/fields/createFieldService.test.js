@@ -67,11 +67,11 @@ test('a field whose write fails is not listed', async () => {
 test('a guard that throws keeps the field and its dependants', async () => {
   const fields = createFields();
   const { id } = await fields.createField({ name: 'A', boundary });
-  const deleteDependants = jest.fn();
-  fields.onFieldDeleted(deleteDependants);
+  const deleteDependents = jest.fn();
+  fields.onFieldDeleted(deleteDependents);
   fields.addDeleteGuard(() => {
     throw new Error('In use');
   });
   await expect(fields.deleteField(id)).rejects.toThrow('In use');
-  expect([fields.getField(id).name, deleteDependants.mock.calls]).toEqual(['A', []]);
+  expect([fields.getField(id).name, deleteDependents.mock.calls]).toEqual(['A', []]);
 });

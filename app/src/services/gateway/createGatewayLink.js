@@ -21,13 +21,13 @@ export function createGatewayLink(options) {
     socket.close();
   }
 
-  function fail(error) {
+  function failLink(error) {
     onFailure(error);
     close();
   }
 
   function failAsNotFound(cause) {
-    fail(new AppError('connect.notFound', `Gateway ${host}:${port} ${cause}`, { host, port }));
+    failLink(new AppError('connect.notFound', `Gateway ${host}:${port} ${cause}`, { host, port }));
   }
 
   function receiveHello(hello) {
@@ -38,7 +38,7 @@ export function createGatewayLink(options) {
     const { protocolVersion, minAppVersion, firmware } = hello;
     const details = { host, port, protocolVersion, minAppVersion, firmware, appVersion };
     const message = `Gateway protocolVersion ${protocolVersion} and minAppVersion ${minAppVersion} exclude appVersion ${appVersion}`;
-    fail(new AppError('connect.versionMismatch', message, details));
+    failLink(new AppError('connect.versionMismatch', message, details));
   }
 
   function receiveFrame(frame) {

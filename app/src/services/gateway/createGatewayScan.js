@@ -5,8 +5,8 @@ const PROBE_TIMEOUT_MS = 1000;
 
 /** Creates one scan that probes candidates a few at a time and reports those that send `hello`. */
 export function createGatewayScan({ clock, createWebSocket, onGatewayFound }) {
-  const probeFinishers = new Set();
-  let isCancelled = false;
+  const probeFinishCallbacks = new Set();
+  let isCanceled = false;
 
   function probeCandidate({ host, port }) {
     return new Promise((resolve) => {
@@ -22,11 +22,11 @@ export function createGatewayScan({ clock, createWebSocket, onGatewayFound }) {
         },
       });
       const timer = clock.setTimeout(finishProbe, PROBE_TIMEOUT_MS);
-      probeFinishers.add(finishProbe);
+      probeFinishCallbacks.add(finishProbe);
 
       function finishProbe() {
         clock.clearTimeout(timer);
-        probeFinishers.delete(finishProbe);
+        probeFinishCallbacks.delete(finishProbe);
         socket.close();
         resolve();
       }
@@ -39,14 +39,14 @@ export function createGatewayScan({ clock, createWebSocket, onGatewayFound }) {
     );
     const queue = Array.from(uniqueCandidates.values());
     async function drainQueue() {
-      while (queue.length > 0 && !isCancelled) await probeCandidate(queue.shift());
+      while (queue.length > 0 && !isCanceled) await probeCandidate(queue.shift());
     }
     await Promise.all(Array.from({ length: CONCURRENT_PROBE_COUNT }, drainQueue));
   }
 
   function cancel() {
-    isCancelled = true;
-    Array.from(probeFinishers).forEach((finishProbe) => finishProbe());
+    isCanceled = true;
+    Array.from(probeFinishCallbacks).forEach((finishProbe) => finishProbe());
   }
 
   return { probeCandidates, cancel };

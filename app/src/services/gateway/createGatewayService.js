@@ -48,7 +48,7 @@ export function createGatewayService(dependencies) {
       Promise.allSettled([repository.saveLastGateway(gateway)]);
   }
 
-  function takeLinkDown(status) {
+  function markLinkDown(status) {
     const wasConnected = getStatus() === 'connected';
     store.setState(status === 'lost' ? { status } : { status, gateway: null });
     if (!wasConnected) return;
@@ -63,7 +63,7 @@ export function createGatewayService(dependencies) {
       store.setState({ status: 'disconnected' });
       return;
     }
-    takeLinkDown('lost');
+    markLinkDown('lost');
     if (getStatus() !== 'lost') return;
     reconnectTimer = clock.setTimeout(() => openLink(address), reconnectDelayMs);
     reconnectDelayMs = Math.min(2 * reconnectDelayMs, MAX_RECONNECT_DELAY_MS);
@@ -104,7 +104,7 @@ export function createGatewayService(dependencies) {
     if (reconnectTimer !== null) clock.clearTimeout(reconnectTimer);
     pendingConnection?.reject(new AppError('common.cancelled', 'The connection was cancelled'));
     pendingConnection = null;
-    takeLinkDown('disconnected');
+    markLinkDown('disconnected');
     link?.close();
     link = null;
     keepAwake.setActive(false);

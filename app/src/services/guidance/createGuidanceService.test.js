@@ -7,13 +7,13 @@ import { computeLineHeadingDeg, toPoint } from '../../domain/guidance/guidanceLi
 import { createGuidanceService } from './createGuidanceService';
 
 const projection = createLocalProjection({ lat: -34.6, lon: -60.2 });
-const locate = (eastM, northM) => projection.toGeographic({ eastM, northM });
+const toGeographic = (eastM, northM) => projection.toGeographic({ eastM, northM });
 const LINE = {
   fieldId: 'field',
   name: 'Hedge',
   kind: 'straight',
   widthM: 6,
-  points: [locate(0, 0), locate(0, 100)].map(toPoint),
+  points: [toGeographic(0, 0), toGeographic(0, 100)].map(toPoint),
 };
 
 async function startService(recordStore = createMemoryRecordStore()) {
@@ -37,7 +37,7 @@ async function startService(recordStore = createMemoryRecordStore()) {
     setImplements: (...implementList) => implementRegistry.store.setState({ implementList }),
     driveTo: (eastM, northM, fix) =>
       positioning.store.setState({
-        fix: { fix: 'rtkFixed', headingDeg: 0, dir: 'fwd', ...locate(eastM, northM), ...fix },
+        fix: { fix: 'rtkFixed', headingDeg: 0, dir: 'fwd', ...toGeographic(eastM, northM), ...fix },
       }),
   };
 }
@@ -117,7 +117,7 @@ test('deleting the field deletes its lines and ends guidance', async () => {
 });
 
 test.each([
-  ['guidance.tooShort', { points: [locate(0, 0), locate(0, 9.9)].map(toPoint) }],
+  ['guidance.tooShort', { points: [toGeographic(0, 0), toGeographic(0, 9.9)].map(toPoint) }],
   ['guidance.invalidName', { name: '  ' }],
   ['guidance.invalidWidth', { widthM: 0 }],
 ])('a line is refused with %s', async (code, changes) => {
@@ -170,7 +170,7 @@ describe('draft', () => {
     for (let angleDeg = 5; angleDeg <= 360; angleDeg += 5)
       driveTo(...locateOnRing(angleDeg), { headingDeg: angleDeg % 360 });
     guidance.markDraftPoint();
-    expect(getState().draft.points.at(-1)).toEqual(toPoint(locate(...locateOnRing(345))));
+    expect(getState().draft.points.at(-1)).toEqual(toPoint(toGeographic(...locateOnRing(345))));
   });
 
   test('a curve does not record the ground that the tractor reverses over and drives again', async () => {
@@ -179,7 +179,7 @@ describe('draft', () => {
     [6, 3].forEach((northM) => driveTo(0, northM, { dir: 'rev' }));
     [6, 9, 12].forEach((northM) => driveTo(0, northM));
     expect(getState().draft.points).toEqual(
-      [0, 3, 6, 9, 12].map((northM) => toPoint(locate(0, northM))),
+      [0, 3, 6, 9, 12].map((northM) => toPoint(toGeographic(0, northM))),
     );
   });
 });

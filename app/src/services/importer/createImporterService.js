@@ -181,9 +181,9 @@ export function createImporterService(dependencies) {
 
     /** Applies `action` to every field whose name an existing field has. */
     resolveNameConflicts: (action) =>
-      changeFieldChoices(({ namesakeId, boundary }) => {
-        if (!namesakeId || !boundary) return null;
-        return action === 'merge' ? { action, fieldId: namesakeId } : { action };
+      changeFieldChoices(({ sameNameFieldId, boundary }) => {
+        if (!sameNameFieldId || !boundary) return null;
+        return action === 'merge' ? { action, fieldId: sameNameFieldId } : { action };
       }),
 
     /** Imports a field as a new one called `name`; rejects when that name is not available. */

@@ -79,11 +79,11 @@ describe('a field whose name is taken', () => {
 
   test('can replace the existing boundary', async () => {
     const services = await previewFiles(TASK_SET, { Nord: DISTANT_RING });
-    const [{ key, namesakeId }] = services.getDraft().fields;
-    await services.importer.setFieldChoice(key, { action: 'replace', fieldId: namesakeId });
+    const [{ key, sameNameFieldId }] = services.getDraft().fields;
+    await services.importer.setFieldChoice(key, { action: 'replace', fieldId: sameNameFieldId });
     await services.importer.save();
     expect(readState(services, 'fields').fields).toMatchObject([
-      { id: namesakeId, boundary: toPolygon(RING) },
+      { id: sameNameFieldId, boundary: toPolygon(RING) },
     ]);
   });
 

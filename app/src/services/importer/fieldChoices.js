@@ -60,17 +60,17 @@ export function createNameAllocator(namedFields) {
   };
 }
 
-function findMergeTarget(field, namesake, { existingFields, preferredField }) {
+function findMergeTarget(field, sameNameField, { existingFields, preferredField }) {
   const hasOwnBoundary = field.boundary && !field.isOutline;
   if (hasOwnBoundary)
-    return findOverlappingField([namesake, preferredField].filter(Boolean), field.bbox);
+    return findOverlappingField([sameNameField, preferredField].filter(Boolean), field.bbox);
   if (field.layerKey) return null;
-  if (!field.boundary) return namesake;
+  if (!field.boundary) return sameNameField;
   return preferredField ?? findOverlappingField(existingFields, field.bbox);
 }
 
 /**
- * Gives each of `newFields` its default `choice`, and as `namesakeId` the existing field whose name
+ * Gives each of `newFields` its default `choice`, and as `sameNameFieldId` the existing field whose name
  * it has. A field that is already there, by name and position, is added to rather than duplicated.
  */
 export async function chooseFieldActions(newFields, otherDraftFields, context) {
@@ -83,12 +83,12 @@ export async function chooseFieldActions(newFields, otherDraftFields, context) {
   ]);
   const chosenFields = [];
   for (const field of newFields) {
-    const namesake = existingByName.get(getFieldNameKey(field.name)) ?? null;
-    const target = findMergeTarget(field, namesake, context);
+    const sameNameField = existingByName.get(getFieldNameKey(field.name)) ?? null;
+    const target = findMergeTarget(field, sameNameField, context);
     let choice = { action: 'skip' };
     if (target) choice = { action: 'merge', fieldId: target.id };
     else if (field.boundary) choice = { action: 'create', name: claimName(field.name) };
-    chosenFields.push({ ...field, namesakeId: namesake?.id ?? null, choice });
+    chosenFields.push({ ...field, sameNameFieldId: sameNameField?.id ?? null, choice });
     if (context.slicer.isDue()) await context.slicer.yieldIfDue();
   }
   return chosenFields;

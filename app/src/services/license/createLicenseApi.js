@@ -17,8 +17,8 @@ const refusalSchema = z.object({
 });
 
 /**
- * Calls the license functions. Each call resolves to the server's verdict, `{status, expiresAt,
- * signedToken, claims}`, and rejects with an AppError when the response is not a verdict.
+ * Calls the license functions. Each call resolves to the server's result, `{status, expiresAt,
+ * signedToken, claims}`, and rejects with an AppError when the response holds no result.
  */
 export function createLicenseApi({ auth, clock, config, fetch }) {
   const callFunction = createFunctionClient({ auth, clock, config, fetch });
@@ -40,27 +40,28 @@ export function createLicenseApi({ auth, clock, config, fetch }) {
     return { status: data.status, expiresAt: data.expiresAt, signedToken: null, claims: null };
   }
 
-  async function requestVerdict(functionName, gatewaySerial) {
+  async function requestLicenseResult(functionName, gatewaySerial) {
     const { status, body } = await callFunction(functionName, { gatewaySerial }).catch((error) => {
       throw new AppError('license.serverUnreachable', `${functionName} failed: ${error.message}`);
     });
-    const verdict = status === HTTP_FORBIDDEN ? readRefusal(body) : readGrant(body, gatewaySerial);
-    if (verdict) return verdict;
+    const licenseResult =
+      status === HTTP_FORBIDDEN ? readRefusal(body) : readGrant(body, gatewaySerial);
+    if (licenseResult) return licenseResult;
     const code = status === HTTP_UNAUTHORIZED ? 'license.sessionExpired' : 'license.serverFailed';
-    throw new AppError(code, `${functionName} returned no verdict, HTTP status=${status}`);
+    throw new AppError(code, `${functionName} returned no license result, HTTP status=${status}`);
   }
 
   return {
     activateLicense: (gatewaySerial) =>
       new MutationObserver(queryClient, {
-        mutationFn: () => requestVerdict('activateLicense', gatewaySerial),
+        mutationFn: () => requestLicenseResult('activateLicense', gatewaySerial),
       }).mutate(),
 
     /** Concurrent checks of one serial share a request. */
     checkLicense: (gatewaySerial) =>
       queryClient.fetchQuery({
         queryKey: ['license', auth.store.getState().user?.id, gatewaySerial],
-        queryFn: () => requestVerdict('checkLicense', gatewaySerial),
+        queryFn: () => requestLicenseResult('checkLicense', gatewaySerial),
       }),
   };
 }

@@ -53,11 +53,14 @@ export function createLicenseRegistry({ recordStore, clock, config, onChange }) 
       if (trustedClock.getEpochMs() < latestIssueMs) trustedClock.synchronize(latestIssueMs);
     },
 
-    applyVerdict(gatewaySerial, { claims, ...verdict }) {
+    applyLicenseResult(gatewaySerial, { claims, ...licenseResult }) {
       // Only a newer token sets the time, so a replayed response cannot turn it back.
       if (claims?.issuedAtMs > getLatestIssueMs()) trustedClock.synchronize(claims.issuedAtMs);
       const lastCheckedAt = new Date(claims?.issuedAtMs ?? trustedClock.getEpochMs()).toISOString();
-      return saveEntry({ id: gatewaySerial, gatewaySerial, ...verdict, lastCheckedAt }, claims);
+      return saveEntry(
+        { id: gatewaySerial, gatewaySerial, ...licenseResult, lastCheckedAt },
+        claims,
+      );
     },
 
     /** Discards the tokens of everyone but `userId`. The serials stay, for the next sign-in. */

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../domain/AppError';
 import { computeAccess, findUsableLicense, NO_ACCESS } from '../../domain/license/computeAccess';
-import { findUpcomingLapse } from '../../domain/license/describeLicense';
+import { findUpcomingExpiry } from '../../domain/license/describeLicense';
 import { normalizeSerial } from '../../domain/license/gatewaySerial';
 import { reuseIfEqual } from '../reuseIfEqual';
 import { createGatewayRejoin } from './createGatewayRejoin';
@@ -49,7 +49,7 @@ export function createLicenseService(dependencies) {
 
   function findWarning(licenses, access) {
     const license = findUsableLicense(licenses, session?.serial);
-    if (license) return findUpcomingLapse(license);
+    if (license) return findUpcomingExpiry(license);
     return access.canUseVirtualTerminal ? { reason: 'lapsed' } : null;
   }
 
@@ -122,9 +122,9 @@ export function createLicenseService(dependencies) {
   async function refreshLicenses() {
     const checks = store.getState().licenses.map(async ({ gatewaySerial }) => {
       const { user } = auth.store.getState();
-      const verdict = await api.checkLicense(gatewaySerial);
+      const licenseResult = await api.checkLicense(gatewaySerial);
       const isCurrent = auth.store.getState().user === user && registry.hasSerial(gatewaySerial);
-      if (isCurrent) await registry.applyVerdict(gatewaySerial, verdict);
+      if (isCurrent) await registry.applyLicenseResult(gatewaySerial, licenseResult);
     });
     await Promise.all(checks);
   }
@@ -138,14 +138,14 @@ export function createLicenseService(dependencies) {
     /** Rejects with `license.missing` or `license.expired` when the server refuses. */
     async activateLicense(serial) {
       const gatewaySerial = normalizeSerial(serial);
-      const verdict = await api.activateLicense(gatewaySerial);
+      const licenseResult = await api.activateLicense(gatewaySerial);
       // A mistyped serial must not leave a record behind.
-      if (verdict.status !== 'missing' || registry.hasSerial(gatewaySerial)) {
-        await registry.applyVerdict(gatewaySerial, verdict);
+      if (licenseResult.status !== 'missing' || registry.hasSerial(gatewaySerial)) {
+        await registry.applyLicenseResult(gatewaySerial, licenseResult);
       }
-      if (verdict.status === 'active') return;
-      const message = `License for gatewaySerial=${gatewaySerial} is ${verdict.status}`;
-      throw new AppError(`license.${verdict.status}`, message, { serial: gatewaySerial });
+      if (licenseResult.status === 'active') return;
+      const message = `License for gatewaySerial=${gatewaySerial} is ${licenseResult.status}`;
+      throw new AppError(`license.${licenseResult.status}`, message, { serial: gatewaySerial });
     },
 
     /** Connects as `gateway.connect` does, and also rejects with `connect.notLicensed`. */

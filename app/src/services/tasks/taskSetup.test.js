@@ -18,7 +18,7 @@ const IMPORTED_PRODUCT = {
 };
 const IMPORTED_TASK = { implementIds: [], products: [IMPORTED_PRODUCT], totals: [] };
 
-const propose = (implementList, task = null) =>
+const proposeTestSetup = (implementList, task = null) =>
   proposeSetup({ task, implementList, fieldPrescriptions: [NITROGEN_MAP] });
 
 function findErrorCode(
@@ -33,25 +33,25 @@ function findErrorCode(
 }
 
 test('only connected implements are proposed', () => {
-  expect(propose([SPREADER, createImplement('drill', 'seeds/ha', 'offline')]).implementIds).toEqual(
-    ['spreader'],
-  );
+  expect(
+    proposeTestSetup([SPREADER, createImplement('drill', 'seeds/ha', 'offline')]).implementIds,
+  ).toEqual(['spreader']);
 });
 
 test("the field's map is proposed for the one product with its unit", () => {
-  const { products } = propose([SPREADER, createImplement('sprayer', 'l/ha')]);
+  const { products } = proposeTestSetup([SPREADER, createImplement('sprayer', 'l/ha')]);
 
   expect(products.map(({ prescriptionId }) => prescriptionId)).toEqual(['nitrogen', null]);
 });
 
 test('no map is proposed when two products have its unit', () => {
-  const { products } = propose([SPREADER, createImplement('tank', 'kg/ha')]);
+  const { products } = proposeTestSetup([SPREADER, createImplement('tank', 'kg/ha')]);
 
   expect(products.map(({ prescriptionId }) => prescriptionId)).toEqual([null, null]);
 });
 
 test("an imported task's default zone supplies the default rate", () => {
-  expect(propose([SPREADER], IMPORTED_TASK).products).toMatchObject([
+  expect(proposeTestSetup([SPREADER], IMPORTED_TASK).products).toMatchObject([
     { productId: 'spreader-1', name: 'Urea', prescriptionId: 'nitrogen', defaultRate: 135 },
   ]);
 });
@@ -59,35 +59,35 @@ test("an imported task's default zone supplies the default rate", () => {
 test('an imported task in kilograms does not start with a sprayer', () => {
   const sprayer = createImplement('sprayer', 'l/ha');
 
-  expect(findErrorCode(sprayer, propose([sprayer], IMPORTED_TASK), { task: IMPORTED_TASK })).toBe(
-    'tasks.unitMismatch',
-  );
+  expect(
+    findErrorCode(sprayer, proposeTestSetup([sprayer], IMPORTED_TASK), { task: IMPORTED_TASK }),
+  ).toBe('tasks.unitMismatch');
 });
 
 test('a task does not start when its map has been deleted', () => {
-  expect(findErrorCode(SPREADER, propose([SPREADER]), { prescription: null })).toBe(
+  expect(findErrorCode(SPREADER, proposeTestSetup([SPREADER]), { prescription: null })).toBe(
     'tasks.prescriptionMissing',
   );
 });
 
 test('a task does not start when the implement now meters another unit', () => {
-  expect(findErrorCode(createImplement('spreader', 'l/ha'), propose([SPREADER]))).toBe(
+  expect(findErrorCode(createImplement('spreader', 'l/ha'), proposeTestSetup([SPREADER]))).toBe(
     'tasks.unitMismatch',
   );
 });
 
 test('a task does not start without an implement', () => {
-  expect(findErrorCode(null, propose([]))).toBe('tasks.noImplement');
+  expect(findErrorCode(null, proposeTestSetup([]))).toBe('tasks.noImplement');
 });
 
 test('an imported product is replaced by its assignment', () => {
-  const { products } = propose([SPREADER], IMPORTED_TASK);
+  const { products } = proposeTestSetup([SPREADER], IMPORTED_TASK);
 
   expect(mergeProducts(IMPORTED_TASK, products)).toEqual(products);
 });
 
 test('a product with a total stays in a task that continues without its implement', () => {
-  const { products } = propose([SPREADER]);
+  const { products } = proposeTestSetup([SPREADER]);
 
   expect(
     mergeProducts({ products, totals: [{ productId: 'spreader-1', applied: 80 }] }, []),

@@ -185,12 +185,12 @@ describe('observers', () => {
   test('a lock ends at its timeout', () => {
     client.send('bd 01 0100 f401');
     fixture.clock.advance(500);
-    expect(client.takeMessages()).toEqual(['bd 00 10']);
+    expect(client.drainMessages()).toEqual(['bd 00 10']);
   });
 
   test('a lock ends when its mask is hidden', () => {
     client.send('bd 01 0100 0000');
     client.send('ad 0000 4000');
-    expect(client.takeMessages()).toEqual(['bd 00 20']);
+    expect(client.drainMessages()).toEqual(['bd 00 20']);
   });
 });

@@ -35,7 +35,7 @@ export function createMacroBudget(clock) {
       commandCount = 0;
     },
     /** Returns whether one more command may run. */
-    spendCommand() {
+    consumeCommandBudget() {
       const nowMs = clock.getMonotonicMs();
       if (commandCount++ === 0) startMs = nowMs;
       return commandCount <= MAX_MACRO_COMMAND_COUNT && nowMs - startMs <= MAX_MACRO_DURATION_MS;
@@ -53,7 +53,7 @@ export function createMacroRunner(workingSet, terminal) {
       const functionCode = commands[offset];
       const executeCommand = COMMAND_TABLE[functionCode];
       if (!executeCommand || FORBIDDEN_COMMANDS.includes(functionCode)) return false;
-      if (!terminal.macroBudget.spendCommand()) return false;
+      if (!terminal.macroBudget.consumeCommandBudget()) return false;
       const endOffset = offset + getCommandLength(commands, offset);
       const command = commands.subarray(offset, endOffset);
       executeCommand(

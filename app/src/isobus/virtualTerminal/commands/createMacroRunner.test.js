@@ -49,7 +49,7 @@ test.each([
     const { client, getRunCount } = await setUp(attachMacro(id, MacroEvent[event]));
     client.send(command);
     expect(getRunCount()).toBe(1);
-    expect(client.takeMessages()).toEqual([]);
+    expect(client.drainMessages()).toEqual([]);
   },
 );
 

@@ -90,11 +90,11 @@ function changePolygonScale(workingSet, data) {
   const polygon = workingSet.pool.getObjectOfType(readUint16(data, 1), ObjectType.OUTPUT_POLYGON);
   if (!polygon) return INVALID_OBJECT;
   const size = readSize(data);
-  const scale = (value, key) =>
+  const scaleCoordinate = (value, key) =>
     polygon[key] === 0 ? value : Math.round((value * size[key]) / polygon[key]);
   const points = polygon.points.map(({ x, y }) => ({
-    x: scale(x, 'width'),
-    y: scale(y, 'height'),
+    x: scaleCoordinate(x, 'width'),
+    y: scaleCoordinate(y, 'height'),
   }));
   return applyChange(workingSet, polygon, { ...size, points }, MacroEvent.CHANGE_SIZE);
 }

@@ -47,14 +47,14 @@ const listThrownErrors = ({ memoryBus }) =>
 
 test('a mutated pool is accepted or refused, and the other implement is not disturbed', async () => {
   const fixture = createTerminalFixture();
-  const bystander = await fixture.addReadyClient();
+  const otherClient = await fixture.addReadyClient();
   const client = fixture.addClient();
   await fc.assert(
     fc.asyncProperty(poolArbitrary, async (bytes) => {
       client.connect();
       const response = await client.upload(bytes);
       expect(client.getSummary().state).toBe(response.startsWith('12 00') ? 'ready' : 'error');
-      expect(bystander.send('b9 1500 01')).toBe('b9 15 00 01 64 00 00 00');
+      expect(otherClient.send('b9 1500 01')).toBe('b9 15 00 01 64 00 00 00');
     }),
     { seed: SEED, numRuns: 300 },
   );
@@ -71,7 +71,7 @@ test('every mutated command is answered and leaves a pool that can be stored and
         for (const command of commands) {
           client.sendBytes(command);
           expect(
-            client.takeMessages().map((message) => parseInt(message.slice(0, 2), 16)),
+            client.drainMessages().map((message) => parseInt(message.slice(0, 2), 16)),
           ).toContain(command[0]);
         }
         const objects = fixture.terminal.getPool(client.name).listObjects();
@@ -92,7 +92,7 @@ test('no command throws without a pool', () => {
   fc.assert(
     fc.property(commandArbitrary, (command) => {
       client.sendBytes(command);
-      expect(client.takeMessages()).toHaveLength(1);
+      expect(client.drainMessages()).toHaveLength(1);
     }),
     { seed: SEED, numRuns: 500 },
   );

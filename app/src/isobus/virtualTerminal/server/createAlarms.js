@@ -21,9 +21,9 @@ export function createAlarms(terminal) {
   let alarms = [];
   let nextSequence = 0;
   let announcedAlarm = null;
-  const reminderDeadline = createDeadline(terminal.clock, () => soundAlarm(announcedAlarm));
+  const reminderDeadline = createDeadline(terminal.clock, () => playAlarmSound(announcedAlarm));
 
-  function soundAlarm(alarm) {
+  function playAlarmSound(alarm) {
     const { priority, acousticSignal } = getMask(alarm);
     const level = Math.min(priority, REMINDER_INTERVALS_MS.length - 1);
     terminal.audio.playAlarm(alarm, { level, acousticSignal });
@@ -83,7 +83,7 @@ export function createAlarms(terminal) {
       const isNew = topAlarm !== announcedAlarm;
       announcedAlarm = topAlarm;
       if (topAlarm && isNew) {
-        soundAlarm(topAlarm);
+        playAlarmSound(topAlarm);
         terminal.keys.releaseAllKeys();
       }
       if (!topAlarm || topAlarm.hasEnded) reminderDeadline.cancel();

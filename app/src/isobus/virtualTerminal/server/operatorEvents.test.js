@@ -20,7 +20,7 @@ describe('keys', () => {
     fixture.clock.advance(450);
     terminal.releaseKey(client.name, Id.KEY);
     fixture.clock.advance(450);
-    expect(client.takeMessages()).toEqual(
+    expect(client.drainMessages()).toEqual(
       ['01', '02', '02', '00'].map((code) => `00 ${code} 05 00 01 00 07`),
     );
   });
@@ -33,7 +33,7 @@ describe('keys', () => {
     terminal.selectWorkingSet(other.name);
     terminal.pressKey(other.name, Id.BUTTON);
     terminal.abortKey(other.name, Id.BUTTON);
-    expect(other.takeMessages()).toEqual(['01 01 06 00 01 00 09', `01 ${code} 06 00 01 00 09`]);
+    expect(other.drainMessages()).toEqual(['01 01 06 00 01 00 09', `01 ${code} 06 00 01 00 09`]);
   });
 
   test('a latching button alternates and does not repeat', () => {
@@ -42,19 +42,19 @@ describe('keys', () => {
       fixture.clock.advance(500);
       terminal.releaseKey(client.name, Id.LATCHING_BUTTON);
     }
-    expect(client.takeMessages()).toEqual(['01 01 42 00 01 00 03', '01 00 42 00 01 00 03']);
+    expect(client.drainMessages()).toEqual(['01 01 42 00 01 00 03', '01 00 42 00 01 00 03']);
   });
 
   test('a disabled button sends nothing', () => {
     client.send('a1 0600 00');
     terminal.pressKey(client.name, Id.BUTTON);
-    expect(client.takeMessages()).toEqual([]);
+    expect(client.drainMessages()).toEqual([]);
   });
 
   test('a touch on a button of the mask that has just gone sends nothing', () => {
     client.send('ad 0000 4000');
     terminal.pressKey(client.name, Id.BUTTON);
-    expect(client.takeMessages()).toEqual([]);
+    expect(client.drainMessages()).toEqual([]);
   });
 
   test.each([
@@ -67,12 +67,12 @@ describe('keys', () => {
     });
     terminal.pressKey(owner.name, Id.BUTTON);
     fixture.clock.advance(250);
-    expect(owner.takeMessages()).toEqual(expected);
+    expect(owner.drainMessages()).toEqual(expected);
   });
 
   test('a button in a window mask names the window as its parent', () => {
     terminal.pressKey(client.name, Id.BUTTON, Id.WINDOW_MASK);
-    expect(client.takeMessages()).toEqual(['01 01 06 00 22 00 09']);
+    expect(client.drainMessages()).toEqual(['01 01 06 00 22 00 09']);
   });
 
   test.each([
@@ -88,10 +88,10 @@ describe('keys', () => {
   ])('a held button is released when %s', async (_, interrupt) => {
     const other = await fixture.addReadyClient();
     terminal.pressKey(client.name, Id.BUTTON);
-    client.takeMessages();
+    client.drainMessages();
     interrupt(other);
     fixture.clock.advance(1000);
-    expect(client.takeMessages()).toEqual(['01 00 06 00 01 00 09']);
+    expect(client.drainMessages()).toEqual(['01 00 06 00 01 00 09']);
   });
 
   test.each([
@@ -101,7 +101,7 @@ describe('keys', () => {
     const other = await fixture.addReadyClient({ version });
     terminal.sendPointingEvent(other.name, { x: 300.2, y: 20, touchState: TouchState.PRESSED });
     terminal.releaseAllKeys();
-    expect(other.takeMessages()).toEqual(expected);
+    expect(other.drainMessages()).toEqual(expected);
   });
 });
 
@@ -109,7 +109,7 @@ describe('inputs', () => {
   test("a committed number is sent under its variable's id", () => {
     terminal.openInput(client.name, Id.INPUT_NUMBER);
     terminal.commitNumericValue(300);
-    expect(client.takeMessages()).toEqual([
+    expect(client.drainMessages()).toEqual([
       '03 09 00 01 01',
       '05 15 00 ff 2c 01 00 00',
       '03 09 00 01 00',
@@ -126,14 +126,14 @@ describe('inputs', () => {
   test('real-time editing sends the value and keeps the input open', () => {
     terminal.openInput(client.name, Id.INPUT_LIST);
     terminal.previewNumericValue(1);
-    expect(client.takeMessages()).toEqual(['03 0a 00 01 01', '05 0a 00 ff 01 00 00 00']);
+    expect(client.drainMessages()).toEqual(['03 0a 00 01 01', '05 0a 00 ff 01 00 00 00']);
     expect(fixture.getState().openInput).not.toBeNull();
   });
 
   test('a committed string is padded to its length', () => {
     terminal.openInput(client.name, Id.INPUT_STRING);
     terminal.commitStringValue('é');
-    expect(client.takeMessages()).toContain('08 08 00 04 e9 20 20 20');
+    expect(client.drainMessages()).toContain('08 08 00 04 e9 20 20 20');
   });
 
   test('a wide string stays wide', async () => {
@@ -147,9 +147,9 @@ describe('inputs', () => {
 
   test('opening another input cancels and deselects the first', () => {
     terminal.openInput(client.name, Id.INPUT_NUMBER);
-    client.takeMessages();
+    client.drainMessages();
     terminal.openInput(client.name, Id.INPUT_STRING);
-    expect(client.takeMessages()).toEqual([
+    expect(client.drainMessages()).toEqual([
       '04 09 00 00',
       '03 09 00 01 00',
       '03 09 00 00 00',
@@ -160,7 +160,7 @@ describe('inputs', () => {
   test('a mask change cancels the open input', () => {
     terminal.openInput(client.name, Id.INPUT_NUMBER);
     client.send('ad 0000 4000');
-    expect(client.takeMessages()).toContain('04 09 00 00');
+    expect(client.drainMessages()).toContain('04 09 00 00');
     expect(fixture.getState().openInput).toBeNull();
   });
 
@@ -203,14 +203,14 @@ describe('alarms', () => {
   test('an alarm interrupts an audio signal and blocks the next one', () => {
     client.send('a3 09 e803 e803 0000');
     client.send(RAISE_MEDIUM_ALARM);
-    expect(client.takeMessages()).toEqual(['0a 01']);
+    expect(client.drainMessages()).toEqual(['0a 01']);
     expect(client.send('a3 01 e803 e803 0000')).toBe('a3 01');
   });
 
   test('Acknowledge sends key code 0 with the null id, and the mask stays active', () => {
     client.send(RAISE_HIGH_ALARM);
     terminal.acknowledgeAlarm();
-    expect(client.takeMessages()).toEqual(['00 01 ff ff 41 00 00', '00 00 ff ff 41 00 00']);
+    expect(client.drainMessages()).toEqual(['00 01 ff ff 41 00 00', '00 00 ff ff 41 00 00']);
     expect(getAlarm()).toBeNull();
     expect(client.getSummary()).toMatchObject({ hasAlarm: true, activeMaskId: Id.SECOND_ALARM });
   });
@@ -233,7 +233,7 @@ describe('alarms', () => {
     client.send(WITHDRAW_ALARM);
     expect(getAlarm().hasEnded).toBe(true);
     terminal.acknowledgeAlarm();
-    expect(client.takeMessages()).toEqual([]);
+    expect(client.drainMessages()).toEqual([]);
     expect(getAlarm()).toBeNull();
   });
 
@@ -257,7 +257,7 @@ describe('alarms', () => {
     terminal.pressKey(client.name, Id.BUTTON);
     terminal.releaseKey(client.name, Id.BUTTON);
     terminal.openInput(client.name, Id.INPUT_NUMBER);
-    expect(client.takeMessages()).toEqual([]);
+    expect(client.drainMessages()).toEqual([]);
     expect(getAlarm()).not.toBeNull();
   });
 
@@ -265,7 +265,7 @@ describe('alarms', () => {
     client.send(RAISE_MEDIUM_ALARM);
     client.send(WITHDRAW_ALARM);
     terminal.pressKey(client.name, Id.KEY);
-    expect(client.takeMessages()).toEqual([]);
+    expect(client.drainMessages()).toEqual([]);
   });
 
   test.each([

@@ -63,7 +63,7 @@ describe('upload', () => {
     client.sendBytes(parseHex('12'));
     client.sendBytes(parseHex('a7 0100 0c'));
     await fixture.clock.advanceAsync(50);
-    expect(client.takeMessages()).toEqual([POOL_ACCEPTED, 'a7 01 00 0c 00']);
+    expect(client.drainMessages()).toEqual([POOL_ACCEPTED, 'a7 01 00 0c 00']);
   });
 
   test('a client that restarts during parsing gets no response and no pool', async () => {
@@ -71,7 +71,7 @@ describe('upload', () => {
     client.send('12');
     client.connect();
     await fixture.clock.advanceAsync(50);
-    expect(client.takeMessages()).toEqual([]);
+    expect(client.drainMessages()).toEqual([]);
     expect(client.getSummary().state).toBe('connecting');
   });
 
@@ -138,7 +138,7 @@ describe('stored versions', () => {
     await client.request(`d0 ${LABEL}`);
     await client.request(`d1 ${LABEL}`);
     expect(await client.upload(parseHex('1500 15 07000000'))).toBe(POOL_ACCEPTED);
-    expect(client.takeMessages()).toEqual([]);
+    expect(client.drainMessages()).toEqual([]);
   });
 
   test('a blank label loads the last stored version', async () => {

@@ -61,8 +61,10 @@ function LengthDimension({ xM, side, layout: { toScreenX, toScreenY } }) {
   const text = formatQuantity(Math.abs(xM), 'm');
   const x = toScreenX(side * TRACTOR.halfWidthM) + side * DIMENSION_GAP;
   // A short dimension has its value on the tractor's side of the hitch, clear of the sections.
-  const isCramped = side < 0 && Math.abs(toScreenY(xM) - toScreenY(0)) < 2.5 * SECTION_HEIGHT;
-  const tagY = isCramped ? toScreenY(xM) + Math.sign(xM) * (SECTION_HEIGHT + 5) : toScreenY(xM / 2);
+  const isNearHitch = side < 0 && Math.abs(toScreenY(xM) - toScreenY(0)) < 2.5 * SECTION_HEIGHT;
+  const tagY = isNearHitch
+    ? toScreenY(xM) + Math.sign(xM) * (SECTION_HEIGHT + 5)
+    : toScreenY(xM / 2);
   return (
     <G>
       <DimensionLine x1={x} y1={toScreenY(0)} x2={x} y2={toScreenY(xM)} />

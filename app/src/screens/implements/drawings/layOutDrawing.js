@@ -5,7 +5,7 @@ export const TRACTOR = { frontHitchXM: 3.5, rearHitchXM: -1.5, halfWidthM: 1.3 }
 
 const MARGIN = { tractorEnd: 14, boomEnd: 46, side: 20 };
 /** The room at each side of the tractor for a dimension and its value. */
-const LABEL_ROOM = 84;
+const LABEL_MARGIN = 84;
 const MAX_PIXELS_PER_METRE = 44;
 const AXLE_CLEARANCE_M = 1;
 
@@ -38,7 +38,7 @@ export function layOutDrawing(implement, { width, height }) {
       MAX_PIXELS_PER_METRE,
       usableHeight / (frontM - rearM),
       (width - 2 * MARGIN.side) / (rightM - leftM),
-      (width / 2 - LABEL_ROOM) / TRACTOR.halfWidthM,
+      (width / 2 - LABEL_MARGIN) / TRACTOR.halfWidthM,
     ),
   );
   const hitchX = width / 2 - ((leftM + rightM) / 2) * scale;

@@ -26,7 +26,7 @@ function OpenTaskCard({ field, task, onPress }) {
   return (
     <RunPanel
       label={t('task.summary', { field: field.name, status: statusText, covered, remaining })}
-      style={[styles.card, isTablet && styles.roomyCard]}
+      style={[styles.card, isTablet && styles.tabletCard]}
       testID="task-card"
       onPress={onPress}
     >
@@ -77,7 +77,7 @@ function StartCard({ field }) {
     <>
       <RunPanel
         label={title}
-        style={[styles.card, isTablet && styles.roomyCard, styles.startCard]}
+        style={[styles.card, isTablet && styles.tabletCard, styles.startCard]}
         onPress={() => (hasFields ? setIsDialogOpen(true) : openDestination(navigation, 'Fields'))}
       >
         <Icon
@@ -114,7 +114,7 @@ export function TaskCard({ work: { field, task }, onOpenTask }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { height: 56, justifyContent: 'center', gap: 2, paddingHorizontal: spacing.md },
-  roomyCard: { height: 88, gap: 6, paddingHorizontal: spacing.lg },
+  tabletCard: { height: 88, gap: 6, paddingHorizontal: spacing.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   fieldName: { flex: 1, fontFamily: fonts.semibold },
   covered: { flex: 1, fontFamily: fonts.semibold },
