@@ -98,7 +98,7 @@ export const GRAPHIC_LAYOUTS = {
     defineList('data', BYTES),
     MACROS,
   ],
-  [ObjectType.GRAPHICS_CONTEXT]: defineGraphicsContext(int16),
+  [ObjectType.GRAPHICS_CONTEXT]: defineGraphicsContext(defineInt16),
   [ObjectType.ANIMATION]: [
     defineSize(1),
     defineUint16('refreshIntervalMs', 3),
@@ -155,7 +155,7 @@ export const GRAPHIC_LAYOUTS = {
 
 /** The records that pools exported by ISO-Designer hold for three types. */
 export const ISO_DESIGNER_LAYOUTS = {
-  [ObjectType.GRAPHICS_CONTEXT]: defineGraphicsContext(int32),
+  [ObjectType.GRAPHICS_CONTEXT]: defineGraphicsContext(defineInt32),
   [ObjectType.COLOUR_PALETTE]: [
     defineUint8('options', 1),
     defineCount('colours'),
