@@ -27,7 +27,7 @@ import { BYTES, COLOUR_LIST, LOCALE_LIST, POINT_LIST, UINT16, UINT32 } from '../
 
 const RUN_LENGTH_ENCODED_OPTION = 4;
 
-const defineGraphicsContext = (cursorField) => [
+const defineGraphicsContext = (defineCursorField) => [
   defineUint16('viewportWidth', 1),
   defineUint16('viewportHeight', 2),
   defineInt16('viewportX', 3),
@@ -35,8 +35,8 @@ const defineGraphicsContext = (cursorField) => [
   defineUint16('canvasWidth', 5, READ_ONLY),
   defineUint16('canvasHeight', 6, READ_ONLY),
   defineFloat32('viewportZoom', 7),
-  cursorField('cursorX', 8),
-  cursorField('cursorY', 9),
+  defineCursorField('cursorX', 8),
+  defineCursorField('cursorY', 9),
   defineUint8('foregroundColour', 10),
   defineBackground(11),
   defineFontReference(12),
