@@ -1,5 +1,6 @@
+import { clickButton } from '../support/buttonSteps';
 import { expect, test } from '../support/fixtures';
-import { clickButton, driveDistance, openLineEditor } from '../support/guidanceSteps';
+import { driveDistance, openLineEditor } from '../support/guidanceSteps';
 
 test('a curve recorded while driving is still the active line after a restart', async ({
   session,

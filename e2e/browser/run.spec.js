@@ -4,11 +4,11 @@ import {
   createSpreaderConfig,
 } from '@drawbar/dev/simulator/implements/implementConfigs';
 
+import { getButton } from '../support/buttonSteps';
 import { expect, test } from '../support/fixtures';
 import {
   activateStraightLine,
   driveThrough,
-  getButton,
   getMasterSwitch,
   getSections,
   getSectionStatus,

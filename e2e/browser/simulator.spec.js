@@ -3,8 +3,9 @@ import { measureApplication } from '@drawbar/dev/simulator/application/measureAp
 import { createSprayerConfig } from '@drawbar/dev/simulator/implements/implementConfigs';
 import { startSimulatorServer } from '@drawbar/dev/simulator/server/startSimulatorServer';
 
+import { getButton } from '../support/buttonSteps';
 import { expect, test as sessionTest } from '../support/fixtures';
-import { driveThrough, getButton, startTaskFromRun } from '../support/runSteps';
+import { driveThrough, startTaskFromRun } from '../support/runSteps';
 import { SHOWCASE_POOL } from '../support/showcasePool';
 
 const FAST_SPEED_KMH = 25;

@@ -4,10 +4,11 @@ import { createSpreaderConfig } from '@drawbar/dev/simulator/implements/implemen
 import { createShapefile, extractZip } from '@drawbar/testing/farmDataFixtures';
 import { readFile } from 'node:fs/promises';
 
+import { getButton } from '../support/buttonSteps';
 import { expect, test } from '../support/fixtures';
 import { chooseFiles, selectOption } from '../support/importFiles';
 import { loadInIsoxmlPackage } from '../support/isoxmlPackage';
-import { driveThrough, getButton, teleportTractor, startTaskFromRun } from '../support/runSteps';
+import { driveThrough, teleportTractor, startTaskFromRun } from '../support/runSteps';
 
 const SPEED_KMH = 12;
 const ALARM_DELAY_MS = 3000;

@@ -1,18 +1,18 @@
 import { DEMO_GATEWAY_SERIAL, TEST_LOGINS } from '@drawbar/dev/firebase/testLogins';
 import { addDays } from 'date-fns';
 import { activateLicense, setNetworkState, signIn } from '../support/accountSteps';
+import { clickButton } from '../support/buttonSteps';
 
 const NEW_INSTALLATION = { license: null };
 const DISCONNECTED = { isConnected: false };
 const FAILED_REQUEST_PATTERN = /Failed to load resource|WebSocket connection/;
 
 const getDateInDays = (dayCount) => addDays(new Date(), dayCount);
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 async function searchAgain({ page, simulator }, changeGateway) {
   await page.getByText(DEMO_GATEWAY_SERIAL).waitFor();
   changeGateway(simulator.gateway);
-  await pressButton(page, 'Search again');
+  await clickButton(page, 'Search again');
 }
 
 const licenseScenes = [
@@ -28,7 +28,7 @@ const licenseScenes = [
     name: 'license-password-reset',
     path: '/',
     options: NEW_INSTALLATION,
-    prepare: ({ page }) => pressButton(page, 'Forgot password?'),
+    prepare: ({ page }) => clickButton(page, 'Forgot password?'),
   },
   {
     name: 'license-activation',
@@ -84,7 +84,7 @@ const connectScenes = [
     path: '/connect',
     options: DISCONNECTED,
     async prepare(session) {
-      await pressButton(session.page, `Connect to ${DEMO_GATEWAY_SERIAL}`);
+      await clickButton(session.page, `Connect to ${DEMO_GATEWAY_SERIAL}`);
       await session.page.getByRole('tab', { name: 'More' }).click();
       await session.page.getByLabel('Connect', { exact: true }).click();
     },
@@ -118,14 +118,14 @@ const connectScenes = [
     options: DISCONNECTED,
     async prepare(session) {
       await searchAgain(session, (gateway) => gateway.setHello({ protocolVersion: 2 }));
-      await pressButton(session.page, `Connect to ${DEMO_GATEWAY_SERIAL}`);
+      await clickButton(session.page, `Connect to ${DEMO_GATEWAY_SERIAL}`);
     },
   },
   {
     name: 'connect-not-licensed',
     path: '/connect',
     options: { ...DISCONNECTED, license: { gatewaySerial: 'DB-DEMO-0002' } },
-    prepare: ({ page }) => pressButton(page, `Connect to ${DEMO_GATEWAY_SERIAL}`),
+    prepare: ({ page }) => clickButton(page, `Connect to ${DEMO_GATEWAY_SERIAL}`),
   },
 ];
 

@@ -1,5 +1,5 @@
+import { getButton } from '../support/buttonSteps';
 import { chooseFiles, createDemoTaskData } from '../support/importFiles';
-import { getButton } from '../support/runSteps';
 
 const OPTIONS = { isConnected: false };
 

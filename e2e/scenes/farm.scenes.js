@@ -1,10 +1,8 @@
 import { HOME_FIELD } from '@drawbar/dev/demoFarm/demoFields';
+import { clickLastButton } from '../support/buttonSteps';
 import { drawField, openField, QUADRILATERAL, tapMap } from '../support/farmSteps';
 
 const WORK_TIME_MS = 12_000;
-
-const clickLastButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 
 /** Leaves one finished, one planned and one running task. */
 async function createTasks(session) {

@@ -1,4 +1,5 @@
-import { clickButton, driveDistance, openLineEditor } from '../support/guidanceSteps';
+import { clickButton } from '../support/buttonSteps';
+import { driveDistance, openLineEditor } from '../support/guidanceSteps';
 
 const createScene = (name, prepare, options) => ({
   name: `guidance-${name}`,

@@ -1,7 +1,5 @@
-import {
-  createSprayerConfig,
-  createSpreaderConfig,
-} from '../../dev/simulator/implements/implementConfigs';
+import { createSpreaderConfig } from '../../dev/simulator/implements/implementConfigs';
+import { createSprayer } from '../support/createFieldFixture';
 
 const IMPLEMENT_TIMEOUT_MS = 40_000;
 
@@ -21,8 +19,6 @@ function waitForStates({ page }, expectedStates) {
 }
 
 const createOptions = (...implementList) => ({ simulatorOptions: { implementList } });
-const createSprayer = (overrides) =>
-  createSprayerConfig({ hasVirtualTerminal: false, ...overrides });
 
 function createEditorScene(name, config, prepareEditor) {
   return {

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-const DRIVE_TIMEOUT_MS = 30_000;
+import { clickButton } from './buttonSteps';
 
-export const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const DRIVE_TIMEOUT_MS = 30_000;
 
 /** Opens the line editor from the Guidance screen; `kindTitle` is the entry in the dialog. */
 export async function openLineEditor(page, kindTitle) {

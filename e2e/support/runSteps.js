@@ -1,7 +1,6 @@
 import { convertToPosition, FARM_HEADING_DEG } from '@drawbar/dev/demoFarm/farmLayout';
 import { expect } from '@playwright/test';
 
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 export const getMasterSwitch = (page) => page.getByRole('switch', { name: 'Master switch' });
 export const getSectionStatus = (page) => page.getByTestId('section-status');
 

@@ -46,8 +46,8 @@ function createMonitor(fixture, sideM, report) {
     const { sections, booms } = machine.config;
     const valves = fixture.readValves(id);
     return sections.some(({ boomIndex, offsetYM }, index) => {
-      const centre = translatePose(machine.getHitchPose(), booms[boomIndex].offsetXM, offsetYM);
-      const position = fixture.simulator.tractor.getProjection().toGeographic(centre);
+      const center = translatePose(machine.getHitchPose(), booms[boomIndex].offsetXM, offsetYM);
+      const position = fixture.simulator.tractor.getProjection().toGeographic(center);
       return valves[index] === '1' && !containsPosition(allowedGround, position);
     });
   }

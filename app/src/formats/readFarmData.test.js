@@ -145,7 +145,7 @@ test.each([
 });
 
 test('a cancellation while inflating rejects instead of being listed as a damaged file', async () => {
-  const cancellation = new Error('cancelled');
+  const cancellation = new Error('canceled');
   const slicer = { isDue: () => true, yieldIfDue: () => Promise.reject(cancellation) };
   await expect(readFiles({ 'rx.zip': createZip(SHAPEFILE) }, slicer)).rejects.toBe(cancellation);
 });

@@ -1,4 +1,6 @@
-import { computePlanarDistanceM, translatePose, wrapSignedAngle } from '../tractor/planarGeometry';
+import { computePlanarDistanceM } from '@drawbar/app/src/domain/geometry/localProjection';
+
+import { translatePose, wrapSignedAngle } from '../tractor/planarGeometry';
 
 const MAX_SAMPLE_SPACING_M = 4;
 const MAX_SAMPLE_TURN_RAD = 0.03;

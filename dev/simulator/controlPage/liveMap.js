@@ -47,21 +47,21 @@ export function createLiveMap({ canvas, fields, onPick }) {
   let zoom = 17;
   let snapshot = null;
 
-  const getPixelsPerMetre = () =>
+  const getPixelsPerMeter = () =>
     (TILE_SIZE_PX * 2 ** zoom) /
     (EQUATOR_LENGTH_M * Math.cos((snapshot.plane.origin.lat * Math.PI) / 180));
 
   function convertToPosition([eastM, northM]) {
-    const { origin, metresPerDegreeLat, metresPerDegreeLon } = snapshot.plane;
+    const { origin, metersPerDegreeLat, metersPerDegreeLon } = snapshot.plane;
     return {
-      lat: origin.lat + northM / metresPerDegreeLat,
-      lon: origin.lon + eastM / metresPerDegreeLon,
+      lat: origin.lat + northM / metersPerDegreeLat,
+      lon: origin.lon + eastM / metersPerDegreeLon,
     };
   }
 
   function convertToLocal([lon, lat]) {
-    const { origin, metresPerDegreeLat, metresPerDegreeLon } = snapshot.plane;
-    return [(lon - origin.lon) * metresPerDegreeLon, (lat - origin.lat) * metresPerDegreeLat];
+    const { origin, metersPerDegreeLat, metersPerDegreeLon } = snapshot.plane;
+    return [(lon - origin.lon) * metersPerDegreeLon, (lat - origin.lat) * metersPerDegreeLat];
   }
 
   function drawTiles(width, height) {
@@ -83,8 +83,8 @@ export function createLiveMap({ canvas, fields, onPick }) {
 
   function strokePolylines(polylines, colour, widthPx, dashesPx = []) {
     context.strokeStyle = colour;
-    context.lineWidth = widthPx / getPixelsPerMetre();
-    context.setLineDash(dashesPx.map((lengthPx) => lengthPx / getPixelsPerMetre()));
+    context.lineWidth = widthPx / getPixelsPerMeter();
+    context.setLineDash(dashesPx.map((lengthPx) => lengthPx / getPixelsPerMeter()));
     context.stroke(createPath(polylines));
   }
 
@@ -99,7 +99,7 @@ export function createLiveMap({ canvas, fields, onPick }) {
     }
     context.translate(tractorPose[0], tractorPose[1]);
     context.rotate(-tractorPose[2]);
-    const magnification = Math.max(1, 4 / getPixelsPerMetre());
+    const magnification = Math.max(1, 4 / getPixelsPerMeter());
     context.scale(magnification, magnification);
     for (const [colour, ...box] of TRACTOR_BOXES) {
       context.fillStyle = colour;
@@ -116,7 +116,7 @@ export function createLiveMap({ canvas, fields, onPick }) {
     context.scale(window.devicePixelRatio, window.devicePixelRatio);
     drawTiles(width, height);
     context.translate(width / 2, height / 2);
-    context.scale(getPixelsPerMetre(), -getPixelsPerMetre());
+    context.scale(getPixelsPerMeter(), -getPixelsPerMeter());
     context.translate(-snapshot.tractorPose[0], -snapshot.tractorPose[1]);
     context.globalAlpha = PRODUCT_OPACITY;
     for (const implement of [...snapshot.implementList].reverse()) {
@@ -138,8 +138,8 @@ export function createLiveMap({ canvas, fields, onPick }) {
     const [eastM, northM] = snapshot.tractorPose;
     onPick(
       convertToPosition([
-        eastM + (offsetX - canvas.clientWidth / 2) / getPixelsPerMetre(),
-        northM - (offsetY - canvas.clientHeight / 2) / getPixelsPerMetre(),
+        eastM + (offsetX - canvas.clientWidth / 2) / getPixelsPerMeter(),
+        northM - (offsetY - canvas.clientHeight / 2) / getPixelsPerMeter(),
       ]),
     );
   });

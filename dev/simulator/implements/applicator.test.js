@@ -1,10 +1,10 @@
 import { toDegrees } from '@drawbar/app/src/domain/geometry/angles';
+import { computePlanarDistanceM } from '@drawbar/app/src/domain/geometry/localProjection';
 import { createSimulatedClock } from '@drawbar/testing/simulatedClock';
 
 import { FARM_ORIGIN } from '../../demoFarm/farmLayout';
 import { measureApplication } from '../application/measureApplication';
 import { createTractor } from '../tractor/createTractor';
-import { computePlanarDistanceM } from '../tractor/planarGeometry';
 import { createApplicator } from './createApplicator';
 import { createSprayerConfig } from './implementConfigs';
 

@@ -1,9 +1,6 @@
-import {
-  computePlanarDistanceM,
-  computeHeadingRad,
-  translatePose,
-  wrapSignedAngle,
-} from '../tractor/planarGeometry';
+import { computePlanarDistanceM } from '@drawbar/app/src/domain/geometry/localProjection';
+
+import { computeHeadingRad, translatePose, wrapSignedAngle } from '../tractor/planarGeometry';
 
 /** A trailer cannot fold further than this against the tractor. */
 const MAX_ARTICULATION_RAD = 1.4;

@@ -1,7 +1,7 @@
 import { TRAMLINE_WIDTH_M } from '../../demoFarm/demoFields';
 
 const MAX_SECTION_COUNT = 64;
-const DeviceClass = { FERTILISER: 5, SPRAYER: 6 };
+const DeviceClass = { FERTILIZER: 5, SPRAYER: 6 };
 
 /** Where each hitch is, ahead of the tractor's antenna. */
 const HITCH_OFFSETS_X_M = { front: 3.5, rear: -1.5, trailed: -1.5 };
@@ -26,7 +26,7 @@ const SPREADER_DEFAULTS = {
   id: 'spreader',
   kind: 'spreader',
   label: 'Spreader',
-  deviceClass: DeviceClass.FERTILISER,
+  deviceClass: DeviceClass.FERTILIZER,
   mounting: 'rear',
   hitchToAxleM: 0,
   offsetXM: -1.5,

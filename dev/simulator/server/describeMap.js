@@ -1,9 +1,9 @@
 const MAX_TRAIL_SAMPLE_COUNT = 4000;
-const roundToCentimetres = (valueM) => Math.round(valueM * 100) / 100;
+const roundToCentimeters = (valueM) => Math.round(valueM * 100) / 100;
 
 const describePose = ({ eastM, northM, headingRad }) => [
-  roundToCentimetres(eastM),
-  roundToCentimetres(northM),
+  roundToCentimeters(eastM),
+  roundToCentimeters(northM),
   Math.round(headingRad * 1e4) / 1e4,
 ];
 
@@ -29,9 +29,9 @@ function describeImplement({ id, config, applicationRecord, getHitchPose }) {
 /** Returns what the control page's map draws. A pose is `[eastM, northM, headingRad]`. */
 export function describeMap(simulator) {
   const { tractor } = simulator;
-  const { origin, metresPerDegreeLat, metresPerDegreeLon } = tractor.getProjection();
+  const { origin, metersPerDegreeLat, metersPerDegreeLon } = tractor.getProjection();
   return {
-    plane: { origin, metresPerDegreeLat, metresPerDegreeLon },
+    plane: { origin, metersPerDegreeLat, metersPerDegreeLon },
     tractorPose: describePose(tractor.updatePose()),
     route: tractor.sampleRoute().map(describePose),
     implementList: simulator

@@ -1,3 +1,4 @@
+import { TILE_SIZE_PX } from '@drawbar/app/src/domain/geometry/webMercator';
 import cors from 'cors';
 import express from 'express';
 import { randomUUID } from 'node:crypto';
@@ -5,7 +6,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 const SESSION_LIFETIME_S = 14 * 24 * 3600;
 const MAX_API_ZOOM = 22;
-const TILE_SIZE_PX = 256;
 const COPYRIGHT = 'Generated demo imagery';
 const WORLD_RECTANGLE = { north: 90, south: -90, east: 180, west: -180 };
 

@@ -13,7 +13,7 @@ import {
 import { createRandom, createRandomAt, pickItem } from './random';
 import { TREE_SPRITES } from './textures';
 
-const MAX_TREE_METRES_PER_PIXEL = 4;
+const MAX_TREE_METERS_PER_PIXEL = 4;
 const BUSH_SPACING_M = 2.4;
 const WOODLAND_SPACING_M = 7.5;
 const SHADOW_STYLE = 'rgba(10, 16, 20, 0.5)';
@@ -49,7 +49,7 @@ export function drawTree(
 /** Draws a line of bushes with an occasional large tree. */
 export function drawHedge(view, points) {
   tracePath(view.context, points);
-  if (view.metresPerPixel > MAX_TREE_METRES_PER_PIXEL) {
+  if (view.metersPerPixel > MAX_TREE_METERS_PER_PIXEL) {
     strokeLayers(view.context, [[8, '#2c3f24']]);
     return;
   }
@@ -71,7 +71,7 @@ export function drawHedge(view, points) {
 
 /** Fills a ring with trees. */
 export function drawWoodland(view, ring) {
-  if (view.metresPerPixel > MAX_TREE_METRES_PER_PIXEL) return;
+  if (view.metersPerPixel > MAX_TREE_METERS_PER_PIXEL) return;
   const extent = computeBounds(ring);
   const toRange = (axis) => [
     Math.floor(Math.max(extent[`min${axis}`], view.bounds[`min${axis}`] - 20) / WOODLAND_SPACING_M),

@@ -10,11 +10,11 @@ import {
 import { createRandom, createRandomAt } from './random';
 
 const TRACK_GAUGE_M = 1.9;
-const TYRE_WIDTH_M = 0.5;
+const TIRE_WIDTH_M = 0.5;
 const DRILL_WIDTH_M = 3;
 const ROW_SPACING_M = 0.75;
 const MARGIN_STYLE = '#55663a';
-const MAX_DETAIL_METRES_PER_PIXEL = 4;
+const MAX_DETAIL_METERS_PER_PIXEL = 4;
 
 /** `colour` is hue, saturation and lightness; `banding` and `rows` are the opacity of stripes. */
 const CROP_STYLES = {
@@ -72,20 +72,20 @@ function createRowTracer({ context, bounds }, ring) {
 function drawTramlines(context, ring, traceRows, { track, baseStyle }) {
   const offsetsM = [1, -1].map((side) => (TRAMLINE_WIDTH_M + side * TRACK_GAUGE_M) / 2);
   offsetsM.forEach((offsetM) =>
-    traceRows(TRAMLINE_WIDTH_M, offsetM, () => strokeLayers(context, [[TYRE_WIDTH_M, track]])),
+    traceRows(TRAMLINE_WIDTH_M, offsetM, () => strokeLayers(context, [[TIRE_WIDTH_M, track]])),
   );
   // Ever narrower strokes of the clipped outline leave two tracks around the headland.
   tracePath(context, ring, true);
   strokeLayers(
     context,
     offsetsM.flatMap((offsetM) => [
-      [2 * offsetM + TYRE_WIDTH_M, track],
-      [2 * offsetM - TYRE_WIDTH_M, baseStyle],
+      [2 * offsetM + TIRE_WIDTH_M, track],
+      [2 * offsetM - TIRE_WIDTH_M, baseStyle],
     ]),
   );
 }
 
-function drawStripes({ context, metresPerPixel }, traceRows, { banding, rows }, seed) {
+function drawStripes({ context, metersPerPixel }, traceRows, { banding, rows }, seed) {
   if (banding > 0) {
     traceRows(DRILL_WIDTH_M, 0, (index) => {
       const shade = index % 2 ? '255, 246, 214' : '20, 24, 8';
@@ -94,7 +94,7 @@ function drawStripes({ context, metresPerPixel }, traceRows, { banding, rows }, 
       ]);
     });
   }
-  if (rows > 0 && metresPerPixel < ROW_SPACING_M / 3) {
+  if (rows > 0 && metersPerPixel < ROW_SPACING_M / 3) {
     traceRows(ROW_SPACING_M, 0, () =>
       strokeLayers(context, [[ROW_SPACING_M / 3, `rgba(48, 36, 18, ${rows})`]]),
     );
@@ -111,7 +111,7 @@ export function drawParcel(view, { crop, ring, hasMargin }) {
   );
   const baseStyle = `hsl(${hue}, ${saturation}%, ${lightness}%)`;
   fillPolygon(context, ring, baseStyle);
-  if (view.metresPerPixel > MAX_DETAIL_METRES_PER_PIXEL) return;
+  if (view.metersPerPixel > MAX_DETAIL_METERS_PER_PIXEL) return;
 
   context.save();
   context.clip();

@@ -22,7 +22,7 @@ import { NOISE_TEXTURE } from './textures';
 
 /** The landscape repeats at this distance, since the canvas calculates in single precision. */
 const WORLD_PERIOD_M = 84_000;
-const MAX_PARCEL_METRES_PER_PIXEL = 60;
+const MAX_PARCEL_METERS_PER_PIXEL = 60;
 const GROUND_STYLE = '#5c6c40';
 const FEATURE_MARGIN_M = 40;
 /** Metres per texel, opacity and rotation of each layer of mottling. */
@@ -64,20 +64,20 @@ function createView(tile) {
     canvas,
     context,
     bounds: computeBounds(corners),
-    metresPerPixel: measureEdgeM([topLeft, bottomLeft]) / TILE_SIZE_PX,
+    metersPerPixel: measureEdgeM([topLeft, bottomLeft]) / TILE_SIZE_PX,
   };
 }
 
 /** Varies the brightness at every visible scale, as soil and growth do. */
-function drawMottling({ context, bounds, metresPerPixel }) {
+function drawMottling({ context, bounds, metersPerPixel }) {
   context.save();
   context.globalCompositeOperation = 'overlay';
-  for (const [metresPerTexel, opacity, angleRad] of NOISE_LAYERS) {
-    const texelSizePx = metresPerTexel / metresPerPixel;
+  for (const [metersPerTexel, opacity, angleRad] of NOISE_LAYERS) {
+    const texelSizePx = metersPerTexel / metersPerPixel;
     if (texelSizePx < VISIBLE_TEXEL_SIZE_PX.min || texelSizePx > VISIBLE_TEXEL_SIZE_PX.max)
       continue;
     const [cosine, sine] = [Math.cos(angleRad), Math.sin(angleRad)].map(
-      (value) => value * metresPerTexel,
+      (value) => value * metersPerTexel,
     );
     const pattern = context.createPattern(NOISE_TEXTURE, 'repeat');
     pattern.setTransform(new DOMMatrix([cosine, sine, -sine, cosine, 0, 0]));
@@ -134,7 +134,7 @@ function drawScenery(view) {
 /** Draws the XYZ tile `{zoom, x, y}` of the generated landscape and returns its canvas. */
 export function drawTile(tile) {
   const view = createView(tile);
-  if (view.metresPerPixel > MAX_PARCEL_METRES_PER_PIXEL) drawMottling(view);
+  if (view.metersPerPixel > MAX_PARCEL_METERS_PER_PIXEL) drawMottling(view);
   else drawScenery(view);
   return view.canvas;
 }

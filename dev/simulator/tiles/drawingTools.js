@@ -1,4 +1,4 @@
-// A `view` is `{context, bounds, metresPerPixel}`, with `context` transformed to farm coordinates.
+// A `view` is `{context, bounds, metersPerPixel}`, with `context` transformed to farm coordinates.
 
 /** Returns the bounds of `[u, v]` points. */
 export function computeBounds(points) {

@@ -1,10 +1,6 @@
-import {
-  computePlanarDistanceM,
-  computeHeadingRad,
-  measureOffset,
-  translatePose,
-  wrapSignedAngle,
-} from './planarGeometry';
+import { computePlanarDistanceM } from '@drawbar/app/src/domain/geometry/localProjection';
+
+import { computeHeadingRad, measureOffset, translatePose, wrapSignedAngle } from './planarGeometry';
 import { joinLegs } from './joinLegs';
 import { roundPolyline } from './routeSegments';
 

@@ -16,11 +16,6 @@ export function wrapSignedAngle(angleRad) {
   return wrapPositiveAngle(angleRad + Math.PI) - Math.PI;
 }
 
-/** Returns the distance between two points. */
-export function computePlanarDistanceM(from, to) {
-  return Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
-}
-
 /** Returns the heading from one point to another. */
 export function computeHeadingRad(from, to) {
   return Math.atan2(to.eastM - from.eastM, to.northM - from.northM);

@@ -1,7 +1,8 @@
+import { computePlanarDistanceM } from '@drawbar/app/src/domain/geometry/localProjection';
+
 import {
   FULL_TURN_RAD,
   advancePose,
-  computePlanarDistanceM,
   computeHeadingRad,
   translatePose,
   wrapPositiveAngle,

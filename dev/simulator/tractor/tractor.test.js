@@ -1,4 +1,7 @@
-import { createLocalProjection } from '@drawbar/app/src/domain/geometry/localProjection';
+import {
+  computePlanarDistanceM,
+  createLocalProjection,
+} from '@drawbar/app/src/domain/geometry/localProjection';
 import { containsPosition } from '@drawbar/app/src/domain/geometry/polygons';
 import { createSimulatedClock } from '@drawbar/testing/simulatedClock';
 import fc from 'fast-check';
@@ -9,7 +12,7 @@ import { measureApplication } from '../application/measureApplication';
 import { createApplicator } from '../implements/createApplicator';
 import { createSprayerConfig } from '../implements/implementConfigs';
 import { createTractor } from './createTractor';
-import { computePlanarDistanceM, wrapSignedAngle } from './planarGeometry';
+import { wrapSignedAngle } from './planarGeometry';
 import { getEndPose, listConnections } from './routeSegments';
 
 const projection = createLocalProjection(FARM_ORIGIN);

@@ -7,7 +7,7 @@ import { ENTRY_HEIGHT } from './SelectorEntry';
 import { useMeasuredSize } from './useMeasuredSize';
 
 const ENTRY_GAP = 6;
-const MIN_LABELLED_WIDTH = 148;
+const MIN_LABELED_WIDTH = 148;
 const MIN_COMPACT_WIDTH = 84;
 const MAX_ROW_ENTRY_WIDTH = 230;
 
@@ -30,7 +30,7 @@ function SelectorPages({ pages, selectedPageIndex, entrySize, isRow }) {
   const { PagerView } = useServices().device;
   const pagerRef = useRef(null);
   const [pageIndex, setPageIndex] = useState(selectedPageIndex);
-  const isCompact = entrySize.width < MIN_LABELLED_WIDTH;
+  const isCompact = entrySize.width < MIN_LABELED_WIDTH;
 
   // An implement can make itself the active one, and its tab then has to come into view.
   useEffect(() => {

@@ -8,7 +8,7 @@ import { TaskCoverage } from './TaskCoverage';
 /** The south-west pixel of a cell near 48° N. */
 const X = 519520 * 256;
 const Y = 402270 * 256;
-const CELL_CENTRE = { lon: convertXToLon(X + 16), lat: convertYToLat(Y + 16) };
+const CELL_CENTER = { lon: convertXToLon(X + 16), lat: convertYToLat(Y + 16) };
 
 let coverage;
 let layer;
@@ -20,7 +20,7 @@ beforeEach(() => {
 
 const paintColumns = (firstColumn, endColumn, rate = 150, target = layer) =>
   paintPixelBox(coverage, target, [X + firstColumn, Y, X + endColumn, Y + 32], [rate]);
-const getCell = () => coverage.getCell('sprayer', CELL_CENTRE);
+const getCell = () => coverage.getCell('sprayer', CELL_CENTER);
 
 function paintRectangle({ origin, headingDeg, fromM, toM, widthM }) {
   const corners = [
@@ -98,7 +98,7 @@ test('a second pass adds to the applied rate', () => {
 test("one implement's coverage is not another's", () => {
   paintColumns(0, 32);
 
-  expect(coverage.getCell('spreader', CELL_CENTRE)).toBeNull();
+  expect(coverage.getCell('spreader', CELL_CENTER)).toBeNull();
 });
 
 test("ground that two implements have covered counts once in the task's area", () => {
@@ -139,7 +139,7 @@ test.each([
 });
 
 test('strips that share an edge leave no gap and no overlap', () => {
-  const rectangle = { origin: CELL_CENTRE, headingDeg: 217, widthM: 24 };
+  const rectangle = { origin: CELL_CENTER, headingDeg: 217, widthM: 24 };
   for (let index = 0; index < 200; index += 1) {
     paintRectangle({ ...rectangle, fromM: index * 0.25, toM: (index + 1) * 0.25 });
   }

@@ -1,4 +1,4 @@
-import { computeMetresPerDegree } from '../geometry/localProjection';
+import { computeMetersPerDegree } from '../geometry/localProjection';
 
 /**
  * Coverage is addressed in pixels, which are geohash-11 rectangles (about 15 cm high) counted
@@ -40,10 +40,10 @@ export function computeCellIndex(pixelX, pixelY) {
 
 /** Returns the size of a pixel on the WGS84 ellipsoid at the latitude. */
 export function computePixelSize(lat) {
-  const { metresPerDegreeLat, metresPerDegreeLon } = computeMetresPerDegree(lat);
+  const { metersPerDegreeLat, metersPerDegreeLon } = computeMetersPerDegree(lat);
   return {
-    widthM: metresPerDegreeLon * PIXEL_SIZE_DEG,
-    heightM: metresPerDegreeLat * PIXEL_SIZE_DEG,
+    widthM: metersPerDegreeLon * PIXEL_SIZE_DEG,
+    heightM: metersPerDegreeLat * PIXEL_SIZE_DEG,
   };
 }
 

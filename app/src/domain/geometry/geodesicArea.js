@@ -1,5 +1,5 @@
 import { SQUARE_METERS_PER_HECTARE } from '../units/units';
-import { computeMetresPerDegree } from './localProjection';
+import { computeMetersPerDegree } from './localProjection';
 import { getPolygons } from './polygons';
 
 /**
@@ -20,8 +20,8 @@ export function computeRingAreaM2(ring) {
     latitudeMoment += (cross * (firstLat + secondLat)) / 3;
   }
   if (doubleArea === 0) return 0;
-  const scale = computeMetresPerDegree(originLat + latitudeMoment / doubleArea);
-  return Math.abs(doubleArea / 2) * scale.metresPerDegreeLat * scale.metresPerDegreeLon;
+  const scale = computeMetersPerDegree(originLat + latitudeMoment / doubleArea);
+  return Math.abs(doubleArea / 2) * scale.metersPerDegreeLat * scale.metersPerDegreeLon;
 }
 
 /** Returns the area of a Polygon or MultiPolygon, less its holes. */

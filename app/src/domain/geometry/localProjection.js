@@ -4,13 +4,13 @@ const WGS84_SEMI_MAJOR_AXIS_M = 6378137;
 const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
 
 /** Returns the length of one degree of latitude and of longitude at `lat`, on WGS84. */
-export function computeMetresPerDegree(lat) {
+export function computeMetersPerDegree(lat) {
   const sine = Math.sin(toRadians(lat));
   const factor = 1 - WGS84_ECCENTRICITY_SQUARED * sine * sine;
   const normalRadiusM = WGS84_SEMI_MAJOR_AXIS_M / Math.sqrt(factor);
   return {
-    metresPerDegreeLat: toRadians((normalRadiusM * (1 - WGS84_ECCENTRICITY_SQUARED)) / factor),
-    metresPerDegreeLon: toRadians(normalRadiusM * Math.cos(toRadians(lat))),
+    metersPerDegreeLat: toRadians((normalRadiusM * (1 - WGS84_ECCENTRICITY_SQUARED)) / factor),
+    metersPerDegreeLon: toRadians(normalRadiusM * Math.cos(toRadians(lat))),
   };
 }
 
@@ -19,21 +19,25 @@ export function computeMetresPerDegree(lat) {
  * longitude; the east scale is off by 0.016% × tan(latitude) per kilometre north or south.
  */
 export function createLocalProjection(origin) {
-  const { metresPerDegreeLat, metresPerDegreeLon } = computeMetresPerDegree(origin.lat);
+  const { metersPerDegreeLat, metersPerDegreeLon } = computeMetersPerDegree(origin.lat);
   return {
     origin,
-    metresPerDegreeLat,
-    metresPerDegreeLon,
+    metersPerDegreeLat,
+    metersPerDegreeLon,
     toLocal: ({ lat, lon }) => ({
-      eastM: (lon - origin.lon) * metresPerDegreeLon,
-      northM: (lat - origin.lat) * metresPerDegreeLat,
+      eastM: (lon - origin.lon) * metersPerDegreeLon,
+      northM: (lat - origin.lat) * metersPerDegreeLat,
     }),
     toGeographic: ({ eastM, northM }) => ({
-      lat: origin.lat + northM / metresPerDegreeLat,
-      lon: origin.lon + eastM / metresPerDegreeLon,
+      lat: origin.lat + northM / metersPerDegreeLat,
+      lon: origin.lon + eastM / metersPerDegreeLon,
     }),
   };
 }
+
+/** Returns the distance between two `{eastM, northM}` points of one projection. */
+export const computePlanarDistanceM = (from, to) =>
+  Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
 
 /** Returns the distance between two positions that are at most a few kilometres apart. */
 export function computeDistanceM(from, to) {

@@ -25,8 +25,8 @@ export function computeLineLengthM(points) {
   let lengthM = 0;
   for (let index = 1; index < points.length; index++) {
     lengthM += Math.hypot(
-      (points[index][0] - points[index - 1][0]) * projection.metresPerDegreeLat,
-      (points[index][1] - points[index - 1][1]) * projection.metresPerDegreeLon,
+      (points[index][0] - points[index - 1][0]) * projection.metersPerDegreeLat,
+      (points[index][1] - points[index - 1][1]) * projection.metersPerDegreeLon,
     );
   }
   return lengthM;

@@ -1,3 +1,4 @@
+import { computePlanarDistanceM } from '../geometry/localProjection';
 import { containsPosition, getPolygons } from '../geometry/polygons';
 import { toPoint } from './guidanceLines';
 import { traceLocalPass } from './tracePass';
@@ -22,7 +23,7 @@ async function measureEdges(path, boundary, slicer) {
         edges.push({
           from,
           to,
-          lengthM: Math.hypot(to.eastM - from.eastM, to.northM - from.northM),
+          lengthM: computePlanarDistanceM(from, to),
         });
       from = to;
       if (slicer.isDue()) await slicer.yieldIfDue();
@@ -81,8 +82,8 @@ export async function traceFieldPasses(path, spacing, { boundary, bbox }, slicer
   const [west, south, east, north] = bbox;
   const southWest = projection.toLocal({ lat: south, lon: west });
   const northEast = projection.toLocal({ lat: north, lon: east });
-  const centre = interpolatePoint(southWest, northEast, 0.5);
-  const reachM = Math.hypot(northEast.eastM - southWest.eastM, northEast.northM - southWest.northM);
+  const center = interpolatePoint(southWest, northEast, 0.5);
+  const reachM = computePlanarDistanceM(southWest, northEast);
   const edges = await measureEdges(path, boundary, slicer);
   const isInField = ([first, second]) =>
     containsPosition(boundary, projection.toGeographic(interpolatePoint(first, second, 0.5)));
@@ -90,7 +91,7 @@ export async function traceFieldPasses(path, spacing, { boundary, bbox }, slicer
   const passes = [];
   for (const passNumber of listPassNumbers(edges, spacing)) {
     const offsetM = spacing.nudgeM + passNumber * spacing.widthM;
-    const points = traceLocalPass(path, offsetM, centre, {
+    const points = traceLocalPass(path, offsetM, center, {
       reachM,
       stepCount: path.isStraight ? 1 : CURVE_STEP_COUNT,
     });

@@ -1,11 +1,10 @@
+import { computePlanarDistanceM } from '../geometry/localProjection';
 import { toPoint } from './guidanceLines';
 
 const STRAIGHT_EXTENT = { reachM: 1500, stepCount: 1 };
 const CURVE_EXTENT = { reachM: 200, stepCount: 40 };
 const TOLERANCE_M = 0.05;
 const MAX_CORRECTION_COUNT = 8;
-
-const computeDistanceM = (from, to) => Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
 
 /** Moves a point sideways onto the pass, or returns null if there is no such pass nearby. */
 function snapToPass(path, passOffsetM, startEastM, startNorthM) {
@@ -36,11 +35,11 @@ function followPass(path, passOffsetM, start, stepM, stepCount) {
     // The pass ends in the tip of a bend that is too tight for it.
     if (
       !next ||
-      computeDistanceM(point, next) < TOLERANCE_M ||
-      computeDistanceM(point, next) > 3 * stepLengthM
+      computePlanarDistanceM(point, next) < TOLERANCE_M ||
+      computePlanarDistanceM(point, next) > 3 * stepLengthM
     )
       break;
-    if (points.length > 2 && computeDistanceM(next, start) < stepLengthM)
+    if (points.length > 2 && computePlanarDistanceM(next, start) < stepLengthM)
       return { points: [...points, next, start], isClosed: true };
     points.push(next);
     point = next;
@@ -50,11 +49,11 @@ function followPass(path, passOffsetM, start, stepM, stepCount) {
 
 /**
  * Returns the projected points of the pass at `passOffsetM` from the path, for `reachM` to either
- * side of `centre`. It follows the points at which the guidance bar reads that offset, instead of
+ * side of `center`. It follows the points at which the guidance bar reads that offset, instead of
  * shifting the curve, so the inside of a bend gets a corner and never a loop.
  */
-export function traceLocalPass(path, passOffsetM, centre, { reachM, stepCount }) {
-  const start = snapToPass(path, passOffsetM, centre.eastM, centre.northM);
+export function traceLocalPass(path, passOffsetM, center, { reachM, stepCount }) {
+  const start = snapToPass(path, passOffsetM, center.eastM, center.northM);
   if (!start) return [];
   const stepM = reachM / stepCount;
   const ahead = followPass(path, passOffsetM, start, stepM, stepCount);

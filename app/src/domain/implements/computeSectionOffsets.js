@@ -1,6 +1,6 @@
-/** Returns the lateral centre of each of a row of adjoining sections that is centred on `centreM`. */
-export function computeSectionOffsets(widthsM, centreM) {
-  let leftEdgeM = centreM - widthsM.reduce((sum, widthM) => sum + widthM, 0) / 2;
+/** Returns the lateral centre of each of a row of adjoining sections that is centred on `centerM`. */
+export function computeSectionOffsets(widthsM, centerM) {
+  let leftEdgeM = centerM - widthsM.reduce((sum, widthM) => sum + widthM, 0) / 2;
   return widthsM.map((widthM) => {
     leftEdgeM += widthM;
     return leftEdgeM - widthM / 2;
@@ -9,8 +9,8 @@ export function computeSectionOffsets(widthsM, centreM) {
 
 /** Returns the distance between the outer edges of `sections`, and its centre. */
 export function measureSections(sections) {
-  if (sections.length === 0) return { widthM: 0, centreM: 0 };
+  if (sections.length === 0) return { widthM: 0, centerM: 0 };
   const leftM = Math.min(...sections.map(({ offsetM, widthM }) => offsetM - widthM / 2));
   const rightM = Math.max(...sections.map(({ offsetM, widthM }) => offsetM + widthM / 2));
-  return { widthM: rightM - leftM, centreM: (leftM + rightM) / 2 };
+  return { widthM: rightM - leftM, centerM: (leftM + rightM) / 2 };
 }

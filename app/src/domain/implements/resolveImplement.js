@@ -45,7 +45,7 @@ function resizeSections({ booms, sections }, { sectionWidthsM }) {
     const isOnBoom = (__, index) => sections[index].boomIndex === boomIndex;
     const boomSections = sections.filter(isOnBoom);
     const widthsM = sectionWidthsM.filter(isOnBoom);
-    const offsetsM = computeSectionOffsets(widthsM, measureSections(boomSections).centreM);
+    const offsetsM = computeSectionOffsets(widthsM, measureSections(boomSections).centerM);
     return boomSections.map((section, index) => ({
       ...section,
       widthM: widthsM[index],
@@ -69,16 +69,16 @@ function resolveDelay(editedS, reportedS, lookAheadS) {
 export function resolveImplement({ id, profile: reportedProfile, edits, lookAheadS }) {
   const profile = addManualSection(reportedProfile ?? EMPTY_PROFILE, edits);
   const resizedSections = resizeSections(profile, edits);
-  const { widthM, centreM } = measureSections(resizedSections);
+  const { widthM, centerM } = measureSections(resizedSections);
   const reportedOffsetXM = (profile.sections[0] ?? profile.products[0])?.offsetXM ?? 0;
   const offsetXM = edits.offsetXM ?? reportedOffsetXM;
-  const lateralOffsetM = edits.lateralOffsetM ?? centreM;
+  const lateralOffsetM = edits.lateralOffsetM ?? centerM;
   const shiftX = (valueM) => roundLength(valueM + offsetXM - reportedOffsetXM);
 
   const sections = resizedSections.map((section, index) => ({
     ...section,
     index,
-    offsetM: roundLength(section.offsetM + lateralOffsetM - centreM),
+    offsetM: roundLength(section.offsetM + lateralOffsetM - centerM),
     offsetXM: shiftX(section.offsetXM),
   }));
   const products = profile.products.map((product) => ({

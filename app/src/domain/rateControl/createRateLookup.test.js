@@ -22,11 +22,11 @@ test('gives the rate of the last zone that contains the position', async () => {
       fc.array(shape, { maxLength: 30 }),
       fc.array(fc.tuple(coordinate, coordinate), { minLength: 30 }),
       async (shapes, points) => {
-        const zones = shapes.map(([centre, pointCount], rate) => ({
+        const zones = shapes.map(([center, pointCount], rate) => ({
           rate,
           polygon: {
             type: 'Polygon',
-            coordinates: [createStarRing(centre, 0.3, pointCount), createStarRing(centre, 0.1, 8)],
+            coordinates: [createStarRing(center, 0.3, pointCount), createStarRing(center, 0.1, 8)],
           },
         }));
         const lookup = await createRateLookup({ zones }, IMMEDIATE_SLICER);

@@ -6,7 +6,7 @@ export function listProductSectionIndexes(implement, product) {
 }
 
 /** Returns the centre `{xM, yM}` of the product's booms, or its own offset if it has none. */
-export function computeApplicationCentre(implement, product) {
+export function computeApplicationCenter(implement, product) {
   const sections = listProductSectionIndexes(implement, product).map(
     (index) => implement.sections[index],
   );

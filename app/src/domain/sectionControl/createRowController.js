@@ -11,7 +11,7 @@ const ALL_FLAGS = FootprintFlag.COVERED | FootprintFlag.OUTSIDE;
 /** Decides the automatic state of one row of sections. */
 export function createRowController(row, implement) {
   const { sectionIndexes } = row;
-  const centresM = row.leftEdgesM.map((leftM, index) => (leftM + row.rightEdgesM[index]) / 2);
+  const centersM = row.leftEdgesM.map((leftM, index) => (leftM + row.rightEdgesM[index]) / 2);
   const onFootprints = createRowFootprints(row, implement);
   const offFootprints = createRowFootprints(row, implement);
   const backwardStates = new Uint8Array(sectionIndexes.length);
@@ -50,7 +50,7 @@ export function createRowController(row, implement) {
         const needsProduct = isOnDelayLonger
           ? onFlag === 0 || offFlag === 0
           : (onFlag | offFlag) === 0;
-        const speedMps = forwardMps - yawRateRadPerS * centresM[index];
+        const speedMps = forwardMps - yawRateRadPerS * centersM[index];
         const isBackward = speedMps <= backwardStates[index] * RESTART_SPEED_MPS;
         backwardStates[index] = isBackward ? 1 : 0;
         commandedStates[sectionIndex] = needsProduct && !isBackward && override !== OFF ? 1 : 0;

@@ -1,5 +1,5 @@
 const HECTARES_PER_ACRE = 0.40468564224;
-const LITRES_PER_GALLON = 3.785411784;
+const LITERS_PER_GALLON = 3.785411784;
 const KILOGRAMS_PER_POUND = 0.45359237;
 
 export const RATE_UNITS = ['l/ha', 'kg/ha', 'seeds/ha'];
@@ -14,9 +14,9 @@ export const IMPERIAL_UNITS = {
   km: { unit: 'mi', size: 1.609344 },
   ha: { unit: 'ac', size: HECTARES_PER_ACRE },
   'km/h': { unit: 'mph', size: 1.609344 },
-  l: { unit: 'gal', size: LITRES_PER_GALLON },
+  l: { unit: 'gal', size: LITERS_PER_GALLON },
   kg: { unit: 'lb', size: KILOGRAMS_PER_POUND },
-  'l/ha': { unit: 'gal/ac', size: LITRES_PER_GALLON / HECTARES_PER_ACRE },
+  'l/ha': { unit: 'gal/ac', size: LITERS_PER_GALLON / HECTARES_PER_ACRE },
   'kg/ha': { unit: 'lb/ac', size: KILOGRAMS_PER_POUND / HECTARES_PER_ACRE },
   'seeds/ha': { unit: 'seeds/ac', size: 1 / HECTARES_PER_ACRE },
 };

@@ -20,7 +20,7 @@ test('files are intact after a pause at every chunk', async () => {
 });
 
 test('a cancellation stops the compression inside a file', async () => {
-  const cancellation = new Error('cancelled');
+  const cancellation = new Error('canceled');
   let progress = 0;
   const writing = writeFiles(
     () => (progress > 0 ? Promise.reject(cancellation) : Promise.resolve()),

@@ -15,7 +15,7 @@ export const PointType = {
   OTHER: '2',
   GUIDANCE_A: '6',
   GUIDANCE_B: '7',
-  GUIDANCE_CENTRE: '8',
+  GUIDANCE_CENTER: '8',
   GUIDANCE_POINT: '9',
 };
 export const GuidanceType = { AB: '1', A_PLUS: '2', CURVE: '3', PIVOT: '4' };
@@ -25,7 +25,7 @@ export const TaskStatus = {
   RUNNING: '2',
   PAUSED: '3',
   COMPLETED: '4',
-  CANCELLED: '6',
+  CANCELED: '6',
 };
 export const TimeType = { EFFECTIVE: '4' };
 export const DataTransferOrigin = { TERMINAL: '2' };

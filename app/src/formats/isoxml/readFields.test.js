@@ -13,7 +13,7 @@ import { readFarmData } from '../readFarmData';
 
 const EXTERIOR = createBoxRing(11, 48, 11.01, 48.01);
 const HOLE = createBoxRing(11.004, 48.004, 11.006, 48.006);
-const HOLE_CENTRE = { lat: 48.005, lon: 11.005 };
+const HOLE_CENTER = { lat: 48.005, lon: 11.005 };
 const EXTERIOR_AREA_HA = 82.97;
 const AB_POINTS = [
   [11, 48],
@@ -62,7 +62,7 @@ describe('a boundary', () => {
     ],
   ])('leaves out %s', async (_, children) => {
     const { field } = await readField(children);
-    expect(containsPosition(field.boundary, HOLE_CENTRE)).toBe(false);
+    expect(containsPosition(field.boundary, HOLE_CENTER)).toBe(false);
     expect(field.areaHa).toBeCloseTo(EXTERIOR_AREA_HA * 0.96, 1);
   });
 

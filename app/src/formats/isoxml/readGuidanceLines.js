@@ -1,11 +1,11 @@
 import { toDegrees } from '../../domain/geometry/angles';
 import { createLocalProjection, offsetPosition } from '../../domain/geometry/localProjection';
+import { MIN_AB_DISTANCE_M } from '../../domain/guidance/guidanceLines';
 import { MILLIMETERS_PER_METER } from '../../domain/units/units';
 import { findChild, listChildren, readNumber } from '../xml/elements';
 import { GuidanceType, LineStringType, PointType } from './codes';
 import { readPoints } from './readGeometry';
 
-const MIN_AB_DISTANCE_M = 10;
 const EXTENDED_AB_DISTANCE_M = 100;
 const PIVOT_SEGMENT_COUNT = 360;
 
@@ -32,17 +32,17 @@ function createStraightLine(pointA, pointB) {
 }
 
 function createPivotCurve(pattern, lineString, points) {
-  const centreIndex = listChildren(lineString, 'PNT').findIndex(
-    ({ attributes }) => attributes.A === PointType.GUIDANCE_CENTRE,
+  const centerIndex = listChildren(lineString, 'PNT').findIndex(
+    ({ attributes }) => attributes.A === PointType.GUIDANCE_CENTER,
   );
-  const centre = points[Math.max(0, centreIndex)];
-  const rimPoint = points.find((point) => point !== centre);
+  const center = points[Math.max(0, centerIndex)];
+  const rimPoint = points.find((point) => point !== center);
   const radiusM =
     readNumber(pattern, 'H') / MILLIMETERS_PER_METER ||
-    (rimPoint && measureOffset(centre, rimPoint).distanceM);
+    (rimPoint && measureOffset(center, rimPoint).distanceM);
   if (!radiusM) return null;
   const circle = Array.from({ length: PIVOT_SEGMENT_COUNT }, (_, index) =>
-    movePoint(centre, (360 * index) / PIVOT_SEGMENT_COUNT, radiusM),
+    movePoint(center, (360 * index) / PIVOT_SEGMENT_COUNT, radiusM),
   );
   return { kind: 'curve', points: circle };
 }

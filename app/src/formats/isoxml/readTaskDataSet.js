@@ -13,7 +13,7 @@ const STATUS_BY_CODE = {
   [TaskStatus.RUNNING]: 'paused',
   [TaskStatus.PAUSED]: 'paused',
   [TaskStatus.COMPLETED]: 'done',
-  [TaskStatus.CANCELLED]: 'done',
+  [TaskStatus.CANCELED]: 'done',
 };
 
 /** Returns the app's status for the status attribute of a TSK. */

@@ -1,4 +1,4 @@
-import { computeMetresPerDegree } from '../../domain/geometry/localProjection';
+import { computeMetersPerDegree } from '../../domain/geometry/localProjection';
 import { getPolygons, mergeBoundingBoxes } from '../../domain/geometry/polygons';
 import { createRateLookup } from '../../domain/rateControl/createRateLookup';
 import { summarizeRateMap } from '../../domain/rateControl/summarizeRateMap';
@@ -73,11 +73,11 @@ async function chooseGridLayout(products, slicer) {
   const boxes = [];
   for (const { rateMap } of products) boxes.push((await summarizeRateMap(rateMap, slicer)).bbox);
   const [west, south, east, north] = mergeBoundingBoxes(boxes);
-  const { metresPerDegreeLat, metresPerDegreeLon } = computeMetresPerDegree(south);
-  const areaM2 = (east - west) * metresPerDegreeLon * (north - south) * metresPerDegreeLat;
+  const { metersPerDegreeLat, metersPerDegreeLon } = computeMetersPerDegree(south);
+  const areaM2 = (east - west) * metersPerDegreeLon * (north - south) * metersPerDegreeLat;
   const cellSizeM = Math.max(MIN_CELL_SIZE_M, Math.sqrt(areaM2 / MAX_CELL_COUNT));
-  const cellHeightDeg = cellSizeM / metresPerDegreeLat;
-  const cellWidthDeg = cellSizeM / metresPerDegreeLon;
+  const cellHeightDeg = cellSizeM / metersPerDegreeLat;
+  const cellWidthDeg = cellSizeM / metersPerDegreeLon;
   const columnCount = Math.ceil((east - west) / cellWidthDeg);
   const rowCount = Math.ceil((north - south) / cellHeightDeg);
   return { minLat: south, minLon: west, cellHeightDeg, cellWidthDeg, columnCount, rowCount };

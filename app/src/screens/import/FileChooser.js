@@ -28,7 +28,7 @@ export function FileChooser({ fieldId }) {
   return (
     <ScrollContent
       maxWidth={isShort ? undefined : COLUMN_MAX_WIDTH}
-      contentStyle={isTablet && styles.centred}
+      contentStyle={isTablet && styles.centered}
     >
       <ImportError />
       <IssueList issues={issues} />
@@ -72,7 +72,7 @@ export function FileChooser({ fieldId }) {
 }
 
 const styles = StyleSheet.create({
-  centred: { flexGrow: 1, justifyContent: 'center' },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   cards: { gap: spacing.lg },
   row: { flexDirection: 'row' },
   column: { flex: 1 },

@@ -56,9 +56,9 @@ describe('states', () => {
   });
 
   test('a tab shows its own working set', async () => {
-    const buildLabelledPool = (label) =>
+    const buildLabeledPool = (label) =>
       buildPool({ label, children: [{ id: 20 }], objects: [defineText(20, `${label} mask`)] });
-    await renderTerminal(['Baler', 'Mower'].map(buildLabelledPool));
+    await renderTerminal(['Baler', 'Mower'].map(buildLabeledPool));
     fireEvent.press(screen.getByRole('tab', { name: 'Mower, Ready' }));
     expect(screen.getByLabelText('Mower mask')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Baler mask')).toBeNull();

@@ -1,7 +1,7 @@
 import { projectImplementPoint } from '../../domain/kinematics/createImplementKinematics';
 import { createDeviationMonitor } from '../../domain/rateControl/createDeviationMonitor';
 import {
-  computeApplicationCentre,
+  computeApplicationCenter,
   hasSwitchableSections,
   listProductSectionIndexes,
   resolveTargetRate,
@@ -15,7 +15,7 @@ import { SQUARE_METERS_PER_HECTARE } from '../../domain/units/units';
  */
 export function createProductController(options) {
   const { implement, product, controlledProductIds, implementRegistry } = options;
-  const centre = computeApplicationCentre(implement, product);
+  const center = computeApplicationCenter(implement, product);
   const sectionIndexes = listProductSectionIndexes(implement, product);
   const isSwitchable = hasSwitchableSections(implement, product);
   const latencyS = product.latencyS ?? implement.onDelayS;
@@ -52,7 +52,7 @@ export function createProductController(options) {
       const defaultRate = taskProduct?.defaultRate ?? product.defaultRate;
       const position =
         implementPose && (rateLookup || !isSwitchable)
-          ? projectImplementPoint(implementPose, centre.xM, centre.yM, latencyS)
+          ? projectImplementPoint(implementPose, center.xM, center.yM, latencyS)
           : null;
       lookAheadPosition = position;
       // The process that ran the open task may have ended while the product was flowing.

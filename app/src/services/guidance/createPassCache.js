@@ -1,7 +1,7 @@
 import { computeDistanceM } from '../../domain/geometry/localProjection';
 import { tracePass } from '../../domain/guidance/tracePass';
 
-const NEIGHBOUR_OFFSETS = [0, -1, 1, -2, 2, -3, 3];
+const NEIGHBOR_OFFSETS = [0, -1, 1, -2, 2, -3, 3];
 const RETRACE_DISTANCE_M = 60;
 
 /**
@@ -15,7 +15,7 @@ export function createPassCache(path, { widthM, nudgeM }) {
   let currentPassNumber = null;
 
   return function getVisiblePasses(passNumber, position) {
-    const passNumbers = NEIGHBOUR_OFFSETS.map((offset) => passNumber + offset);
+    const passNumbers = NEIGHBOR_OFFSETS.map((offset) => passNumber + offset);
     const staleNumbers = passNumbers.filter(
       (number) =>
         !traces.has(number) ||

@@ -153,9 +153,9 @@ describe('actual section states', () => {
   });
 
   test('ignore the work state of an element that is not a parent', async () => {
-    const fertiliser = { type: 2, number: 9, data: [createProcessData(141)] };
+    const fertilizer = { type: 2, number: 9, data: [createProcessData(141)] };
     const boom = createBoom({ data: [...CONDENSED_STATES, createProcessData(141)] });
-    const { client, getActualStates } = await connectDevice({ children: [boom, fertiliser] });
+    const { client, getActualStates } = await connectDevice({ children: [boom, fertilizer] });
     client.sendHex('23008d00 01000000', '2300a100 d5ffffff', '93008d00 00000000');
     expect(getActualStates()).toEqual([1, 1, 1]);
   });

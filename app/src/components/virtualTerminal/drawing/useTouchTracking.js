@@ -51,9 +51,9 @@ export function useTouchTracking({ width, height, onPress, onMove, onRelease, on
   }
 
   function activateWithoutTouch() {
-    const centre = { x: width / 2, y: height / 2 };
-    onPress?.(centre);
-    onRelease?.(centre);
+    const center = { x: width / 2, y: height / 2 };
+    onPress?.(center);
+    onRelease?.(center);
   }
 
   const handlers = {

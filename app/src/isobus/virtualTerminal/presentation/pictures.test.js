@@ -86,8 +86,8 @@ test('graphic data takes its size from the PNG header', () => {
 });
 
 test('a scaled graphic fits its box and centres the remainder', () => {
-  const fitAndCentre = 4 | (1 << 3) | (1 << 5);
-  const graphic = { width: 100, height: 100, scaleType: fitAndCentre };
+  const fitAndCenter = 4 | (1 << 3) | (1 << 5);
+  const graphic = { width: 100, height: 100, scaleType: fitAndCenter };
   const box = layOutScaledGraphic(graphic, { width: 20, height: 10 });
   expect(box).toEqual({ x: 0, y: 25, width: 100, height: 50 });
 });

@@ -20,19 +20,19 @@ export function createBoxPath({ x, y, width, height }) {
 /** Returns the ellipse that fits a `width` x `height` box, less `inset` on every side. */
 export function fitEllipse(width, height, inset) {
   return {
-    centreX: width / 2,
-    centreY: height / 2,
+    centerX: width / 2,
+    centerY: height / 2,
     radiusX: Math.max(0, width / 2 - inset),
     radiusY: Math.max(0, height / 2 - inset),
   };
 }
 
 /** Returns where a ray from the centre, `angleDeg` anticlockwise from +x, meets the ellipse. */
-export function getEllipsePoint({ centreX, centreY, radiusX, radiusY }, angleDeg) {
+export function getEllipsePoint({ centerX, centerY, radiusX, radiusY }, angleDeg) {
   const cosine = Math.cos((angleDeg * Math.PI) / 180);
   const sine = Math.sin((angleDeg * Math.PI) / 180);
   const distance = (radiusX * radiusY) / Math.hypot(radiusY * cosine, radiusX * sine) || 0;
-  return { x: centreX + distance * cosine, y: centreY - distance * sine };
+  return { x: centerX + distance * cosine, y: centerY - distance * sine };
 }
 
 /** Returns an object's anticlockwise arc in degrees. Equal angles mean a full turn. */
@@ -115,9 +115,9 @@ export function traceEllipse(object, lineWidth) {
     ? createArcPath(ellipse, 0, FULL_TURN_DEG)
     : createArcPath(ellipse, startDeg, endDeg);
   if (object.ellipseType === EllipseType.OPEN) return { strokePath: arc };
-  const hasCentre = object.ellipseType === EllipseType.SECTION && !isWhole;
-  const centre = formatPoint({ x: ellipse.centreX, y: ellipse.centreY });
-  const path = hasCentre ? `${arc}L${centre}Z` : `${arc}Z`;
+  const hasCenter = object.ellipseType === EllipseType.SECTION && !isWhole;
+  const center = formatPoint({ x: ellipse.centerX, y: ellipse.centerY });
+  const path = hasCenter ? `${arc}L${center}Z` : `${arc}Z`;
   return { strokePath: path, fillPath: path };
 }
 

@@ -75,19 +75,19 @@ function LengthDimension({ xM, side, layout: { toScreenX, toScreenY } }) {
 
 function WidthDimension({ sections, isAtTop, layout: { toScreenX, toScreenY, rearM, frontM } }) {
   const { formatQuantity } = useFormatters();
-  const { widthM, centreM } = measureSections(sections);
+  const { widthM, centerM } = measureSections(sections);
   const y = isAtTop
     ? toScreenY(frontM) - WIDTH_DIMENSION_OFFSET
     : toScreenY(rearM) + WIDTH_DIMENSION_OFFSET;
   return (
     <G>
       <DimensionLine
-        x1={toScreenX(centreM - widthM / 2)}
+        x1={toScreenX(centerM - widthM / 2)}
         y1={y}
-        x2={toScreenX(centreM + widthM / 2)}
+        x2={toScreenX(centerM + widthM / 2)}
         y2={y}
       />
-      <Tag x={toScreenX(centreM)} y={y} text={formatQuantity(widthM, 'm')} />
+      <Tag x={toScreenX(centerM)} y={y} text={formatQuantity(widthM, 'm')} />
     </G>
   );
 }

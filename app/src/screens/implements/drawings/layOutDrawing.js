@@ -6,14 +6,14 @@ export const TRACTOR = { frontHitchXM: 3.5, rearHitchXM: -1.5, halfWidthM: 1.3 }
 const MARGIN = { tractorEnd: 14, boomEnd: 46, side: 20 };
 /** The room at each side of the tractor for a dimension and its value. */
 const LABEL_MARGIN = 84;
-const MAX_PIXELS_PER_METRE = 44;
+const MAX_PIXELS_PER_METER = 44;
 const AXLE_CLEARANCE_M = 1;
 
 /** Fits an implement and its tractor into a size. Positions are metres from the hitch, x upwards. */
 export function layOutDrawing(implement, { width, height }) {
   const { mounting, sections, hitchToAntenna, hitchToAxleM, offsetXM } = implement;
   const rearAxleXM = -(mounting === 'front' ? TRACTOR.frontHitchXM : TRACTOR.rearHitchXM);
-  const { widthM, centreM } = measureSections(sections);
+  const { widthM, centerM } = measureSections(sections);
   const xValuesM = [
     rearAxleXM + TRACTOR.frontHitchXM,
     rearAxleXM + TRACTOR.rearHitchXM,
@@ -26,8 +26,8 @@ export function layOutDrawing(implement, { width, height }) {
     -TRACTOR.halfWidthM,
     TRACTOR.halfWidthM,
     hitchToAntenna.y,
-    centreM - widthM / 2,
-    centreM + widthM / 2,
+    centerM - widthM / 2,
+    centerM + widthM / 2,
   ];
   const [rearM, frontM] = [Math.min(...xValuesM), Math.max(...xValuesM)];
   const [leftM, rightM] = [Math.min(...yValuesM), Math.max(...yValuesM)];
@@ -35,7 +35,7 @@ export function layOutDrawing(implement, { width, height }) {
   const scale = Math.max(
     1,
     Math.min(
-      MAX_PIXELS_PER_METRE,
+      MAX_PIXELS_PER_METER,
       usableHeight / (frontM - rearM),
       (width - 2 * MARGIN.side) / (rightM - leftM),
       (width / 2 - LABEL_MARGIN) / TRACTOR.halfWidthM,
