@@ -8,7 +8,7 @@ import { renderWithServices } from './renderWithServices';
 const SMALL_PHONE = { width: 667, height: 375, scale: 2, fontScale: 1 };
 /** What layout gives these views on the smallest phone; the test renderer lays nothing out. */
 const LAYOUTS = {
-  'map-free-area': { x: 0, y: 78, width: 381, height: 141 },
+  'map-free-area': { x: 0, y: 76, width: 391, height: 143 },
   'rate-panels': { x: 0, y: 0, width: 188, height: 165 },
 };
 

@@ -4,10 +4,10 @@ import {
 } from '@drawbar/dev/simulator/implements/implementConfigs';
 import { expect } from '@playwright/test';
 
+import { getButton } from '../support/buttonSteps';
 import {
   activateStraightLine,
   driveThrough,
-  getButton,
   getMasterSwitch,
   getSectionStatus,
   teleportTractor,
@@ -16,6 +16,7 @@ import {
 } from '../support/runSteps';
 
 const FAST_SPEED_KMH = 60;
+const NOTCH_INSETS = { left: 47, right: 47, bottom: 21 };
 const SOCKET_FAILURE_PATTERN = /WebSocket connection/;
 
 const withImplements = (...implementList) => ({
@@ -157,6 +158,14 @@ export const scenes = [
     page.getByTestId('rate-panel').first().click(),
   ),
   createScene('task-actions', beginPass, ({ page }) => page.getByTestId('task-card').click()),
+  createScene('notch', beginPass, async ({ page }) => {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: NOTCH_INSETS });
+  }),
+  createScene('dialog-master-on', waitForReadyImplements, async ({ page }) => {
+    await getMasterSwitch(page).click();
+    await getButton(page, 'Start task').click();
+  }),
   createScene('no-task', waitForReadyImplements),
   createScene('start-task', waitForReadyImplements, ({ page }) =>
     getButton(page, 'Start task').click(),

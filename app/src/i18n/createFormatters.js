@@ -50,7 +50,7 @@ export function createFormatters({ language, unitSystem, t }) {
 
   const getUnitLabel = (metricUnit) => {
     const unit = getDisplayUnit(metricUnit, unitSystem);
-    return unit.replace('seeds', t('common:units.seeds'));
+    return unit.replace('seeds', () => t('common:units.seeds'));
   };
 
   const formatValue = (value, metricUnit, digitCount) =>

@@ -1,24 +1,38 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServiceState } from '../../stores/servicesContext';
 import { createThemedStyles, radius, shadows, spacing } from '../../theme/theme';
 import { useKeyboardLayout } from '../../theme/useKeyboardLayout';
 import { useLayout } from '../../theme/useLayout';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { IconChip } from '../IconChip';
+import { MasterControls } from '../machineControls/MasterControls';
 import { useBackButton } from '../navigation/useBackButton';
 import { useDialogRegistration } from './DialogHost';
 
+const DEFAULT_MAX_WIDTH = 460;
 const COMPACT_MAX_WIDTH = 680;
 
-function DialogSurface({ title, icon, tone, maxWidth = 460, actions, onDismiss, children }) {
+function DialogSurface({
+  title,
+  icon,
+  tone,
+  maxWidth = DEFAULT_MAX_WIDTH,
+  actions,
+  onDismiss,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isShort } = useLayout();
+  const { isShort, isLandscape } = useLayout();
+  const isMasterOn = useServiceState('control', (state) => state.isMasterOn);
+  // The controls stay after a switch-off, so that the dialog does not move under the finger.
+  const [hasControls] = useState(isMasterOn);
   const { keyboardTop, isCompact } = useKeyboardLayout();
   const padding = isShort ? spacing.md : 20;
   useDialogRegistration();
@@ -42,10 +56,18 @@ function DialogSurface({ title, icon, tone, maxWidth = 460, actions, onDismiss, 
         onPress={onDismiss}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.frame, margins, heightLimit, isCompact && styles.compactFrame]}>
+      <View
+        style={[
+          styles.frame,
+          isLandscape && styles.landscapeFrame,
+          margins,
+          heightLimit,
+          isCompact && styles.compactFrame,
+        ]}
+      >
         <View
           role="dialog"
-          aria-modal
+          aria-modal={!hasControls}
           aria-label={title}
           style={[
             styles.dialog,
@@ -78,6 +100,9 @@ function DialogSurface({ title, icon, tone, maxWidth = 460, actions, onDismiss, 
             <View style={[styles.actions, isCompact && styles.compactActions]}>{actions}</View>
           )}
         </View>
+        {hasControls && (
+          <MasterControls isVertical={isLandscape} style={!isLandscape && styles.controlRow} />
+        )}
       </View>
     </View>
   );
@@ -85,7 +110,8 @@ function DialogSurface({ title, icon, tone, maxWidth = 460, actions, onDismiss, 
 
 /**
  * A dialog with a scrolling body and a row of `actions`. It is drawn in the app's own view tree,
- * not in a native modal, so that alarms appear above it.
+ * not in a native modal, so that alarms appear above it. Opened while the master switch is on, it
+ * has Stop and that switch beside it.
  */
 export function AppDialog({ visible = true, ...surfaceProps }) {
   // Runs before the portal's content mounts, so a field of the dialog can still take the focus.
@@ -107,10 +133,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: spacing.sm,
     padding: spacing.md,
     pointerEvents: 'box-none',
   },
+  landscapeFrame: { flexDirection: 'row' },
+  controlRow: { width: '100%', maxWidth: DEFAULT_MAX_WIDTH },
   dialog: {
+    flexShrink: 1,
     width: '100%',
     maxHeight: '100%',
     borderRadius: radius.xl,

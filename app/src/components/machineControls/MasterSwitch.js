@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { createThemedStyles, MASTER_SWITCH_HEIGHT, radius, spacing } from '../..
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
+import { useAdditionalTouch } from './AdditionalTouchHost';
 
 /** The master switch of all sections. It cannot be switched on without a gateway. */
 export function MasterSwitch({ style }) {
@@ -14,10 +16,14 @@ export function MasterSwitch({ style }) {
   const { control } = useServices();
   const isOn = useServiceState('control', (state) => state.isMasterOn);
   const isConnected = useServiceState('gateway', (state) => state.status === 'connected');
+  const switchRef = useRef(null);
+  // A stray second finger may switch off, but never on.
+  useAdditionalTouch(switchRef, () => control.setMasterOn(false));
   const textProps = { color: 'onFill', maxFontSizeMultiplier: 1.1, numberOfLines: 1 };
   return (
     <View style={[styles.backing, style]}>
       <Touchable
+        ref={switchRef}
         aria-checked={isOn}
         disabled={!isOn && !isConnected}
         label={t('controls.masterSwitch')}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServiceState } from '../../stores/servicesContext';
@@ -14,8 +13,7 @@ const TWO_DIGITS_EM = 1.34;
 const ARROW_ICONS = { left: 'arrow-left-bold', right: 'arrow-right-bold' };
 
 /** Returns the error's value and unit as texts. */
-function formatError(reading, { formatValue, getUnitLabel }) {
-  const errorCm = reading ? Math.abs(reading.passErrorM) * CENTIMETERS_PER_METER : null;
+function formatError(errorCm, { formatValue, getUnitLabel }) {
   return errorCm > MAX_CENTIMETERS
     ? [formatValue(errorCm / CENTIMETERS_PER_METER, 'm', 0), getUnitLabel('m')]
     : [formatValue(errorCm, 'cm', 0), getUnitLabel('cm')];
@@ -25,10 +23,10 @@ function formatError(reading, { formatValue, getUnitLabel }) {
 export function SteeringError({ size }) {
   const { t } = useTranslation('run');
   const formatters = useFormatters();
-  const [value, unit] = useServiceState(
-    'guidance',
-    useShallow((state) => formatError(state.reading, formatters)),
+  const errorCm = useServiceState('guidance', ({ reading }) =>
+    reading ? Math.round(Math.abs(reading.passErrorM) * CENTIMETERS_PER_METER) : null,
   );
+  const [value, unit] = formatError(errorCm, formatters);
   const direction = useServiceState('guidance', ({ reading }) =>
     reading ? (reading.steerDirection ?? 'straight') : 'unknown',
   );

@@ -4,6 +4,8 @@ import { useServiceState } from '../../stores/servicesContext';
 import { mapColors } from '../../theme/mapColors';
 import { AppText } from '../AppText';
 
+export const ATTRIBUTION_HEIGHT = 14;
+
 /** The imagery provider's copyright, which has to stay visible in full. */
 export function MapAttribution({ style }) {
   const attribution = useServiceState('tiles', (state) => state.attribution);
@@ -23,7 +25,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 5,
     borderRadius: 4,
     fontSize: 9,
-    lineHeight: 14,
+    lineHeight: ATTRIBUTION_HEIGHT,
     backgroundColor: mapColors.labelBackground,
   },
 });

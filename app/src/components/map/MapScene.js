@@ -1,7 +1,11 @@
 import { useLayoutEffect, useMemo } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 
-import { createAnimatedPlacement, interpolateDegrees } from './camera/createAnimatedPlacement';
+import {
+  COMPOSITING_TRANSFORM,
+  createAnimatedPlacement,
+  interpolateDegrees,
+} from './camera/createAnimatedPlacement';
 import { MapPlaneContext, MapRegionContext } from './mapContext';
 
 function computePlacement(plane, view) {
@@ -20,6 +24,7 @@ function createSceneTransforms(plane, view) {
   return {
     update: (nextView) => update(computePlacement(plane, nextView)),
     transform: [
+      COMPOSITING_TRANSFORM,
       { translateX: values.focusX },
       { translateY: values.focusY },
       { rotate: interpolateDegrees(values.bearingDeg, -1) },

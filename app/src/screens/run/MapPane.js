@@ -22,7 +22,6 @@ import { useRunView } from './useRunView';
 /** From this width the guidance bar has room to stand centered over the tractor. */
 const CENTERED_GUIDANCE_MIN_WIDTH = 700;
 const MAX_NOTICE_WIDTH = 560;
-const ATTRIBUTION_HEIGHT = 14;
 const UNMEASURED = { y: 0, width: 0, height: 0 };
 
 /**
@@ -98,9 +97,7 @@ export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
             testID="map-free-area"
             onLayout={({ nativeEvent }) => setFreeLayout(nativeEvent.layout)}
           >
-            <View style={styles.notices}>
-              {/* The gap after this view clears the attribution, and only when something follows. */}
-              <View />
+            <View style={[styles.notices, { gap }]}>
               {isNudgeOpen && <NudgeBar onClose={() => setIsNudgeOpen(false)} />}
               <RunNotices />
               {cellPosition && (
@@ -112,19 +109,18 @@ export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
               )}
               {hasRoomForLegend && <MapLegend mapLayer={mapLayer} />}
             </View>
-            <MapButtons
-              isFollowing={isFollowing}
-              mapRef={mapRef}
-              view={view}
-              onChangeView={changeView}
-              onOpenLayers={() => onChangeSheet({ kind: 'layers' })}
-              onToggleNudge={() => setIsNudgeOpen(!isNudgeOpen)}
-            />
-            {range && (
-              <SectionMagnifier range={range} onOperate={restartTimeout} onPage={turnPage} />
+            {(isTablet || !range) && (
+              <MapButtons
+                isFollowing={isFollowing}
+                mapRef={mapRef}
+                view={view}
+                onChangeView={changeView}
+                onOpenLayers={() => onChangeSheet({ kind: 'layers' })}
+                onToggleNudge={() => setIsNudgeOpen(!isNudgeOpen)}
+              />
             )}
           </View>
-
+          {range && <SectionMagnifier range={range} onOperate={restartTimeout} onPage={turnPage} />}
           <SectionPanel
             range={range}
             width={freeLayout.width}
@@ -158,7 +154,6 @@ const styles = StyleSheet.create({
   side: { pointerEvents: 'box-none' },
   notices: {
     maxWidth: MAX_NOTICE_WIDTH,
-    gap: ATTRIBUTION_HEIGHT,
     pointerEvents: 'box-none',
   },
 });

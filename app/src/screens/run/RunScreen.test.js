@@ -107,6 +107,18 @@ describe('task', () => {
     );
   });
 
+  test('the start dialog keeps the master switch within reach while it is on', async () => {
+    const { services, press } = await openCab({ isWorking: false });
+    await press('Master switch');
+    await press('Start task');
+
+    const switches = screen.getAllByLabelText('Master switch');
+    fireEvent.press(switches.at(-1));
+
+    expect(switches).toHaveLength(2);
+    expect(services.control.store.getState().isMasterOn).toBe(false);
+  });
+
   test('cannot start with every implement left out', async () => {
     const { press } = await openCab({ isWorking: false });
 

@@ -3,6 +3,9 @@ import { Animated, Platform } from 'react-native';
 // A native value reaches its view without a React commit. Browsers have no native driver.
 const VALUE_CONFIG = { useNativeDriver: Platform.OS !== 'web' };
 
+/** Has no visible effect on a flat view, but gives it a layer that moves without being repainted. */
+export const COMPOSITING_TRANSFORM = { perspective: 1000 };
+
 /** Returns an animated angle string for an animated number of degrees. */
 export function interpolateDegrees(value, sign = 1) {
   return value.interpolate({ inputRange: [0, 360], outputRange: ['0deg', `${sign * 360}deg`] });

@@ -35,20 +35,31 @@ function hasMachineMoved(previous, next, worldSizePx) {
 }
 
 /**
- * Returns a store that notifies on every tick of the control loop. Its `snapshot`, null at first,
- * holds the poses, and is replaced once the machine has visibly moved at the camera's zoom.
+ * Returns a store that notifies once per display frame while the control loop has a pose. Its
+ * `snapshot`, null at first, holds the poses, and is replaced once the machine has visibly moved.
  */
 export function usePoseStore(camera) {
   const { control } = useServices();
   const [poseStore] = useState(() => createStore(() => ({ snapshot: null })));
-  useEffect(
-    () =>
-      control.subscribeToPose((next) => {
-        const { snapshot } = poseStore.getState();
-        const hasMoved = hasMachineMoved(snapshot, next, computeWorldSizePx(camera.getView().zoom));
-        poseStore.setState({ snapshot: hasMoved ? next : snapshot });
-      }),
-    [camera, control, poseStore],
-  );
+  useEffect(() => {
+    let latest = null;
+    let frameId = null;
+
+    function publishLatest() {
+      frameId = null;
+      const { snapshot } = poseStore.getState();
+      const hasMoved = hasMachineMoved(snapshot, latest, computeWorldSizePx(camera.getView().zoom));
+      poseStore.setState({ snapshot: hasMoved ? latest : snapshot });
+    }
+
+    const unsubscribe = control.subscribeToPose((next) => {
+      latest = next;
+      frameId ??= requestAnimationFrame(publishLatest);
+    });
+    return () => {
+      unsubscribe();
+      if (frameId !== null) cancelAnimationFrame(frameId);
+    };
+  }, [camera, control, poseStore]);
   return poseStore;
 }

@@ -1,16 +1,24 @@
 import { memo, useCallback } from 'react';
 
 import { mapColors } from '../../../theme/mapColors';
-import { createCoveragePalette, createPalette, PASS_COUNT_PALETTE } from '../raster/colorScales';
+import {
+  applyOpacity,
+  createCoveragePalette,
+  createHatchedPalette,
+  createPalette,
+  PASS_COUNT_PALETTE,
+} from '../raster/colorScales';
 import { createCoverageImages } from '../raster/createCoverageImages';
+import { HATCHES } from '../raster/packRaster';
 import { useCoverageColors, useTaskCoverage } from '../useTaskCoverage';
 import { RasterLayer } from './RasterLayer';
 
-const COVERAGE_OPACITY = 0.55;
+const COVERAGE_OPACITY = 0.62;
 const SCALE_OPACITY = 0.85;
 
-function createPaint({ mode, color, productId, minRate, maxRate }) {
+function createPaint({ mode, color, hatch, productId, minRate, maxRate }) {
   if (mode === 'passCount') return { palette: PASS_COUNT_PALETTE };
+  if (hatch) return { palette: createHatchedPalette(color) };
   if (mode === 'coverage') return { palette: createCoveragePalette(color) };
   return {
     palette: createPalette(mapColors.rateScale),
@@ -18,22 +26,33 @@ function createPaint({ mode, color, productId, minRate, maxRate }) {
   };
 }
 
-function LayerImages({ layer, mode, color, opacity, productId, minRate, maxRate }) {
+function LayerImages({ layer, mode, color, hatch, opacity, productId, minRate, maxRate }) {
   const createImages = useCallback(
-    (options) =>
-      createCoverageImages({
+    (options) => {
+      const { palette, rateScale } = createPaint({
+        mode,
+        color,
+        hatch,
+        productId,
+        minRate,
+        maxRate,
+      });
+      return createCoverageImages({
         ...options,
-        ...createPaint({ mode, color, productId, minRate, maxRate }),
         layer,
-      }),
-    [layer, mode, color, productId, minRate, maxRate],
+        hatch,
+        rateScale,
+        palette: applyOpacity(palette, opacity),
+      });
+    },
+    [layer, mode, color, hatch, opacity, productId, minRate, maxRate],
   );
-  return <RasterLayer createImages={createImages} opacity={opacity} testID="coverage-tile" />;
+  return <RasterLayer createImages={createImages} testID="coverage-tile" />;
 }
 
 /**
- * Draws a task's coverage, live while it runs. `mode` is 'coverage' (a color per implement),
- * 'passCount' or 'appliedRate' (of `productId`, from `minRate` to `maxRate`). `implementId` limits
+ * Draws a task's coverage, live while it runs. `mode` is 'coverage' (a color per implement,
+ * hatched after the first so that the colors do not mix), 'passCount' or 'appliedRate' (of `productId`, from `minRate` to `maxRate`). `implementId` limits
  * it to one implement.
  */
 export const CoverageLayer = memo(function CoverageLayer({
@@ -48,17 +67,19 @@ export const CoverageLayer = memo(function CoverageLayer({
   const isShown = (layer) =>
     (!implementId || layer.implementId === implementId) &&
     (mode !== 'appliedRate' || layer.productIds.includes(rateProps.productId));
-  return layers.map(
-    (layer, index) =>
-      isShown(layer) && (
-        <LayerImages
-          key={index}
-          color={getColor(index)}
-          layer={layer}
-          mode={mode}
-          opacity={opacity}
-          {...rateProps}
-        />
-      ),
-  );
+  return layers
+    .filter(isShown)
+    .map((layer, shownIndex) => (
+      <LayerImages
+        key={layers.indexOf(layer)}
+        color={getColor(layers.indexOf(layer))}
+        hatch={
+          mode === 'coverage' && shownIndex > 0 ? HATCHES[(shownIndex - 1) % HATCHES.length] : null
+        }
+        layer={layer}
+        mode={mode}
+        opacity={opacity}
+        {...rateProps}
+      />
+    ));
 });

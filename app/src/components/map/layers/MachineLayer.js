@@ -3,9 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { useServiceState } from '../../../stores/servicesContext';
-import { createAnimatedPlacement, interpolateDegrees } from '../camera/createAnimatedPlacement';
+import {
+  COMPOSITING_TRANSFORM,
+  createAnimatedPlacement,
+  interpolateDegrees,
+} from '../camera/createAnimatedPlacement';
 import { useMapPlane } from '../mapContext';
 import { ImplementShape } from './ImplementShape';
+import { computeImplementPlacement, computeTractorPlacement } from './machinePlacements';
 import { TRACTOR_NOSE_TO_ANTENNA_M, TRACTOR_WIDTH_M, TractorShape } from './TractorShape';
 
 // Below this scale the tractor is drawn larger than life, so that it can always be found.
@@ -13,20 +18,12 @@ const MIN_TRACTOR_PIXELS_PER_METER = 5;
 const ATTACHED_STATES = ['ready', 'lost'];
 
 function computePlacement(plane, snapshot, implementId) {
-  const pose = implementId
-    ? snapshot?.implementPoses.find((item) => item.implementId === implementId)
-    : snapshot?.pose;
-  if (!pose) return { x: 0, y: 0, headingDeg: 0, opacity: 0 };
-  const { lat, lon } = pose.hitch ?? pose;
-  return {
-    x: plane.toPixelX(lon),
-    y: plane.toPixelY(lat),
-    headingDeg: pose.headingDeg ?? 0,
-    opacity: 1,
-  };
+  return implementId
+    ? computeImplementPlacement(plane, snapshot, implementId)
+    : computeTractorPlacement(plane, snapshot);
 }
 
-/** Moves `children` with the tractor, or with the implement `implementId`, without rendering. */
+/** Moves `children` with the tractor, or inside that view with `implementId`, without rendering. */
 function PosedView({ implementId, children }) {
   const { plane, poseStore } = useMapPlane();
   const { style, update } = useMemo(() => {
@@ -35,6 +32,7 @@ function PosedView({ implementId, children }) {
     );
     const { x, y, headingDeg, opacity } = placement.values;
     const transform = [
+      COMPOSITING_TRANSFORM,
       { translateX: x },
       { translateY: y },
       { rotate: interpolateDegrees(headingDeg) },
@@ -63,7 +61,7 @@ export const MachineLayer = memo(function MachineLayer() {
     width: TRACTOR_WIDTH_M * tractorScale,
   };
   return (
-    <>
+    <PosedView>
       {implementList
         .filter((implement) => ATTACHED_STATES.includes(implement.state))
         .map((implement) => (
@@ -71,12 +69,10 @@ export const MachineLayer = memo(function MachineLayer() {
             <ImplementShape implement={implement} pixelsPerMeter={pixelsPerMeter} />
           </PosedView>
         ))}
-      <PosedView>
-        <View aria-label={t('tractor')} role="img" style={[styles.tractor, tractorOffset]}>
-          <TractorShape pixelsPerMeter={tractorScale} />
-        </View>
-      </PosedView>
-    </>
+      <View aria-label={t('tractor')} role="img" style={[styles.tractor, tractorOffset]}>
+        <TractorShape pixelsPerMeter={tractorScale} />
+      </View>
+    </PosedView>
   );
 });
 

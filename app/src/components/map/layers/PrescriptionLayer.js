@@ -6,9 +6,9 @@ import { RasterLayer } from './RasterLayer';
 /** Colors the zones or grid cells of `rateMap` from its lowest to its highest rate. */
 export function PrescriptionLayer({ rateMap, opacity = 0.78 }) {
   const createImages = useCallback(
-    (options) => createPrescriptionImages({ ...options, rateMap }),
-    [rateMap],
+    (options) => createPrescriptionImages({ ...options, rateMap, opacity }),
+    [rateMap, opacity],
   );
   if (!rateMap) return null;
-  return <RasterLayer createImages={createImages} opacity={opacity} testID="prescription-tile" />;
+  return <RasterLayer createImages={createImages} testID="prescription-tile" />;
 }

@@ -16,7 +16,6 @@ export const TileImage = memo(function TileImage({
   north,
   uri,
   headers,
-  opacity = 1,
   overlapPx = 0,
   cachePolicy = 'none',
   onError,
@@ -37,7 +36,7 @@ export const TileImage = memo(function TileImage({
       cachePolicy={cachePolicy}
       contentFit="fill"
       source={{ uri, headers }}
-      style={[styles.image, { opacity, transform }]}
+      style={[styles.image, { transform }]}
       testID={testID}
       onError={onError}
     />

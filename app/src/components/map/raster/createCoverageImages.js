@@ -16,8 +16,9 @@ const getLevel = (images) => images[0]?.level;
  * Keeps the images (`{key, bbox, uri}`) of one coverage layer current, five times a second. A step
  * encodes only rasters that changed, and at most four; the rest follow on the next frames.
  */
-export function createCoverageImages({ layer, palette, rateScale, clock, onChange }) {
+export function createCoverageImages({ layer, palette, hatch, rateScale, clock, onChange }) {
   const rasterizer = createCoverageRasterizer(layer, { rateScale });
+  const passColorCount = hatch ? palette.length - 1 : palette.length;
   let entriesByKey = new Map();
   let publishedImages = [];
   let view = null;
@@ -30,8 +31,9 @@ export function createCoverageImages({ layer, palette, rateScale, clock, onChang
     const entry = entriesByKey.get(key);
     const { bitDepth, scanlines, hasChanged } = packRaster(
       pixels,
-      palette.length,
+      passColorCount,
       entry?.scanlines,
+      hatch,
     );
     const size = { width: RASTER_SIZE, height: RASTER_SIZE };
     const image = hasChanged

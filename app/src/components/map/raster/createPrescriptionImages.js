@@ -2,7 +2,7 @@ import { computeTileBbox, listTiles } from '../../../domain/geometry/webMercator
 import { summarizeRateMap } from '../../../domain/rateControl/summarizeRateMap';
 import { createTimeSlicer } from '../../../domain/time/createTimeSlicer';
 import { encodeIndexedPng } from '../../../formats/png/encodeIndexedPng';
-import { createRateScale } from './colorScales';
+import { applyOpacity, createRateScale } from './colorScales';
 import { RATE_TILE_SIZE_PX, rasterizeRateMap } from './rasterizeRateMap';
 
 const MAX_CACHED_IMAGE_COUNT = 256;
@@ -13,7 +13,7 @@ const SLICE_MS = 8;
  * Draws `rateMap` as map tiles, in slices, and caches them. `onChange` receives the images
  * (`{key, bbox, uri}`) once a view is complete, so the previous view stays on screen until then.
  */
-export function createPrescriptionImages({ rateMap, clock, onChange, onError }) {
+export function createPrescriptionImages({ rateMap, opacity = 1, clock, onChange, onError }) {
   const imagesByKey = new Map();
   let scale = null;
   let requestedTiles = null;
@@ -21,7 +21,8 @@ export function createPrescriptionImages({ rateMap, clock, onChange, onError }) 
 
   async function drawTile(bbox, slicer) {
     scale ??= createRateScale(await summarizeRateMap(rateMap, slicer));
-    const { getColorIndex, palette } = scale;
+    const { getColorIndex } = scale;
+    const palette = applyOpacity(scale.palette, opacity);
     const pixels = await rasterizeRateMap({ rateMap, bbox, getColorIndex, slicer });
     await slicer.yieldIfDue();
     const size = RATE_TILE_SIZE_PX;

@@ -1,6 +1,6 @@
 import { RASTER_SIZE } from '../../../domain/coverage/createCoverageRasterizer';
 import { encodeIndexedPng, encodePackedPng } from '../../../formats/png/encodeIndexedPng';
-import { packRaster } from './packRaster';
+import { HATCHES, packRaster } from './packRaster';
 
 const SIZE = { width: RASTER_SIZE, height: RASTER_SIZE };
 
@@ -19,6 +19,19 @@ test.each([3, 10])('gives the same PNG as the general encoder with %i colors', (
   const uri = encodePackedPng({ ...SIZE, ...packRaster(pixels, colorCount), palette });
 
   expect(uri).toBe(encodeIndexedPng({ ...SIZE, pixels: clampedPixels, palette }));
+});
+
+test('a hatch recolors covered pixels between its stripes and leaves gaps in coverage empty', () => {
+  const pixels = createPixels();
+  const palette = [0, 1, 2, 3].map((index) => [index, 0, 0]);
+  const isOnStripe = (index) => ((index % RASTER_SIZE) + Math.floor(index / RASTER_SIZE)) % 8 < 3;
+  const expectedPixels = pixels.map((value, index) =>
+    value === 0 || isOnStripe(index) ? Math.min(value, 2) : 3,
+  );
+
+  const uri = encodePackedPng({ ...SIZE, ...packRaster(pixels, 3, null, HATCHES[0]), palette });
+
+  expect(uri).toBe(encodeIndexedPng({ ...SIZE, pixels: expectedPixels, palette }));
 });
 
 test('reports a change only when a color changed', () => {

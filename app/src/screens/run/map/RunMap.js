@@ -2,9 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FieldMap } from '../../../components/map/FieldMap';
+import { ATTRIBUTION_HEIGHT } from '../../../components/map/MapAttribution';
 import { mergeBoundingBoxes } from '../../../domain/geometry/polygons';
 import { useServices, useServiceState } from '../../../stores/servicesContext';
-import { TOUCH_TARGET_SIZE } from '../../../theme/theme';
 import { useRunLayout } from '../useRunLayout';
 import { useRunView } from '../useRunView';
 import { RunMapLayers } from './RunMapLayers';
@@ -13,6 +13,8 @@ const MIN_SPAN_M = 50;
 const SPAN_PER_WORKING_WIDTH = 4.5;
 /** The tractor sits below the middle by half this share of the free area, to show more ahead. */
 const LOOK_AHEAD_FRACTION = { phone: 0.1, tablet: 0.3 };
+/** Keeps the implement in view when the free area is low. */
+const MIN_ROOM_BEHIND_PX = 60;
 
 /** Returns the zoom that the operator last chose, and `noteZoom`, whose value is saved on leaving. */
 function useRememberedZoom() {
@@ -38,13 +40,13 @@ export function RunMap(props) {
   const { ref, work, mapLayer, freeArea, isHeadingUp, isFollowing, selectedPosition } = props;
   const { onFollowChange, onPress } = props;
   const { positioning } = useServices();
-  const { gap, isTablet } = useRunLayout();
+  const { padding, isTablet } = useRunLayout();
   const fields = useServiceState('fields', (state) => state.fields);
   const [followZoom, noteZoom] = useRememberedZoom();
   const workingWidthM = Math.max(0, ...work.implementList.map((item) => item.workingWidthM ?? 0));
   const { insets, height } = freeArea;
-  const lookAheadPx = isHeadingUp ? height * LOOK_AHEAD_FRACTION[isTablet ? 'tablet' : 'phone'] : 0;
-  const buttonClearance = TOUCH_TARGET_SIZE + gap;
+  const fractionAhead = isHeadingUp ? LOOK_AHEAD_FRACTION[isTablet ? 'tablet' : 'phone'] : 0;
+  const lookAheadPx = Math.min(height * fractionAhead, height - 2 * MIN_ROOM_BEHIND_PX);
 
   function handleViewportChange({ zoom }) {
     if (isFollowing && workingWidthM > 0 && positioning.getPose()) noteZoom(zoom);
@@ -55,10 +57,9 @@ export function RunMap(props) {
       ref={ref}
       followMachine
       attributionStyle={{
-        top: insets.top - 2,
-        left: insets.left,
-        right: insets.right + buttonClearance,
-        bottom: 'auto',
+        left: padding.left,
+        right: padding.right,
+        bottom: padding.bottom - ATTRIBUTION_HEIGHT,
       }}
       fitBbox={work.field?.bbox ?? mergeBoundingBoxes(fields.map(({ bbox }) => bbox))}
       followSpanM={Math.max(MIN_SPAN_M, workingWidthM * SPAN_PER_WORKING_WIDTH)}

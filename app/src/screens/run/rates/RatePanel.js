@@ -12,6 +12,7 @@ import { formatSigned } from '../formatSigned';
 import { PanelText, RunPanel } from '../RunPanel';
 
 const COMPACT_MAX_WIDTH = 150;
+const COMPACT_PADDING = 5;
 const ROOMY_MIN_SIZE = { width: 230, height: 104 };
 const THOUSANDS_MIN_RATE = 10000;
 const CHARACTER_WIDTH_EM = 0.66;
@@ -59,6 +60,17 @@ function Deviation({ rate, variant }) {
   );
 }
 
+function RateValues({ rate, size }) {
+  const styles = useStyles();
+  const { color } = getTextColors(rate);
+  return (
+    <View style={styles.pair}>
+      <NumericText color={color} size={size} testID="rate-target" text={rate.target} />
+      <NumericText color={color} size={size} testID="rate-actual" text={rate.actual} />
+    </View>
+  );
+}
+
 function FullContent({ rate, width, height }) {
   const { t } = useTranslation('run');
   const styles = useStyles();
@@ -82,10 +94,7 @@ function FullContent({ rate, width, height }) {
         </PanelText>
         <Deviation rate={rate} variant={variant} />
       </View>
-      <View style={styles.pair}>
-        <NumericText color={color} size={size} testID="rate-target" text={rate.target} />
-        <NumericText color={color} size={size} testID="rate-actual" text={rate.actual} />
-      </View>
+      <RateValues rate={rate} size={size} />
       <View style={styles.pair}>
         <PanelText {...captionProps}>{t(`rates.target.${rate.source}`)}</PanelText>
         <PanelText {...captionProps}>{t('rates.actual')}</PanelText>
@@ -94,14 +103,14 @@ function FullContent({ rate, width, height }) {
   );
 }
 
-/** Half a column wide, the values stay larger one above the other. */
+/** Half a column wide, the unit and the deviation move to a line of their own. */
 function CompactContent({ rate, width, height }) {
   const { t } = useTranslation('run');
   const styles = useStyles();
   const { color, mutedColor } = getTextColors(rate);
   const size = fitValueSize(rate, {
-    width: width - 52,
-    height: (height - 36) / 2,
+    width: width / 2 - COMPACT_PADDING,
+    height: height - 48,
     minCharacterCount: 3,
   });
   const captionProps = { color: mutedColor, allowFontScaling: false, style: styles.smallCaption };
@@ -110,13 +119,10 @@ function CompactContent({ rate, width, height }) {
       <PanelText allowFontScaling={false} color={color} style={styles.bold}>
         {rate.name}
       </PanelText>
+      <RateValues rate={rate} size={size} />
       <View style={styles.pair}>
         <PanelText {...captionProps}>{t(`rates.targetShort.${rate.source}`)}</PanelText>
-        <NumericText color={color} size={size} testID="rate-target" text={rate.target} />
-      </View>
-      <View style={styles.pair}>
         <PanelText {...captionProps}>{t('rates.actual')}</PanelText>
-        <NumericText color={color} size={size} testID="rate-actual" text={rate.actual} />
       </View>
       <View style={styles.pair}>
         <PanelText {...captionProps}>{rate.unit}</PanelText>
@@ -170,7 +176,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   alarm: { backgroundColor: colors.alarm },
   full: { paddingHorizontal: spacing.md },
   roomy: { gap: 2, paddingHorizontal: spacing.lg },
-  compact: { paddingHorizontal: 6 },
+  compact: { paddingHorizontal: COMPACT_PADDING },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   pair: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   bold: { fontFamily: fonts.semibold },

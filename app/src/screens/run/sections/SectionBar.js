@@ -6,17 +6,16 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useServiceState } from '../../../stores/servicesContext';
 import { createThemedStyles, fonts, radius, spacing } from '../../../theme/theme';
 import { PanelText } from '../RunPanel';
-import { getSectionLook, SectionButton } from './SectionButton';
+import { getSectionLook, SECTION_GAP, SectionButton } from './SectionButton';
 import { SectionStrip } from './SectionStrip';
 
-/** With the gap beside it, a button is then 46 dp wide: eight fit on the smallest phone. */
-export const MIN_SECTION_BUTTON_WIDTH = 44;
-export const SECTION_GAP = 2;
+/** A button also takes touches in the gaps beside it, so its target is then 48 dp wide. */
+const MIN_SECTION_BUTTON_WIDTH = 46;
 const LABEL_WIDTH = 92;
 const STRIP_LABEL_MIN_ROW_WIDTH = 480;
 
 /** Tells whether `sectionCount` buttons fit in `width`. */
-export function fitsSectionButtons(sectionCount, width) {
+function fitsSectionButtons(sectionCount, width) {
   return sectionCount * (MIN_SECTION_BUTTON_WIDTH + SECTION_GAP) - SECTION_GAP <= width;
 }
 

@@ -8,6 +8,8 @@ import { useServices } from '../../../stores/servicesContext';
 import { radius, useAppTheme } from '../../../theme/theme';
 import { PanelText } from '../RunPanel';
 
+export const SECTION_GAP = 2;
+
 /** `fill` is a theme color; the icon tells the states apart without color. */
 export const SECTION_LOOKS = {
   on: { fill: 'sectionOn', icon: 'water' },
@@ -45,6 +47,7 @@ export const SectionButton = memo(function SectionButton(props) {
     <Touchable
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       accessibilityHint={t('sections.hint')}
+      hitSlop={SECTION_GAP / 2}
       label={t('sections.label', {
         implement: implementLabel,
         number: index + 1,

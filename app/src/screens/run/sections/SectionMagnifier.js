@@ -5,8 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { useServiceState } from '../../../stores/servicesContext';
 import { shadows, spacing, TOUCH_TARGET_SIZE } from '../../../theme/theme';
 import { RunPanel } from '../RunPanel';
-import { SECTION_GAP } from './SectionBar';
-import { getSectionLook, SectionButton } from './SectionButton';
+import { getSectionLook, SECTION_GAP, SectionButton } from './SectionButton';
 
 /** Full-size buttons for the sections in `range`, with arrows that page along the boom. */
 export function SectionMagnifier({ range, onPage, onOperate }) {

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { TOUCH_TARGET_SIZE } from '../../../theme/theme';
-import { SECTION_GAP } from './SectionBar';
+import { SECTION_GAP } from './SectionButton';
 
 const IDLE_TIMEOUT_MS = 10_000;
 const PAGE_BUTTON_COUNT = 2;
