@@ -101,7 +101,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
-            { target: './app', from: ['./bench', './dev', './e2e', './testing'] },
+            { target: './app', from: ['./bench', './dev', './e2e', './functions', './testing'] },
             {
               target: LAYERS.flat().map(toSourcePath),
               from: toSourcePath('adapters'),

@@ -36,10 +36,16 @@ async function inspectFile() {
   });
 }
 
-inspectFile().then(
-  (result) => console.log(JSON.stringify(result)),
-  (error) => {
-    console.error(error.message);
-    process.exitCode = 1;
-  },
-);
+function reportFailure(message) {
+  console.error(message);
+  process.exitCode = 1;
+}
+
+function printResult(result) {
+  console.log(JSON.stringify(result));
+  const { errors = [], fields = [], prescriptions = [] } = result;
+  const isUnreadable = errors.length > 0 && fields.length + prescriptions.length === 0;
+  if (isUnreadable) reportFailure(errors.join('\n'));
+}
+
+inspectFile().then(printResult, (error) => reportFailure(error.message));

@@ -21,7 +21,7 @@ function printAddresses(host) {
 Drawbar is ready. Press Ctrl-C to stop.
 
   ${isLoopback ? `Preview       http://localhost:${preview}` : `Phone build   http://${host}:${preview}`}
-  Simulator     http://${host}:${control}
+  Simulator     http://${LOOPBACK_HOST}:${control}
   Gateway       ws://${host}:${gateway}   serial ${DEMO_GATEWAY_SERIAL}
   Test login    ${active.email}   password ${active.password}
   Other logins  ${expired.email}, ${unlicensed.email}
