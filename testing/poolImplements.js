@@ -34,7 +34,7 @@ export function defineNumber(id, attributes) {
     type: ObjectType.OUTPUT_NUMBER,
     ...size,
     fontAttributesId: FONT_ID,
-    backgroundColour: WHITE,
+    backgroundColor: WHITE,
     ...attributes,
   };
 }
@@ -46,7 +46,7 @@ export function buildPool({ label = 'Baler', children = [], keyIds = [], objects
     {
       id: WORKING_SET_ID,
       type: ObjectType.WORKING_SET,
-      backgroundColour: WHITE,
+      backgroundColor: WHITE,
       selectable: 1,
       activeMaskId: MASK_ID,
       children: designator,
@@ -54,14 +54,14 @@ export function buildPool({ label = 'Baler', children = [], keyIds = [], objects
     {
       id: MASK_ID,
       type: ObjectType.DATA_MASK,
-      backgroundColour: WHITE,
+      backgroundColor: WHITE,
       softKeyMaskId: SOFT_KEY_MASK_ID,
       children: children.map((child) => ({ x: 0, y: 0, ...child })),
     },
     {
       id: SOFT_KEY_MASK_ID,
       type: ObjectType.SOFT_KEY_MASK,
-      backgroundColour: WHITE,
+      backgroundColor: WHITE,
       itemIds: keyIds,
     },
     { id: FONT_ID, type: ObjectType.FONT_ATTRIBUTES, fontSize: FONT_12_BY_16 },

@@ -74,17 +74,17 @@ const ATTRIBUTES_BY_TYPE = {
   [Id.GRAPHICS_CONTEXT]: {
     canvasWidth: 100,
     canvasHeight: 100,
-    foregroundColour: 12,
+    foregroundColor: 12,
     lineAttributesId: Id.LINE_ATTRIBUTES,
     fontAttributesId: Id.FONT_ATTRIBUTES,
   },
   [Id.EXTENDED_INPUT_ATTRIBUTES]: { codePlanes: [{ plane: 0, ranges: [{ first: 48, last: 57 }] }] },
-  [Id.COLOUR_MAP]: { colourIndexes: Uint8Array.of(1, 0) },
+  [Id.COLOR_MAP]: { colorIndexes: Uint8Array.of(1, 0) },
   [Id.OBJECT_LABEL_REFERENCE_LIST]: {
     labels: [{ objectId: Id.INPUT_NUMBER, stringId: 0xffff, fontType: 0, graphicId: 0xffff }],
   },
   [Id.ANIMATION]: { ...SIZE, children: toChildren(Id.OUTPUT_LINE) },
-  [Id.COLOUR_PALETTE]: { colours: [{ blue: 1, green: 2, red: 3, alpha: 255 }] },
+  [Id.COLOR_PALETTE]: { colors: [{ blue: 1, green: 2, red: 3, alpha: 255 }] },
   [Id.WORKING_SET_SPECIAL_CONTROLS]: { locales: [{ language: 'de', country: 'AT' }] },
 };
 

@@ -115,14 +115,14 @@ function createFaults(fixture, { checkCommandsFor, checkReloadedProgress }) {
     await checkCommandsFor(3000, 'off', cause);
     await restartWork();
   }
-  const resume = () => fixture.advanceUntilSettled(fixture.services.control.resume());
+  const resumeControl = () => fixture.advanceUntilSettled(fixture.services.control.resume());
 
   return {
     async linkDrop(durationMs) {
       simulator.gateway.setPaused(true);
       await checkCommandsFor(2000 + durationMs, 'unknown');
       simulator.gateway.setPaused(false);
-      await waitForOperator('linkDrop', resume);
+      await waitForOperator('linkDrop', resumeControl);
     },
     async gnssDropout(durationMs) {
       simulator.gnss.setEnabled(false);
@@ -133,7 +133,7 @@ function createFaults(fixture, { checkCommandsFor, checkReloadedProgress }) {
     async implementRestart(durationMs) {
       fixture.getMachine(IMPLEMENT_IDS[durationMs % 2]).restart();
       await checkCommandsFor(IMPLEMENT_TIMEOUT_MS, 'unknown');
-      await waitForOperator('implementRestart', resume);
+      await waitForOperator('implementRestart', resumeControl);
     },
     async appRestart(durationMs) {
       fixture.killApp();

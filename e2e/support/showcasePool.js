@@ -10,7 +10,7 @@ import { buildPool, defineNumber, defineText, FONT_ID } from '@drawbar/testing/p
 // A pool with the object types and options that the simulated implements do not use.
 
 const [WHITE, GREEN, SILVER, BLUE, RED, YELLOW] = [1, 2, 7, 9, 12, 14];
-const TRANSPARENT_COLOUR = 13;
+const TRANSPARENT_COLOR = 13;
 const KEY_COUNT = 15;
 const objects = [];
 const children = [];
@@ -33,17 +33,17 @@ const addStyledText = (fontStyle) =>
     fontAttributesId: addFont(fontStyle),
     width: 48,
     height: 24,
-    backgroundColour: WHITE,
+    backgroundColor: WHITE,
   });
 addRow(8, 66, [0x00, 0x01, 0x02, 0x04, 0x08, 0x10, 0x20].map(addStyledText));
 
-const solidLineId = addObject({ type: ObjectType.LINE_ATTRIBUTES, lineWidth: 2, colour: BLUE });
+const solidLineId = addObject({ type: ObjectType.LINE_ATTRIBUTES, lineWidth: 2, color: BLUE });
 const dashedLineId = addObject({ type: ObjectType.LINE_ATTRIBUTES, lineWidth: 2, lineArt: 0xe6e6 });
 const pictureSize = { width: 8, actualWidth: 8, actualHeight: 8 };
 const stripes = Uint8Array.of(0xe7, 0xcf, 0x9f, 0x3f, 0x7e, 0xfc, 0xf9, 0xf3);
 const patternId = addObject({ type: ObjectType.PICTURE_GRAPHIC, ...pictureSize, data: stripes });
 const patternFillId = addObject({ type: ObjectType.FILL_ATTRIBUTES, fillType: 3, patternId });
-const yellowFillId = addObject({ type: ObjectType.FILL_ATTRIBUTES, fillType: 2, colour: YELLOW });
+const yellowFillId = addObject({ type: ObjectType.FILL_ATTRIBUTES, fillType: 2, color: YELLOW });
 const paint = { lineAttributesId: solidLineId, fillAttributesId: yellowFillId };
 const arc = { startAngle: 15, endAngle: 120 };
 addRow(44, 66, [
@@ -66,8 +66,8 @@ const gauge = {
   value: 65,
   targetValue: 80,
   tickCount: 6,
-  colour: GREEN,
-  targetLineColour: RED,
+  color: GREEN,
+  targetLineColor: RED,
   startAngle: 160,
   endAngle: 110,
 };
@@ -82,20 +82,20 @@ const contextId = addObject({
   viewportHeight: 108,
   canvasWidth: 108,
   canvasHeight: 108,
-  backgroundColour: SILVER,
+  backgroundColor: SILVER,
   fontAttributesId: FONT_ID,
   ...paint,
   options: 3,
-  transparencyColour: TRANSPARENT_COLOUR,
+  transparencyColor: TRANSPARENT_COLOR,
 });
 addRow(116, 116, [
-  addShape(ObjectType.OUTPUT_METER, { ...gauge, options: 0x0f, needleColour: RED }),
+  addShape(ObjectType.OUTPUT_METER, { ...gauge, options: 0x0f, needleColor: RED }),
   addShape(ObjectType.OUTPUT_ARCHED_BAR_GRAPH, { ...gauge, options: 0x13, barWidth: 16 }),
   barGraphId,
   contextId,
 ]);
 
-const field = { width: 144, height: 44, options: 0, backgroundColour: SILVER, justification: 5 };
+const field = { width: 144, height: 44, options: 0, backgroundColor: SILVER, justification: 5 };
 const pressureId = addObject(
   defineNumber(0, {
     type: ObjectType.INPUT_NUMBER,
@@ -128,7 +128,7 @@ addRow(240, 156, [
 const addButton = (text, options) =>
   addShape(ObjectType.BUTTON, {
     width: 108,
-    backgroundColour: SILVER,
+    backgroundColor: SILVER,
     options,
     children: [{ id: addText(text), x: 8, y: 18 }],
   });
@@ -139,7 +139,7 @@ addRow(300, 116, [
   addObject({
     type: ObjectType.INPUT_BOOLEAN,
     width: 60,
-    backgroundColour: WHITE,
+    backgroundColor: WHITE,
     fontAttributesId: FONT_ID,
     value: 1,
     enabled: 1,
@@ -153,7 +153,7 @@ const keyIds = Array.from({ length: KEY_COUNT }, (_, index) => {
   return addObject({
     type: ObjectType.KEY,
     keyCode: index + 1,
-    backgroundColour: WHITE,
+    backgroundColor: WHITE,
     children: [{ id, x: 0, y: 0 }],
   });
 });
@@ -168,7 +168,7 @@ addWindow('Pressure', { windowType: 5, itemIds: [pressureId] });
 addWindow('Chamber', {
   columnCount: 1,
   rowCount: 1,
-  backgroundColour: SILVER,
+  backgroundColor: SILVER,
   children: [{ id: barGraphId, x: 66, y: 22 }],
 });
 addObject({
@@ -193,7 +193,7 @@ export const SHOWCASE_COMMANDS = [
   createPointCommand(LINE, 30, -60),
   createPointCommand(SET_CURSOR, 8, 84),
   createDrawingCommand(TEXT, [1, 6, ...toLatin1('Canvas')]),
-  createDrawingCommand(SET_BACKGROUND, [TRANSPARENT_COLOUR]),
+  createDrawingCommand(SET_BACKGROUND, [TRANSPARENT_COLOR]),
   createPointCommand(SET_CURSOR, 50, 20),
   createPointCommand(ERASE, 40, 20),
 ];

@@ -1,9 +1,9 @@
 const TILE_SIZE_PX = 256;
 const EQUATOR_LENGTH_M = 40075016.686;
 const ZOOM_RANGE = { min: 15, max: 20 };
-const PRODUCT_COLOURS = { sprayer: '#38b6ff', spreader: '#ffe066' };
+const PRODUCT_COLORS = { sprayer: '#38b6ff', spreader: '#ffe066' };
 const PRODUCT_OPACITY = 0.42;
-const BOUNDARY_COLOUR = '#ffb020';
+const BOUNDARY_COLOR = '#ffb020';
 /** `[colour, rightM, forwardM, widthM, lengthM]` of each box of the tractor, from the antenna. */
 const TRACTOR_BOXES = [
   ['#111', -1.5, -1, 3, 2],
@@ -81,8 +81,8 @@ export function createLiveMap({ canvas, fields, onPick }) {
     }
   }
 
-  function strokePolylines(polylines, colour, widthPx, dashesPx = []) {
-    context.strokeStyle = colour;
+  function strokePolylines(polylines, color, widthPx, dashesPx = []) {
+    context.strokeStyle = color;
     context.lineWidth = widthPx / getPixelsPerMeter();
     context.setLineDash(dashesPx.map((lengthPx) => lengthPx / getPixelsPerMeter()));
     context.stroke(createPath(polylines));
@@ -101,8 +101,8 @@ export function createLiveMap({ canvas, fields, onPick }) {
     context.rotate(-tractorPose[2]);
     const magnification = Math.max(1, 4 / getPixelsPerMeter());
     context.scale(magnification, magnification);
-    for (const [colour, ...box] of TRACTOR_BOXES) {
-      context.fillStyle = colour;
+    for (const [color, ...box] of TRACTOR_BOXES) {
+      context.fillStyle = color;
       context.fillRect(...box);
     }
   }
@@ -120,7 +120,7 @@ export function createLiveMap({ canvas, fields, onPick }) {
     context.translate(-snapshot.tractorPose[0], -snapshot.tractorPose[1]);
     context.globalAlpha = PRODUCT_OPACITY;
     for (const implement of [...snapshot.implementList].reverse()) {
-      context.fillStyle = PRODUCT_COLOURS[implement.kind];
+      context.fillStyle = PRODUCT_COLORS[implement.kind];
       context.fill(createPath(listAppliedQuads(implement)));
     }
     context.globalAlpha = 1;
@@ -128,7 +128,7 @@ export function createLiveMap({ canvas, fields, onPick }) {
     const rings = fields.flatMap(({ boundary }) => boundary.coordinates);
     strokePolylines(
       rings.map((ring) => ring.map(convertToLocal)),
-      BOUNDARY_COLOUR,
+      BOUNDARY_COLOR,
       2,
     );
     drawMachine(snapshot);

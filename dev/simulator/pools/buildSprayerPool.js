@@ -16,7 +16,7 @@ import { createPoolBuilder } from './createPoolBuilder';
 import { addContainer, addIcon, addPicture, addPolygon } from './graphics';
 import { SPRAYER_BODY, traceBoom } from './illustrations';
 import { addBooleanInput, addKey, addListInput, addNumberInput } from './inputs';
-import { Colour } from './palette';
+import { Color } from './palette';
 import { addCommonKeys, addSharedMasks } from './sharedMasks';
 import { addQuantity } from './text';
 import {
@@ -30,7 +30,7 @@ import {
   listSectionIndicators,
 } from './workMaskParts';
 
-const THEME = { dark: Colour.NAVY, accent: Colour.BLUE, tankName: 'Tank', tankIcon: mdiWaterPump };
+const THEME = { dark: Color.NAVY, accent: Color.BLUE, tankName: 'Tank', tankIcon: mdiWaterPump };
 const BOOM_HEIGHT_CM = { min: 40, max: 120, step: 5 };
 const BOOM_PICTURE_HEIGHT = 26;
 const CONE_HEIGHT = 46;
@@ -81,8 +81,8 @@ function addSprayCones(pool, indicators) {
   return indicators.map(({ isOn }, index) => ({
     id: pool.addSwitch(
       isOn,
-      addPolygon(pool, { points, fill: Colour.SKY, stroke: Colour.BLUE }).id,
-      addPolygon(pool, { points, fill: Colour.WHITE, stroke: Colour.GREY }).id,
+      addPolygon(pool, { points, fill: Color.SKY, stroke: Color.BLUE }).id,
+      addPolygon(pool, { points, fill: Color.WHITE, stroke: Color.GRAY }).id,
     ),
     x: Math.round(index * pitch) + 3,
     y: BOOM_PICTURE_HEIGHT + 1,
@@ -96,7 +96,7 @@ function addBoomView({ pool }, settings, indicators) {
       y: 0,
       width,
       height: BOOM_PICTURE_HEIGHT,
-      layers: [[traceBoom(width, BOOM_PICTURE_HEIGHT, bayCount), Colour.CHARCOAL]],
+      layers: [[traceBoom(width, BOOM_PICTURE_HEIGHT, bayCount), Color.CHARCOAL]],
     });
   const box = { width: CONTENT_WIDTH, height: BOOM_PICTURE_HEIGHT + CONE_HEIGHT + 4 };
   const unfolded = addContainer(pool, {
@@ -221,6 +221,6 @@ export function buildSprayerPool(machine) {
   addSharedMasks(context, { keys, settingRows, alarms: ALARMS });
 
   return pool.finishPool([
-    addIcon(pool, { x: 4, y: 4, size: 72, path: mdiSprinklerVariant, colour: THEME.accent }),
+    addIcon(pool, { x: 4, y: 4, size: 72, path: mdiSprinklerVariant, color: THEME.accent }),
   ]);
 }

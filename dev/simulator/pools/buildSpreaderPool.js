@@ -11,7 +11,7 @@ import { createPoolBuilder } from './createPoolBuilder';
 import { addContainer, addIcon, addPicture, addPolygon } from './graphics';
 import { SPREADER_BODY } from './illustrations';
 import { addBooleanInput, addKey, addListInput, addNumberInput } from './inputs';
-import { Colour } from './palette';
+import { Color } from './palette';
 import { addCommonKeys, addSharedMasks } from './sharedMasks';
 import { addCaption } from './text';
 import {
@@ -25,7 +25,7 @@ import {
   listSectionIndicators,
 } from './workMaskParts';
 
-const THEME = { dark: Colour.FOREST, accent: Colour.GREEN, tankName: 'Hopper', tankIcon: mdiSack };
+const THEME = { dark: Color.FOREST, accent: Color.GREEN, tankName: 'Hopper', tankIcon: mdiSack };
 const DISC_SPEED_RPM = { min: 500, max: 1000 };
 const DIAL_MAX_RPM = 1200;
 /** Border spreading slows the discs, so that granules stay out of the hedge. */
@@ -63,21 +63,21 @@ function addSpreadFan(pool, indicators) {
     ];
     const id = pool.addSwitch(
       isOn,
-      addPolygon(pool, { points, fill: Colour.AMBER, stroke: Colour.ORANGE }).id,
-      addPolygon(pool, { points, fill: Colour.WHITE, stroke: Colour.GREY }).id,
+      addPolygon(pool, { points, fill: Color.AMBER, stroke: Color.ORANGE }).id,
+      addPolygon(pool, { points, fill: Color.WHITE, stroke: Color.GRAY }).id,
     );
     return { id, x: MARGIN, y: FAN.y };
   });
 }
 
 function addSpreadingMode(pool, settings) {
-  const addLabel = (text, colour) =>
-    addContainer(pool, { width: 120, height: 16, children: [addCaption(pool, { text, colour })] })
+  const addLabel = (text, color) =>
+    addContainer(pool, { width: 120, height: 16, children: [addCaption(pool, { text, color })] })
       .id;
   const id = pool.addSwitch(
     () => settings.isBorderSpreading,
-    addLabel('BORDER', Colour.RED),
-    addLabel('FULL WIDTH', Colour.DARK_GREY),
+    addLabel('BORDER', Color.RED),
+    addLabel('FULL WIDTH', Color.DARK_GRAY),
   );
   return { id, x: MARGIN, y: 262 };
 }
@@ -143,6 +143,6 @@ export function buildSpreaderPool(machine) {
   addSharedMasks(context, { keys, settingRows, alarms: ALARMS });
 
   return pool.finishPool([
-    addIcon(pool, { x: 4, y: 4, size: 72, path: mdiGrain, colour: THEME.accent }),
+    addIcon(pool, { x: 4, y: 4, size: 72, path: mdiGrain, color: THEME.accent }),
   ]);
 }

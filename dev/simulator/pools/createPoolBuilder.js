@@ -7,11 +7,11 @@ import {
   encodeChangeNumericValue,
   encodeChangeStringValue,
 } from '../isobus/virtualTerminalMessages';
-import { Colour, getColourIndex } from './palette';
+import { Color, getColorIndex } from './palette';
 
 const WORKING_SET_ID = 0;
 const FIRST_OBJECT_ID = 1000;
-const BACKGROUND = { backgroundColour: getColourIndex(Colour.WHITE) };
+const BACKGROUND = { backgroundColor: getColorIndex(Color.WHITE) };
 
 /**
  * Collects an object pool together with its behaviour. A binding keeps one value on the VT up to

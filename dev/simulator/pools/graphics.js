@@ -1,6 +1,6 @@
 import { ObjectType } from '@drawbar/app/src/isobus/virtualTerminal/objects/objectType';
 
-import { Colour, getColourIndex } from './palette';
+import { Color, getColorIndex } from './palette';
 import { rasterizePicture } from './rasterizePicture';
 
 // Each function adds objects to `pool` and returns a child reference `{id, x, y}`.
@@ -24,12 +24,12 @@ const pictureDataCache = new Map();
 function addStyle(pool, { fill, stroke = fill, strokeWidth = 1 }) {
   return {
     lineAttributesId: pool.addSharedObject(ObjectType.LINE_ATTRIBUTES, {
-      colour: getColourIndex(stroke),
+      color: getColorIndex(stroke),
       lineWidth: strokeWidth,
     }),
     fillAttributesId: pool.addSharedObject(ObjectType.FILL_ATTRIBUTES, {
       fillType: fill === undefined ? 0 : SOLID_FILL,
-      colour: getColourIndex(fill ?? Colour.WHITE),
+      color: getColorIndex(fill ?? Color.WHITE),
     }),
   };
 }
@@ -79,7 +79,7 @@ export function addContainer(pool, { x = 0, y = 0, width, height, hidden, childr
 /** Adds a picture drawn from `layers` (`[svgPath, colour]`); its `background` is transparent. */
 export function addPicture(
   pool,
-  { x, y, width, height, scale = 1, background = Colour.WHITE, layers },
+  { x, y, width, height, scale = 1, background = Color.WHITE, layers },
 ) {
   const drawing = { width, height, scale, background, layers };
   const key = JSON.stringify(drawing);
@@ -90,21 +90,21 @@ export function addPicture(
     actualHeight: height,
     format: EIGHT_BIT_FORMAT,
     options: TRANSPARENT_RUN_LENGTH_OPTIONS,
-    transparencyColour: getColourIndex(background),
+    transparencyColor: getColorIndex(background),
     data: pictureDataCache.get(key),
   };
   return { id: pool.addSharedObject(ObjectType.PICTURE_GRAPHIC, attributes, key), x, y };
 }
 
 /** Adds a Material Design icon `path` as a square picture. */
-export function addIcon(pool, { path, size, colour = Colour.CHARCOAL, ...placement }) {
+export function addIcon(pool, { path, size, color = Color.CHARCOAL, ...placement }) {
   const scale = size / ICON_VIEWBOX_SIZE;
   return addPicture(pool, {
     ...placement,
     width: size,
     height: size,
     scale,
-    layers: [[path, colour]],
+    layers: [[path, color]],
   });
 }
 
@@ -113,13 +113,13 @@ function addGaugeVariable(pool, readFraction) {
 }
 
 /** Adds a bar on a grey track that shows `readFraction()` along its longer side. */
-export function addLevelBar(pool, { x, y, width, height, colour, readFraction }) {
-  const track = addRectangle(pool, { x, y, width, height, fill: Colour.LIGHT_GREY });
+export function addLevelBar(pool, { x, y, width, height, color, readFraction }) {
+  const track = addRectangle(pool, { x, y, width, height, fill: Color.LIGHT_GRAY });
   const id = pool.addObject(ObjectType.OUTPUT_LINEAR_BAR_GRAPH, {
     ...GAUGE_RANGE,
     width,
     height,
-    colour: getColourIndex(colour),
+    color: getColorIndex(color),
     options: width > height ? HORIZONTAL_BAR_OPTIONS : VERTICAL_BAR_OPTIONS,
     variableId: addGaugeVariable(pool, readFraction),
   });
@@ -127,36 +127,36 @@ export function addLevelBar(pool, { x, y, width, height, colour, readFraction })
 }
 
 /** Adds a dial that shows `readFraction()` as a coloured arch and a needle. */
-export function addDial(pool, { x, y, size, colour, readFraction }) {
+export function addDial(pool, { x, y, size, color, readFraction }) {
   const barWidth = 16;
   const needleInset = barWidth + 5;
   const hubSize = 16;
   const scale = { ...GAUGE_RANGE, ...DIAL_ANGLES };
   const variableId = addGaugeVariable(pool, readFraction);
-  const addArch = (archColour, value) =>
+  const addArch = (archColor, value) =>
     pool.addObject(ObjectType.OUTPUT_ARCHED_BAR_GRAPH, {
       ...scale,
       ...value,
       width: size,
       height: size,
       barWidth,
-      colour: getColourIndex(archColour),
+      color: getColorIndex(archColor),
       options: CLOCKWISE_ARCH_OPTIONS,
     });
   const meterId = pool.addObject(ObjectType.OUTPUT_METER, {
     ...scale,
     variableId,
     width: size - 2 * needleInset,
-    needleColour: getColourIndex(Colour.BLACK),
-    arcAndTickColour: getColourIndex(Colour.DARK_GREY),
+    needleColor: getColorIndex(Color.BLACK),
+    arcAndTickColor: getColorIndex(Color.DARK_GRAY),
     options: CLOCKWISE_TICKS_OPTIONS,
     tickCount: 9,
   });
   const hubInset = (size - hubSize) / 2;
   return [
-    { id: addArch(Colour.LIGHT_GREY, { value: GAUGE_RANGE.maxValue }), x, y },
-    { id: addArch(colour, { variableId }), x, y },
+    { id: addArch(Color.LIGHT_GRAY, { value: GAUGE_RANGE.maxValue }), x, y },
+    { id: addArch(color, { variableId }), x, y },
     { id: meterId, x: x + needleInset, y: y + needleInset },
-    addEllipse(pool, { x: x + hubInset, y: y + hubInset, width: hubSize, fill: Colour.CHARCOAL }),
+    addEllipse(pool, { x: x + hubInset, y: y + hubInset, width: hubSize, fill: Color.CHARCOAL }),
   ];
 }

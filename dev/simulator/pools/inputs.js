@@ -3,7 +3,7 @@ import { ObjectType } from '@drawbar/app/src/isobus/virtualTerminal/objects/obje
 import { encodeString } from '@drawbar/app/src/isobus/virtualTerminal/objects/strings';
 
 import { addIcon, addRectangle } from './graphics';
-import { Colour, getColourIndex } from './palette';
+import { Color, getColorIndex } from './palette';
 import { Font, addText, createTextAttributes } from './text';
 
 export const INPUT_HEIGHT = 52;
@@ -21,21 +21,21 @@ const bindProperty = ({ model, key }) => [
   (value) => Object.assign(model, { [key]: value }),
 ];
 
-function addInputFrame(pool, id, { x, y, width, colour }, padding = INPUT_PADDING) {
+function addInputFrame(pool, id, { x, y, width, color }, padding = INPUT_PADDING) {
   const frame = addRectangle(pool, {
     x,
     y,
     width,
     height: INPUT_HEIGHT,
-    stroke: colour,
+    stroke: color,
     strokeWidth: 2,
   });
   return [{ id, x: x + padding, y }, frame];
 }
 
-function createInputText(pool, { width, colour }) {
+function createInputText(pool, { width, color }) {
   const box = { width: width - 2 * INPUT_PADDING, height: INPUT_HEIGHT };
-  return createTextAttributes(pool, { ...box, font: Font.STRONG, colour, align: 'right' });
+  return createTextAttributes(pool, { ...box, font: Font.STRONG, color, align: 'right' });
 }
 
 /** Adds an input for a number between `min` and `max`. */
@@ -60,7 +60,7 @@ export function addNumberInput(pool, input) {
 /** Adds an input for the index of one of `items`. */
 export function addListInput(pool, input) {
   const box = { width: input.width - 2 * INPUT_PADDING, height: INPUT_HEIGHT };
-  const style = { ...box, font: Font.STRONG, colour: input.colour, align: 'right' };
+  const style = { ...box, font: Font.STRONG, color: input.color, align: 'right' };
   const id = pool.addObject(ObjectType.INPUT_LIST, {
     ...box,
     options: ENABLED,
@@ -88,9 +88,9 @@ export function addStringInput(pool, input) {
 
 /** Adds a check box at the right end of the input's box. */
 export function addBooleanInput(pool, input) {
-  const { backgroundColour, fontAttributesId } = createInputText(pool, input);
+  const { backgroundColor, fontAttributesId } = createInputText(pool, input);
   const id = pool.addObject(ObjectType.INPUT_BOOLEAN, {
-    backgroundColour,
+    backgroundColor,
     fontAttributesId,
     width: INPUT_HEIGHT,
     enabled: ENABLED,
@@ -107,25 +107,25 @@ export function addBooleanInput(pool, input) {
 /** Adds a button with a centred `text` that calls `run`. */
 export function addButton(
   pool,
-  { x, y, width, height = INPUT_HEIGHT, text, fill, colour = Colour.WHITE, run },
+  { x, y, width, height = INPUT_HEIGHT, text, fill, color = Color.WHITE, run },
 ) {
   const face = { width: width - 2 * BUTTON_BORDER, height: height - 2 * BUTTON_BORDER };
   const attributes = {
     width,
     height,
-    backgroundColour: getColourIndex(fill),
-    borderColour: getColourIndex(fill),
-    children: [addText(pool, { ...face, text, colour, font: Font.STRONG, align: 'center' })],
+    backgroundColor: getColorIndex(fill),
+    borderColor: getColorIndex(fill),
+    children: [addText(pool, { ...face, text, color, font: Font.STRONG, align: 'center' })],
   };
   return { id: pool.addControl(ObjectType.BUTTON, attributes, { run }), x, y };
 }
 
 /** Adds a soft key with an `icon` and returns its id; see `addControl` for `action`. */
-export function addKey(pool, { icon, colour, ...action }) {
+export function addKey(pool, { icon, color, ...action }) {
   const inset = (SOFT_KEY_WIDTH_PX - KEY_ICON_SIZE) / 2;
   const attributes = {
-    backgroundColour: getColourIndex(Colour.WHITE),
-    children: [addIcon(pool, { x: inset, y: inset, size: KEY_ICON_SIZE, path: icon, colour })],
+    backgroundColor: getColorIndex(Color.WHITE),
+    children: [addIcon(pool, { x: inset, y: inset, size: KEY_ICON_SIZE, path: icon, color })],
   };
   return pool.addControl(ObjectType.KEY, attributes, action);
 }

@@ -2,12 +2,12 @@ const CUBE_START_INDEX = 16;
 const CUBE_SIZE = 6;
 const CUBE_STEP = 51;
 
-export const Colour = {
+export const Color = {
   BLACK: 0x000000,
   CHARCOAL: 0x333333,
-  DARK_GREY: 0x666666,
-  GREY: 0x999999,
-  LIGHT_GREY: 0xcccccc,
+  DARK_GRAY: 0x666666,
+  GRAY: 0x999999,
+  LIGHT_GRAY: 0xcccccc,
   WHITE: 0xffffff,
   NAVY: 0x003366,
   BLUE: 0x0066cc,
@@ -23,13 +23,13 @@ export const Colour = {
 };
 
 /** Splits 0xRRGGBB into its components. */
-export const splitColour = (rgb) => [rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff];
+export const splitColor = (rgb) => [rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff];
 
 /** Returns the index of the nearest colour in the standard palette's colour cube. */
-export function findNearestColourIndex(red, green, blue) {
+export function findNearestColorIndex(red, green, blue) {
   const toLevel = (component) => Math.round(component / CUBE_STEP);
   return CUBE_START_INDEX + (toLevel(red) * CUBE_SIZE + toLevel(green)) * CUBE_SIZE + toLevel(blue);
 }
 
 /** Returns the palette index of a 0xRRGGBB colour. */
-export const getColourIndex = (rgb) => findNearestColourIndex(...splitColour(rgb));
+export const getColorIndex = (rgb) => findNearestColorIndex(...splitColor(rgb));

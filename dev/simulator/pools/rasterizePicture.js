@@ -1,7 +1,7 @@
 import { clamp } from '@drawbar/app/src/domain/clamp';
 import svgpath from 'svgpath';
 
-import { findNearestColourIndex, splitColour } from './palette';
+import { findNearestColorIndex, splitColor } from './palette';
 
 const SCANLINES_PER_PIXEL = 4;
 const CURVE_STEP_COUNT = 8;
@@ -95,12 +95,12 @@ function encodeRuns(pixels) {
  * encoded 8-bit picture data.
  */
 export function rasterizePicture({ width, height, scale, background, layers }) {
-  const channels = splitColour(background).map((value) =>
+  const channels = splitColor(background).map((value) =>
     new Float32Array(width * height).fill(value),
   );
-  for (const [path, colour] of layers) {
+  for (const [path, color] of layers) {
     const coverage = computeCoverage(flattenPath(path, scale), width, height);
-    splitColour(colour).forEach((value, channelIndex) => {
+    splitColor(color).forEach((value, channelIndex) => {
       const channel = channels[channelIndex];
       for (let index = 0; index < channel.length; index += 1) {
         channel[index] += (value - channel[index]) * coverage[index];
@@ -109,6 +109,6 @@ export function rasterizePicture({ width, height, scale, background, layers }) {
   }
   const [reds, greens, blues] = channels;
   return encodeRuns(
-    reds.map((red, index) => findNearestColourIndex(red, greens[index], blues[index])),
+    reds.map((red, index) => findNearestColorIndex(red, greens[index], blues[index])),
   );
 }

@@ -11,7 +11,7 @@ import {
 
 import { addIcon, addLevelBar, addRectangle } from './graphics';
 import { INPUT_HEIGHT, addButton, addKey, addNumberInput, addStringInput } from './inputs';
-import { Colour } from './palette';
+import { Color } from './palette';
 import { Font, addCaption, addQuantity, addText } from './text';
 import {
   CONTENT_WIDTH,
@@ -28,9 +28,9 @@ const RATE_STEP = 5;
 const MAX_RATE = 999;
 const FIRST_ROW_Y = 60;
 const ALARM_STYLES = {
-  high: { fill: Colour.RED, textColour: Colour.WHITE, iconColour: Colour.RED },
-  medium: { fill: Colour.AMBER, textColour: Colour.BLACK, iconColour: Colour.ORANGE },
-  low: { fill: Colour.BLUE, textColour: Colour.WHITE, iconColour: Colour.BLUE },
+  high: { fill: Color.RED, textColor: Color.WHITE, iconColor: Color.RED },
+  medium: { fill: Color.AMBER, textColor: Color.BLACK, iconColor: Color.ORANGE },
+  low: { fill: Color.BLUE, textColor: Color.WHITE, iconColor: Color.BLUE },
 };
 
 /** Adds the keys that both implements have, and returns their ids by name. */
@@ -68,7 +68,7 @@ function addRows({ pool }, rowHeight, rows, addValue) {
       y: Math.round(ruleY),
       width: CONTENT_WIDTH,
       height: 1,
-      fill: Colour.LIGHT_GREY,
+      fill: Color.LIGHT_GRAY,
     };
     return [
       addText(pool, {
@@ -76,7 +76,7 @@ function addRows({ pool }, rowHeight, rows, addValue) {
         y,
         height: INPUT_HEIGHT,
         text: row.label,
-        colour: Colour.CHARCOAL,
+        color: Color.CHARCOAL,
       }),
       addValue(row, y),
       index < rows.length - 1 ? addRectangle(pool, rule) : [],
@@ -103,7 +103,7 @@ function addTankMask(context, softKeyMaskId) {
     addHeader(context, theme.tankName),
     addLevelBar(pool, {
       ...bar,
-      colour: theme.accent,
+      color: theme.accent,
       readFraction: () => unit.tankContent / unit.tankCapacity,
     }),
     addRectangle(pool, { ...bar, stroke: theme.dark, strokeWidth: 3 }),
@@ -196,7 +196,7 @@ function addSettingsMask(context, softKeyMaskId, settingRows) {
   const children = [
     addHeader(context, 'Settings'),
     addRows(context, 61, rows, (row, y) =>
-      row.addInput(pool, { ...row, x: 244, y, width: 216, colour: theme.dark }),
+      row.addInput(pool, { ...row, x: 244, y, width: 216, color: theme.dark }),
     ),
     addFooter(context),
   ];
@@ -204,7 +204,7 @@ function addSettingsMask(context, softKeyMaskId, settingRows) {
 }
 
 function addAlarmMask({ pool, machine }, priority, { title, icon, advice, keyIds }) {
-  const { fill, textColour, iconColour } = ALARM_STYLES[priority];
+  const { fill, textColor, iconColor } = ALARM_STYLES[priority];
   const banner = { x: 0, y: 0, width: DATA_MASK_SIZE_PX, height: 80 };
   const centered = { x: MARGIN, width: CONTENT_WIDTH, align: 'center' };
   const children = [
@@ -213,10 +213,10 @@ function addAlarmMask({ pool, machine }, priority, { title, icon, advice, keyIds
       ...banner,
       text: title,
       font: Font.LARGE,
-      colour: textColour,
+      color: textColor,
       align: 'center',
     }),
-    addIcon(pool, { x: 168, y: 116, size: 144, path: icon, colour: iconColour }),
+    addIcon(pool, { x: 168, y: 116, size: 144, path: icon, color: iconColor }),
     addText(pool, { ...centered, y: 284, height: 120, text: advice }),
     addRectangle(pool, { ...banner, y: DATA_MASK_SIZE_PX - 40, height: 40, fill }),
     addText(pool, {
@@ -224,7 +224,7 @@ function addAlarmMask({ pool, machine }, priority, { title, icon, advice, keyIds
       y: DATA_MASK_SIZE_PX - 32,
       text: machine.config.label,
       font: Font.STRONG,
-      colour: textColour,
+      color: textColor,
     }),
   ];
   pool.addAlarmMask(priority, { children, softKeyMaskId: keyIds && pool.addSoftKeyMask(keyIds) });
@@ -242,7 +242,7 @@ export function addSharedMasks(context, { keys, settingRows, alarms }) {
   addSettingsMask(context, softKeyMaskId, settingRows);
   const confirmKeyId = addKey(pool, {
     icon: mdiCheckBold,
-    colour: Colour.GREEN,
+    color: Color.GREEN,
     run: machine.clearAlarm,
   });
   addAlarmMask(context, 'high', alarms.high);

@@ -1,7 +1,7 @@
 import { ObjectType } from '@drawbar/app/src/isobus/virtualTerminal/objects/objectType';
 import { encodeString } from '@drawbar/app/src/isobus/virtualTerminal/objects/strings';
 
-import { Colour, getColourIndex } from './palette';
+import { Color, getColorIndex } from './palette';
 
 const BOLD = 1;
 
@@ -21,7 +21,7 @@ const TextOption = { TRANSPARENT: 0x01, WRAP: 0x02 };
 export function createTextAttributes(pool, style) {
   const {
     font = Font.BODY,
-    colour = Colour.BLACK,
+    color = Color.BLACK,
     align = 'left',
     width,
     height = font.height,
@@ -30,10 +30,10 @@ export function createTextAttributes(pool, style) {
     width,
     height,
     options: TextOption.TRANSPARENT,
-    backgroundColour: getColourIndex(Colour.WHITE),
+    backgroundColor: getColorIndex(Color.WHITE),
     justification: JUSTIFICATIONS[align] | VERTICALLY_CENTERED,
     fontAttributesId: pool.addSharedObject(ObjectType.FONT_ATTRIBUTES, {
-      colour: getColourIndex(colour),
+      color: getColorIndex(color),
       fontSize: font.fontSize,
       fontStyle: font.fontStyle,
     }),
@@ -53,7 +53,7 @@ export function addText(pool, { x = 0, y = 0, text, ...style }) {
 
 /** Adds a small grey caption. */
 export function addCaption(pool, attributes) {
-  return addText(pool, { font: Font.SMALL, colour: Colour.DARK_GREY, ...attributes });
+  return addText(pool, { font: Font.SMALL, color: Color.DARK_GRAY, ...attributes });
 }
 
 /** Adds a number that shows `read()`. */
@@ -70,13 +70,13 @@ export function addNumber(pool, { x, y, read, decimalCount = 0, ...style }) {
 /** Adds a right-aligned number of `digitCount` cells, followed by its `unit`. */
 export function addQuantity(
   pool,
-  { x, y, digitCount, unit, unitColour = Colour.DARK_GREY, ...number },
+  { x, y, digitCount, unit, unitColor = Color.DARK_GRAY, ...number },
 ) {
   const { font = Font.STRONG } = number;
   const width = digitCount * font.width;
   const unitY = y + Math.round(0.9 * (font.height - Font.SMALL.height));
   return [
     addNumber(pool, { ...number, x, y, font, width, align: 'right' }),
-    addCaption(pool, { x: x + width + 8, y: unitY, text: unit, colour: unitColour }),
+    addCaption(pool, { x: x + width + 8, y: unitY, text: unit, color: unitColor }),
   ];
 }

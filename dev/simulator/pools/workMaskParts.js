@@ -4,7 +4,7 @@ import { mdiSpeedometer, mdiTextureBox } from '@mdi/js';
 
 import { addContainer, addDial, addIcon, addLevelBar, addRectangle } from './graphics';
 import { addButton } from './inputs';
-import { Colour } from './palette';
+import { Color } from './palette';
 import { Font, addCaption, addNumber, addQuantity, addText } from './text';
 
 export const MARGIN = 20;
@@ -33,8 +33,8 @@ function addBadge(pool, text, fill) {
 export function addHeader({ pool, theme, machine }, title) {
   const badgeId = pool.addSwitch(
     machine.sectionControl.isManual,
-    addBadge(pool, 'MAN', Colour.AMBER),
-    addBadge(pool, 'AUTO', Colour.LIME),
+    addBadge(pool, 'MAN', Color.AMBER),
+    addBadge(pool, 'AUTO', Color.LIME),
   );
   return [
     addRectangle(pool, {
@@ -49,7 +49,7 @@ export function addHeader({ pool, theme, machine }, title) {
       y: 12,
       text: title,
       font: Font.STRONG,
-      colour: Colour.WHITE,
+      color: Color.WHITE,
     }),
     { id: badgeId, x: DATA_MASK_SIZE_PX - BADGE.width - 12, y: 8 },
   ];
@@ -57,8 +57,8 @@ export function addHeader({ pool, theme, machine }, title) {
 
 /** Adds the status bar with the speed and the worked area. */
 export function addFooter({ pool, theme, machine: { applicator } }) {
-  const icon = { y: FOOTER_Y + 10, size: 28, colour: Colour.WHITE, background: theme.dark };
-  const quantity = { y: FOOTER_Y + 12, colour: Colour.WHITE, unitColour: Colour.WHITE };
+  const icon = { y: FOOTER_Y + 10, size: 28, color: Color.WHITE, background: theme.dark };
+  const quantity = { y: FOOTER_Y + 12, color: Color.WHITE, unitColor: Color.WHITE };
   return [
     addRectangle(pool, {
       x: 0,
@@ -122,7 +122,7 @@ export function addRatePanel({ pool, theme, machine: { applicator } }) {
       y: 212,
       width: 220,
       height: 16,
-      colour: theme.accent,
+      color: theme.accent,
       readFraction: () => unit.tankContent / unit.tankCapacity,
     }),
   ];
@@ -133,7 +133,7 @@ export function addDialPanel({ pool, theme }, { unit, max, decimalCount, read })
   const dial = { x: 280, y: 62, size: 180 };
   const centered = { x: dial.x, width: dial.size, align: 'center' };
   return [
-    addDial(pool, { ...dial, colour: theme.accent, readFraction: () => read() / max }),
+    addDial(pool, { ...dial, color: theme.accent, readFraction: () => read() / max }),
     addNumber(pool, { ...centered, y: 178, font: Font.LARGE, decimalCount, read }),
     addCaption(pool, { ...centered, y: 212, text: unit }),
   ];
@@ -164,8 +164,8 @@ export function addSectionButtons({ pool }, indicators) {
       width: Math.floor(pitch) - 4,
       height: 40,
       text: String(index + 1),
-      fill: Colour.LIGHT_GREY,
-      colour: Colour.BLACK,
+      fill: Color.LIGHT_GRAY,
+      color: Color.BLACK,
       run: toggle,
     }),
   );

@@ -114,7 +114,7 @@ describe('the tile server', () => {
     return `?key=test&session=${body.session}`;
   }
 
-  async function readMeanColour(farmPoint) {
+  async function readMeanColor(farmPoint) {
     const { lat, lon } = convertToPosition(farmPoint);
     const [{ zoom, x, y }] = listTiles([lon, lat, lon, lat], 20);
     const response = await fetch(
@@ -133,7 +133,7 @@ describe('the tile server', () => {
       [
         [0, 0],
         [0, -280],
-      ].map(readMeanColour),
+      ].map(readMeanColor),
     );
     expect(wheat.green).toBeGreaterThan(wheat.red);
     expect(soil.red).toBeGreaterThan(soil.green);

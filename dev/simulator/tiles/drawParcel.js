@@ -16,17 +16,17 @@ const ROW_SPACING_M = 0.75;
 const MARGIN_STYLE = '#55663a';
 const MAX_DETAIL_METERS_PER_PIXEL = 4;
 
-/** `colour` is hue, saturation and lightness; `banding` and `rows` are the opacity of stripes. */
+/** `color` is hue, saturation and lightness; `banding` and `rows` are the opacity of stripes. */
 const CROP_STYLES = {
-  youngWheat: { colour: [80, 26, 36], track: '#4e5232', banding: 0.045, rows: 0.06 },
-  barley: { colour: [72, 27, 41], track: '#66663f', banding: 0.04, rows: 0.04 },
-  maize: { colour: [100, 24, 29], track: '#5c5c40', banding: 0.04, rows: 0.2 },
-  rapeseed: { colour: [60, 38, 45], track: '#5f6b38', banding: 0.03, rows: 0 },
-  stubble: { colour: [44, 28, 55], track: '#8a7c58', banding: 0.08, rows: 0.08 },
-  tilledSoil: { colour: [34, 23, 42], track: '#6e5c45', banding: 0.07, rows: 0.1 },
-  meadow: { colour: [82, 27, 38], banding: 0.06, rows: 0 },
-  pasture: { colour: [90, 26, 33], banding: 0, rows: 0 },
-  woodland: { colour: [105, 27, 18], banding: 0, rows: 0 },
+  youngWheat: { color: [80, 26, 36], track: '#4e5232', banding: 0.045, rows: 0.06 },
+  barley: { color: [72, 27, 41], track: '#66663f', banding: 0.04, rows: 0.04 },
+  maize: { color: [100, 24, 29], track: '#5c5c40', banding: 0.04, rows: 0.2 },
+  rapeseed: { color: [60, 38, 45], track: '#5f6b38', banding: 0.03, rows: 0 },
+  stubble: { color: [44, 28, 55], track: '#8a7c58', banding: 0.08, rows: 0.08 },
+  tilledSoil: { color: [34, 23, 42], track: '#6e5c45', banding: 0.07, rows: 0.1 },
+  meadow: { color: [82, 27, 38], banding: 0.06, rows: 0 },
+  pasture: { color: [90, 26, 33], banding: 0, rows: 0 },
+  woodland: { color: [105, 27, 18], banding: 0, rows: 0 },
 };
 
 /** Returns a function that adds lines parallel to the ring's longest edge to the current path. */
@@ -106,7 +106,7 @@ export function drawParcel(view, { crop, ring, hasMargin }) {
   const { context } = view;
   const style = CROP_STYLES[crop];
   const random = createRandomAt(ring[2]);
-  const [hue, saturation, lightness] = style.colour.map((value) =>
+  const [hue, saturation, lightness] = style.color.map((value) =>
     Math.round(value + 6 * (random() - 0.5)),
   );
   const baseStyle = `hsl(${hue}, ${saturation}%, ${lightness}%)`;

@@ -13,7 +13,7 @@ const NOISE_OCTAVES = [
 ];
 const TREE_SPRITE_SIZE_PX = 128;
 /** Hue, saturation and lightness of each kind of crown. */
-const CROWN_COLOURS = [
+const CROWN_COLORS = [
   [98, 30, 21],
   [88, 32, 25],
   [110, 26, 18],
@@ -41,8 +41,8 @@ function drawNoise() {
     for (const [radius, amplitude] of NOISE_OCTAVES) {
       level += amplitude * noise(x * radius, y * radius, z * radius, w * radius);
     }
-    const grey = 128 + 170 * level;
-    data.set([grey + 22 * level, grey, grey - 6 * level, 255], index * 4);
+    const gray = 128 + 170 * level;
+    data.set([gray + 22 * level, gray, gray - 6 * level, 255], index * 4);
   }
   context.putImageData(image, 0, 0);
   return canvas;
@@ -82,4 +82,4 @@ function drawTreeSprite([hue, saturation, lightness], seed) {
 export const NOISE_TEXTURE = drawNoise();
 
 /** Each sprite is twice as wide as its crown. */
-export const TREE_SPRITES = CROWN_COLOURS.map(drawTreeSprite);
+export const TREE_SPRITES = CROWN_COLORS.map(drawTreeSprite);

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createBudgets } from './drawing/budgets';
 import { CanvasContext } from './drawing/canvasContext';
-import { useColourTable, usePool } from './drawing/poolHooks';
+import { useColorTable, usePool } from './drawing/poolHooks';
 import { createRootFrame, PoolObject } from './drawing/PoolObject';
 import { RENDERERS } from './objects/renderers';
 
@@ -28,13 +28,13 @@ export function PoolCanvas({
   ...viewProps
 }) {
   const pool = usePool(name);
-  const colours = useColourTable(pool);
+  const colors = useColorTable(pool);
   const [budgets] = useState(createBudgets);
   const canvas = useMemo(
     () => ({
       name,
       pool,
-      colours,
+      colors,
       scale,
       isInteractive,
       keyStyle,
@@ -42,7 +42,7 @@ export function PoolCanvas({
       budgets,
       renderers: RENDERERS,
     }),
-    [name, pool, colours, scale, isInteractive, keyStyle, parentId, budgets],
+    [name, pool, colors, scale, isInteractive, keyStyle, parentId, budgets],
   );
   const frame = useMemo(() => createRootFrame(width, height), [width, height]);
   const size = { width: width * scale, height: height * scale };

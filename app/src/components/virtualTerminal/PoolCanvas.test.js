@@ -177,9 +177,9 @@ test('Svg views stop at the surface budget', async () => {
 });
 
 test('Select Colour Map recolours the mask', async () => {
-  const colourMap = { id: 21, type: ObjectType.COLOUR_MAP, colourIndexes: Uint8Array.of(1, 0) };
-  const { sendCommands } = await renderObjects(defineText(20, 'Night'), colourMap);
-  await sendCommands(createMessage(FunctionCode.SELECT_COLOUR_MAP, toUint16(21)));
+  const colorMap = { id: 21, type: ObjectType.COLOR_MAP, colorIndexes: Uint8Array.of(1, 0) };
+  const { sendCommands } = await renderObjects(defineText(20, 'Night'), colorMap);
+  await sendCommands(createMessage(FunctionCode.SELECT_COLOR_MAP, toUint16(21)));
   expect(screen.getByLabelText('Night').findByType(Text).props.fill).toBe('#ffffff');
 });
 

@@ -7,7 +7,7 @@ import { Icon } from '../Icon';
 import { IconChip } from '../IconChip';
 import { ProgressBar } from '../ProgressBar';
 import { Touchable } from '../Touchable';
-import { useColourTable, usePool, usePoolObject } from './drawing/poolHooks';
+import { useColorTable, usePool, usePoolObject } from './drawing/poolHooks';
 import { FittedObject } from './FittedObject';
 import { useWorkingSetLabel } from './useWorkingSetLabel';
 
@@ -76,7 +76,7 @@ function Designator({ name, size, fallback }) {
   const styles = useStyles();
   const pool = usePool(name);
   const workingSet = usePoolObject(pool, pool?.workingSetId);
-  const backgroundColor = useColourTable(pool).styles[workingSet?.backgroundColour];
+  const backgroundColor = useColorTable(pool).styles[workingSet?.backgroundColor];
   if (!workingSet?.children.length) return fallback;
   return (
     <View style={[styles.designator, { width: size, height: size, backgroundColor }]}>

@@ -9,7 +9,7 @@ import { resolvePointers } from '../../isobus/virtualTerminal/presentation/objec
 import { useServices } from '../../stores/servicesContext';
 import { createThemedStyles, radius } from '../../theme/theme';
 import { IconButton } from '../IconButton';
-import { useColourTable, usePool, usePoolObject, usePoolQuery } from './drawing/poolHooks';
+import { useColorTable, usePool, usePoolObject, usePoolQuery } from './drawing/poolHooks';
 import { PageButton } from './PageButton';
 import { SoftKey } from './SoftKey';
 import { computeKeyPaging, KEY_GAP, KEY_LANE_COUNT, KEYS_PER_LANE } from './terminalLayout';
@@ -51,8 +51,8 @@ function KeyPages({
   const pool = usePool(name);
   const keyIds = usePoolQuery(pool, listKeyIds, softKeyMaskId);
   const designSize = useDesignedKeySize(name, softKeyMaskId);
-  const backgroundIndex = usePoolObject(pool, softKeyMaskId)?.backgroundColour;
-  const backgroundColor = useColourTable(pool).styles[backgroundIndex];
+  const backgroundIndex = usePoolObject(pool, softKeyMaskId)?.backgroundColor;
+  const backgroundColor = useColorTable(pool).styles[backgroundIndex];
   const [chosenPageIndex, setChosenPageIndex] = useState(0);
   const { keySize: size, pageSize } = computeKeyPaging(maskSize, keyIds.length);
   const pageCount = Math.max(1, Math.ceil(keyIds.length / pageSize));

@@ -11,7 +11,7 @@ import {
 import { useServices } from '../../stores/servicesContext';
 import { createThemedStyles, radius, spacing } from '../../theme/theme';
 import { AppText } from '../AppText';
-import { useColourTable, usePool, usePoolObject, usePoolQuery } from './drawing/poolHooks';
+import { useColorTable, usePool, usePoolObject, usePoolQuery } from './drawing/poolHooks';
 import { FittedObject } from './FittedObject';
 import { PointingSurface } from './PointingSurface';
 import { PoolCanvas } from './PoolCanvas';
@@ -86,7 +86,7 @@ function WindowCard({ name, objectId, scale, minWidth }) {
   const objectName = usePoolQuery(pool, collectText, object?.nameId);
   const label = useWorkingSetLabel(name);
   // Makers draw transparent windows for the light background that the terminal reports.
-  const backgroundColor = useColourTable(pool).styles[WHITE_INDEX];
+  const backgroundColor = useColorTable(pool).styles[WHITE_INDEX];
 
   useEffect(() => {
     virtualTerminal.setUserLayoutObjectShown(name, objectId, true);

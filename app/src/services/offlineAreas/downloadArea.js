@@ -30,15 +30,16 @@ function createRequestRunner(clock, signal) {
   /** Settles as `startOperation()` does, or rejects as soon as `signal` is aborted. */
   function runUnlessAborted(startOperation) {
     return new Promise((resolve, reject) => {
-      const abort = () => reject(new AppError('common.cancelled', 'The download was aborted'));
+      const rejectAsAborted = () =>
+        reject(new AppError('common.cancelled', 'The download was aborted'));
       if (signal.aborted) {
-        abort();
+        rejectAsAborted();
         return;
       }
-      signal.addEventListener('abort', abort);
+      signal.addEventListener('abort', rejectAsAborted);
       startOperation()
         .then(resolve, reject)
-        .finally(() => signal.removeEventListener('abort', abort));
+        .finally(() => signal.removeEventListener('abort', rejectAsAborted));
     });
   }
 

@@ -18,13 +18,13 @@ function selectFontFamily({ isBold, isItalic }) {
  * Draws laid-out lines inside an Svg. Every glyph has its own x coordinate, so neither a
  * platform's text engine nor a fallback glyph can move the following ones out of their cells.
  */
-export function GlyphLines({ lines, font, colour }) {
+export function GlyphLines({ lines, font, color }) {
   const { cellWidth, cellHeight } = font;
   const fontSize = cellHeight * EM_PER_CELL_HEIGHT;
   const advance = fontSize * ADVANCE_PER_EM;
   const ruleHeight = Math.max(1, cellHeight * RULE_PER_CELL_HEIGHT);
   const renderRule = ({ x, y, width }, offset) => (
-    <Rect x={x} y={y + offset} width={width} height={ruleHeight} fill={colour} />
+    <Rect x={x} y={y + offset} width={width} height={ruleHeight} fill={color} />
   );
   return lines.map((line, lineIndex) => (
     <Fragment key={lineIndex}>
@@ -32,7 +32,7 @@ export function GlyphLines({ lines, font, colour }) {
         transform={[cellWidth / advance, 0, 0, 1, line.x, line.y]}
         x={line.characters.map((_, index) => (index * advance).toFixed(2)).join(' ')}
         y={[cellHeight * BASELINE_PER_CELL_HEIGHT]}
-        fill={colour}
+        fill={color}
         fontFamily={selectFontFamily(font)}
         fontSize={fontSize}
       >

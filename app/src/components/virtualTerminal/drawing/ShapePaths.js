@@ -4,7 +4,7 @@ import { measureBitmap } from '../../../isobus/virtualTerminal/presentation/pict
 import {
   convertLineArt,
   FillType,
-  getFillColourIndex,
+  getFillColorIndex,
   getPenWidth,
 } from '../../../isobus/virtualTerminal/presentation/shapes';
 import { useCanvas } from './canvasContext';
@@ -18,7 +18,7 @@ export function useDefinitionId() {
 
 function PatternFill({ path, patternId, origin }) {
   const picture = useObject(patternId);
-  const uri = usePictureUri(picture, useCanvas().colours);
+  const uri = usePictureUri(picture, useCanvas().colors);
   const id = useDefinitionId();
   if (!uri) return null;
   const { width, height } = measureBitmap(picture);
@@ -45,23 +45,23 @@ function PatternFill({ path, patternId, origin }) {
  * position on the canvas: patterns are anchored to the canvas, so adjacent shapes line up.
  */
 export function ShapePaths({ shape: { strokePath, fillPath }, line, fill, origin }) {
-  const { colours } = useCanvas();
+  const { colors } = useCanvas();
   const penWidth = getPenWidth(line);
   const dashes = penWidth > 0 ? convertLineArt(line.lineArt, penWidth) : null;
-  const fillColourIndex = getFillColourIndex(line, fill);
+  const fillColorIndex = getFillColorIndex(line, fill);
   return (
     <>
       {Boolean(fillPath) && fill?.fillType === FillType.PATTERN && (
         <PatternFill path={fillPath} patternId={fill.patternId} origin={origin} />
       )}
-      {Boolean(fillPath) && fillColourIndex !== null && (
-        <Path d={fillPath} fill={colours.styles[fillColourIndex]} fillRule="evenodd" />
+      {Boolean(fillPath) && fillColorIndex !== null && (
+        <Path d={fillPath} fill={colors.styles[fillColorIndex]} fillRule="evenodd" />
       )}
       {Boolean(strokePath) && penWidth > 0 && (
         <Path
           d={strokePath}
           fill="none"
-          stroke={colours.styles[line.colour]}
+          stroke={colors.styles[line.color]}
           strokeWidth={penWidth}
           strokeLinecap={dashes ? 'butt' : 'square'}
           strokeMiterlimit={2}

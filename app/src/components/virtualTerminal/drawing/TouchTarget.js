@@ -5,8 +5,8 @@ import { useCanvas } from './canvasContext';
 import { useTouchTracking } from './useTouchTracking';
 
 // These two show on any colour that a maker may have used, so they do not follow the theme.
-const HIGHLIGHT_COLOUR = '#FFB020';
-const PRESSED_COLOUR = 'rgba(61, 116, 230, 0.4)';
+const HIGHLIGHT_COLOR = '#FFB020';
+const PRESSED_COLOR = 'rgba(61, 116, 230, 0.4)';
 
 /** A transparent control over the visible part of an object. It shows press and selection. */
 export function TouchTarget({ objectId, frame, onPress, onRelease, onAbort, ...viewProps }) {
@@ -31,6 +31,6 @@ export function TouchTarget({ objectId, frame, onPress, onRelease, onAbort, ...v
 }
 
 const styles = StyleSheet.create({
-  selected: { borderWidth: 2, borderColor: HIGHLIGHT_COLOUR },
-  pressed: { backgroundColor: PRESSED_COLOUR },
+  selected: { borderWidth: 2, borderColor: HIGHLIGHT_COLOR },
+  pressed: { backgroundColor: PRESSED_COLOR },
 });

@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { NULL_OBJECT_ID } from '../../../isobus/virtualTerminal/objects/objectType';
 import {
-  createColourTable,
-  STANDARD_COLOUR_TABLE,
-} from '../../../isobus/virtualTerminal/presentation/colours';
+  createColorTable,
+  STANDARD_COLOR_TABLE,
+} from '../../../isobus/virtualTerminal/presentation/colors';
 import { useServices, useServiceState } from '../../../stores/servicesContext';
 import { useCanvas } from './canvasContext';
 import { createPoolQuery } from './createPoolQuery';
@@ -46,20 +46,20 @@ export function usePoolQuery(pool, query, objectId) {
 }
 
 /** Returns the colour table that a pool has selected. */
-export function useColourTable(pool) {
+export function useColorTable(pool) {
   const workingSet = usePoolObject(pool, pool?.workingSetId);
-  const colourMap = usePoolObject(pool, workingSet?.colourMapId);
-  const palette = usePoolObject(pool, workingSet?.colourPaletteId);
+  const colorMap = usePoolObject(pool, workingSet?.colorMapId);
+  const palette = usePoolObject(pool, workingSet?.colorPaletteId);
   return useMemo(() => {
-    if (!colourMap && !palette) return STANDARD_COLOUR_TABLE;
-    return createColourTable({
-      mappedIndexes: colourMap?.colourIndexes,
-      paletteColours: palette?.colours.map(({ red, green, blue, alpha }) => [
+    if (!colorMap && !palette) return STANDARD_COLOR_TABLE;
+    return createColorTable({
+      mappedIndexes: colorMap?.colorIndexes,
+      paletteColors: palette?.colors.map(({ red, green, blue, alpha }) => [
         red,
         green,
         blue,
         alpha,
       ]),
     });
-  }, [colourMap, palette]);
+  }, [colorMap, palette]);
 }

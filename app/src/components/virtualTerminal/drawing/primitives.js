@@ -15,11 +15,11 @@ export function getLocalClip({ clip, x, y }) {
 }
 
 /** Fills the visible part of `box`, or of the whole object, with a pool colour. */
-export function FilledBox({ frame, box, colourIndex }) {
-  const { scale, colours } = useCanvas();
+export function FilledBox({ frame, box, colorIndex }) {
+  const { scale, colors } = useCanvas();
   const visibleBox = box ? intersectBoxes(moveToCanvas(box, frame), frame.clip) : frame.clip;
   if (!visibleBox) return null;
-  const backgroundColor = colours.styles[colourIndex];
+  const backgroundColor = colors.styles[colorIndex];
   return <View style={[styles.inert, createBoxStyle(visibleBox, scale), { backgroundColor }]} />;
 }
 

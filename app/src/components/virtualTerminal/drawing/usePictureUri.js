@@ -27,14 +27,14 @@ function scheduleJob(job) {
 }
 
 /** Returns the data URI of a Picture Graphic, or null until it has been decoded. */
-export function usePictureUri(picture, colourTable) {
+export function usePictureUri(picture, colorTable) {
   const [decoded, setDecoded] = useState(null);
-  const cachedUri = picture ? getCachedPictureUri(picture, colourTable) : null;
+  const cachedUri = picture ? getCachedPictureUri(picture, colorTable) : null;
   const isMissing = cachedUri === undefined;
   useEffect(() => {
     if (!isMissing) return undefined;
-    return scheduleJob(() => setDecoded({ picture, uri: encodePictureUri(picture, colourTable) }));
-  }, [picture, colourTable, isMissing]);
+    return scheduleJob(() => setDecoded({ picture, uri: encodePictureUri(picture, colorTable) }));
+  }, [picture, colorTable, isMissing]);
   if (!isMissing) return cachedUri;
   return decoded?.picture === picture ? decoded.uri : null;
 }

@@ -6,7 +6,7 @@ import { useServices, useServiceState } from '../../../stores/servicesContext';
 import { createThemedStyles, radius, spacing } from '../../../theme/theme';
 import { Icon } from '../../Icon';
 import { Touchable } from '../../Touchable';
-import { useColourTable, usePool, usePoolObject, usePoolQuery } from '../drawing/poolHooks';
+import { useColorTable, usePool, usePoolObject, usePoolQuery } from '../drawing/poolHooks';
 import { FittedObject } from '../FittedObject';
 import { EDITOR_CHROME_HEIGHT, EDITOR_MAX_WIDTH, EditorFrame } from './EditorFrame';
 
@@ -73,8 +73,8 @@ export function ListEditor({ name, object, layout }) {
     'virtualTerminal',
     (state) => state.workingSets.find((workingSet) => workingSet.name === name)?.activeMaskId,
   );
-  const backgroundIndex = usePoolObject(pool, maskId)?.backgroundColour;
-  const backgroundColor = useColourTable(pool).styles[backgroundIndex];
+  const backgroundIndex = usePoolObject(pool, maskId)?.backgroundColor;
+  const backgroundColor = useColorTable(pool).styles[backgroundIndex];
   const maxWidth = Math.min(layout.stage.width, EDITOR_MAX_WIDTH) - ITEM_CHROME_WIDTH;
   const listHeight = layout.stage.height - EDITOR_CHROME_HEIGHT;
   const itemPitch = computeItemPitch(choices.length, listHeight);

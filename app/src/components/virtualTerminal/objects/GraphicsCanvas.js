@@ -4,10 +4,10 @@ import { Defs, G, Mask, Rect } from 'react-native-svg';
 import { intersectBoxes } from '../../../isobus/virtualTerminal/presentation/boxes';
 import { describeFont } from '../../../isobus/virtualTerminal/presentation/fonts';
 import {
-  getTransparentColourIndex,
+  getTransparentColorIndex,
   groupOperations,
   traceOperation,
-  usesColour,
+  usesColor,
 } from '../../../isobus/virtualTerminal/presentation/graphicsContexts';
 import { layOutText } from '../../../isobus/virtualTerminal/presentation/textLayout';
 import { createBoxStyle } from '../drawing/boxStyles';
@@ -20,20 +20,20 @@ import { ShapePaths, useDefinitionId } from '../drawing/ShapePaths';
 const TEXT_CLIP = { x: 0, y: 0, width: Infinity, height: Infinity };
 
 function TextOperation({ operation }) {
-  const { colours } = useCanvas();
+  const { colors } = useCanvas();
   const font = describeFont(operation.font);
   const lines = layOutText(operation.text, font, { width: 0, height: 0, clip: TEXT_CLIP });
   return (
     <G transform={`translate(${operation.x} ${operation.y})`}>
-      {operation.backgroundColour !== null &&
+      {operation.backgroundColor !== null &&
         lines.map(({ x, y, width, height }) => (
           <Rect
             key={y}
             {...{ x, y, width, height }}
-            fill={colours.styles[operation.backgroundColour]}
+            fill={colors.styles[operation.backgroundColor]}
           />
         ))}
-      <GlyphLines lines={lines} font={font} colour={colours.styles[font.colourIndex]} />
+      <GlyphLines lines={lines} font={font} color={colors.styles[font.colorIndex]} />
     </G>
   );
 }
@@ -62,10 +62,10 @@ function TransparencyMask({ box, transparentIndex, children }) {
   const canvas = useCanvas();
   const id = useDefinitionId();
   const maskCanvas = useMemo(() => {
-    const maskStyles = canvas.colours.styles.map((_, index) =>
+    const maskStyles = canvas.colors.styles.map((_, index) =>
       index === transparentIndex ? 'black' : 'white',
     );
-    return { ...canvas, colours: { ...canvas.colours, styles: maskStyles } };
+    return { ...canvas, colors: { ...canvas.colors, styles: maskStyles } };
   }, [canvas, transparentIndex]);
   return (
     <>
@@ -83,7 +83,7 @@ function OperationSurface({ operations, frame, transparentIndex }) {
   const elements = operations.map((operation) => (
     <Operation key={getOperationKey(operation)} operation={operation} />
   ));
-  const erases = operations.some((operation) => usesColour(operation, transparentIndex));
+  const erases = operations.some((operation) => usesColor(operation, transparentIndex));
   return (
     <VectorSurface frame={frame}>
       {erases ? (
@@ -123,10 +123,10 @@ export function GraphicsCanvas({ context, frame, left, top, zoom }) {
   }, [frame, left, top, zoom, canvasWidth, canvasHeight]);
   if (!zoomedFrame) return null;
 
-  const transparentIndex = getTransparentColourIndex(context);
-  const canvasColour = context.canvasColour ?? context.backgroundColour;
+  const transparentIndex = getTransparentColorIndex(context);
+  const canvasColor = context.canvasColor ?? context.backgroundColor;
   const canvasBox = { x: 0, y: 0, width: canvasWidth, height: canvasHeight };
-  const background = { kind: 'erase', ...canvasBox, colour: canvasColour };
+  const background = { kind: 'erase', ...canvasBox, color: canvasColor };
   const groups = groupOperations([background, ...(context.operations ?? [])]);
   return (
     <View style={[styles.viewport, createBoxStyle(frame.clip, canvas.scale)]}>

@@ -10,17 +10,17 @@ import { VectorSurface } from '../drawing/primitives';
 
 function createGaugeView(traceGauge) {
   return function GaugeView({ object, frame }) {
-    const { colours } = useCanvas();
+    const { colors } = useCanvas();
     const value = useValue(object.variableId, object.value);
     const targetValue = useValue(object.targetVariableId, object.targetValue);
     return (
       <VectorSurface frame={frame}>
-        {traceGauge(object, value, targetValue).map(({ path, colourIndex, strokeWidth }, index) => (
+        {traceGauge(object, value, targetValue).map(({ path, colorIndex, strokeWidth }, index) => (
           <Path
             key={index}
             d={path}
-            fill={strokeWidth ? 'none' : colours.styles[colourIndex]}
-            stroke={strokeWidth ? colours.styles[colourIndex] : 'none'}
+            fill={strokeWidth ? 'none' : colors.styles[colorIndex]}
+            stroke={strokeWidth ? colors.styles[colorIndex] : 'none'}
             strokeWidth={strokeWidth}
           />
         ))}

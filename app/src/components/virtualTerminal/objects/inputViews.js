@@ -54,20 +54,20 @@ export const InputListView = createInputView(ListItemView, 'controls.chooseItem'
 /** Draws an Input Boolean, which toggles at once instead of opening an editor. */
 export function InputBooleanView({ object, frame }) {
   const { virtualTerminal } = useServices();
-  const { colours } = useCanvas();
+  const { colors } = useCanvas();
   const isChecked = useValue(object.variableId, object.value) !== 0;
-  const colour = colours.styles[useObject(object.fontAttributesId)?.colour ?? 0];
+  const color = colors.styles[useObject(object.fontAttributesId)?.color ?? 0];
   const { width } = object;
   return (
     <>
-      <FilledBox frame={frame} colourIndex={object.backgroundColour} />
+      <FilledBox frame={frame} colorIndex={object.backgroundColor} />
       <VectorSurface frame={frame}>
-        <Rect x={0.5} y={0.5} width={width - 1} height={width - 1} fill="none" stroke={colour} />
+        <Rect x={0.5} y={0.5} width={width - 1} height={width - 1} fill="none" stroke={color} />
         {isChecked && (
           <Path
             d={createPolylinePath(CHECK_MARK.map(({ x, y }) => ({ x: x * width, y: y * width })))}
             fill="none"
-            stroke={colour}
+            stroke={color}
             strokeWidth={width / 8}
           />
         )}

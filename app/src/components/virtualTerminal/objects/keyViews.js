@@ -42,7 +42,7 @@ export function KeyView({ object, frame }) {
   );
   return (
     <>
-      {!keyStyle.isTransparent && <FilledBox frame={frame} colourIndex={object.backgroundColour} />}
+      {!keyStyle.isTransparent && <FilledBox frame={frame} colorIndex={object.backgroundColor} />}
       <ChildObjects object={object} frame={contentFrame} />
       {isInteractive && <KeyTarget object={object} frame={frame} />}
     </>
@@ -60,7 +60,7 @@ function useFaceFrame(frame, { width, height, options }) {
 }
 
 export function ButtonView({ object, frame }) {
-  const { scale, colours, isInteractive } = useCanvas();
+  const { scale, colors, isInteractive } = useCanvas();
   const faceFrame = useFaceFrame(frame, object);
   const hasOption = (option) => (object.options & option) !== 0;
   const isLatchable = hasOption(ButtonOption.LATCHABLE);
@@ -71,10 +71,10 @@ export function ButtonView({ object, frame }) {
   const borderWidth = scaleThickness(BUTTON_BORDER_PX, scale);
   const bodyStyle = [
     !hasOption(ButtonOption.TRANSPARENT) && {
-      backgroundColor: colours.styles[object.backgroundColour],
+      backgroundColor: colors.styles[object.backgroundColor],
     },
     hasBorder && {
-      borderColor: colours.styles[object.borderColour],
+      borderColor: colors.styles[object.borderColor],
       borderWidth: scaleThickness(OUTLINE_PX, scale),
     },
   ];

@@ -37,7 +37,7 @@ export function GraphicsContextView({ object, frame, magnification = 1 }) {
 }
 
 export function PictureView({ object, frame }) {
-  const uri = usePictureUri(object, useCanvas().colours);
+  const uri = usePictureUri(object, useCanvas().colors);
   if (object.canvasCopy) {
     const { context, isViewport } = object.canvasCopy;
     const magnification = object.width / object.actualWidth;
@@ -53,10 +53,10 @@ export function PictureView({ object, frame }) {
 }
 
 export function ScaledGraphicView({ object, frame }) {
-  const { pool, colours } = useCanvas();
+  const { pool, colors } = useCanvas();
   const source = usePoolQuery(pool, resolvePointers, object.value);
   const picture = source?.type === ObjectType.PICTURE_GRAPHIC ? source : undefined;
-  const pictureUri = usePictureUri(picture, colours);
+  const pictureUri = usePictureUri(picture, colors);
   const image =
     source?.type === ObjectType.GRAPHIC_DATA
       ? getGraphicDataImage(source)

@@ -1,6 +1,6 @@
 import {
   FillType,
-  getFillColourIndex,
+  getFillColorIndex,
   getPenWidth,
   listDrawnSides,
   SOLID_LINE_ART,
@@ -37,13 +37,13 @@ export function LineView({ object, frame }) {
   const height = Math.max(object.height, penWidth);
   const box = { x: 0, y: 0, width, height };
   if (paint.line.lineArt === SOLID_LINE_ART && Math.min(width, height) === penWidth) {
-    return <FilledBox frame={frame} box={box} colourIndex={paint.line.colour} />;
+    return <FilledBox frame={frame} box={box} colorIndex={paint.line.color} />;
   }
   return <TracedShape frame={frame} box={box} shape={traceLine(object, penWidth)} paint={paint} />;
 }
 
 export function RectangleView({ object, frame }) {
-  const { scale, colours } = useCanvas();
+  const { scale, colors } = useCanvas();
   const paint = usePaint(object);
   const { line, fill } = paint;
   const { width, height } = object;
@@ -56,8 +56,8 @@ export function RectangleView({ object, frame }) {
     isDrawn ? borderWidth : 0,
   );
   const style = {
-    backgroundColor: colours.styles[getFillColourIndex(line, fill)],
-    borderColor: colours.styles[line?.colour],
+    backgroundColor: colors.styles[getFillColorIndex(line, fill)],
+    borderColor: colors.styles[line?.color],
     borderTopWidth: top,
     borderRightWidth: right,
     borderBottomWidth: bottom,

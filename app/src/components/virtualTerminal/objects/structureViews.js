@@ -6,7 +6,7 @@ import {
 import { WindowOption } from '../../../isobus/virtualTerminal/presentation/windowMasks';
 import { useServices, useServiceState } from '../../../stores/servicesContext';
 import { CanvasContext, useCanvas } from '../drawing/canvasContext';
-import { useColourTable, useObject, usePool, useValue } from '../drawing/poolHooks';
+import { useColorTable, useObject, usePool, useValue } from '../drawing/poolHooks';
 import { ChildObjects, PoolObject } from '../drawing/PoolObject';
 import { FilledBox } from '../drawing/primitives';
 
@@ -19,7 +19,7 @@ const WORKING_SET_POINTER_TYPE = 2;
 export function PanelView({ object, frame }) {
   return (
     <>
-      <FilledBox frame={frame} colourIndex={object.backgroundColour} />
+      <FilledBox frame={frame} colorIndex={object.backgroundColor} />
       <ChildObjects object={object} frame={frame} />
     </>
   );
@@ -80,10 +80,10 @@ export function AnimationView({ object, frame }) {
 function ExternalObject({ name, objectId, frame }) {
   const canvas = useCanvas();
   const pool = usePool(name);
-  const colours = useColourTable(pool);
+  const colors = useColorTable(pool);
   const externalCanvas = useMemo(
-    () => ({ ...canvas, name, pool, colours }),
-    [canvas, name, pool, colours],
+    () => ({ ...canvas, name, pool, colors }),
+    [canvas, name, pool, colors],
   );
   return (
     <CanvasContext value={externalCanvas}>

@@ -17,13 +17,13 @@ const WRAP_OPTION = 0x02;
 const WRAP_ON_HYPHEN_OPTION = 0x04;
 
 function TextField({ object, frame, font, text, isWrapped = false, wrapsOnHyphen = false }) {
-  const { colours } = useCanvas();
+  const { colors } = useCanvas();
   const isAlternatePhase = useFlashing(font.flashesHidden || font.flashesInverted);
   const isHidden = isAlternatePhase && font.flashesHidden;
   const isInverted = font.isInverted !== (isAlternatePhase && !font.flashesHidden);
   const [inkIndex, backgroundIndex] = isInverted
-    ? [object.backgroundColour, font.colourIndex]
-    : [font.colourIndex, object.backgroundColour];
+    ? [object.backgroundColor, font.colorIndex]
+    : [font.colorIndex, object.backgroundColor];
   const { width, height, justification } = object;
   const clip = getLocalClip(frame);
   const lines = layOutText(text, font, {
@@ -37,7 +37,7 @@ function TextField({ object, frame, font, text, isWrapped = false, wrapsOnHyphen
   const isOpaque = isInverted || !(object.options & TRANSPARENT_OPTION);
   return (
     <>
-      {isOpaque && <FilledBox frame={frame} colourIndex={backgroundIndex} />}
+      {isOpaque && <FilledBox frame={frame} colorIndex={backgroundIndex} />}
       {lines.length > 0 && !isHidden && (
         <VectorSurface
           frame={frame}
@@ -46,7 +46,7 @@ function TextField({ object, frame, font, text, isWrapped = false, wrapsOnHyphen
           role="img"
           aria-label={condenseText(text)}
         >
-          <GlyphLines lines={lines} font={font} colour={colours.styles[inkIndex]} />
+          <GlyphLines lines={lines} font={font} color={colors.styles[inkIndex]} />
         </VectorSurface>
       )}
     </>

@@ -60,33 +60,33 @@ function getAttributeValue({ pool }, data) {
   return writer.toBytes();
 }
 
-function changeBackgroundColour(workingSet, data) {
+function changeBackgroundColor(workingSet, data) {
   const object = workingSet.pool.getObject(readUint16(data, 1));
-  if (!hasAttribute(object, 'backgroundColour')) return INVALID_OBJECT;
-  const backgroundColour = data[3];
+  if (!hasAttribute(object, 'backgroundColor')) return INVALID_OBJECT;
+  const backgroundColor = data[3];
   const erasure =
     object.type === ObjectType.GRAPHICS_CONTEXT
-      ? { canvasColour: backgroundColour, operations: [] }
+      ? { canvasColor: backgroundColor, operations: [] }
       : {};
   return applyChange(
     workingSet,
     object,
-    { backgroundColour, ...erasure },
-    MacroEvent.CHANGE_BACKGROUND_COLOUR,
+    { backgroundColor, ...erasure },
+    MacroEvent.CHANGE_BACKGROUND_COLOR,
   );
 }
 
 function changeFontAttributes(workingSet, data) {
   const font = workingSet.pool.getObjectOfType(readUint16(data, 1), ObjectType.FONT_ATTRIBUTES);
   if (!font) return INVALID_OBJECT;
-  const [, , , colour, fontSize, fontType, fontStyle] = data;
+  const [, , , color, fontSize, fontType, fontStyle] = data;
   if (!isValidValue(workingSet.pool, font, 'fontSize', fontSize)) return FontError.INVALID_SIZE;
   if (!isSupportedFontType(fontType) && fontType < FIRST_PROPRIETARY_FONT_TYPE)
     return FontError.INVALID_TYPE;
   return applyChange(
     workingSet,
     font,
-    { colour, fontSize, fontType, fontStyle },
+    { color, fontSize, fontType, fontStyle },
     MacroEvent.CHANGE_FONT_ATTRIBUTES,
   );
 }
@@ -94,7 +94,7 @@ function changeFontAttributes(workingSet, data) {
 function changeLineAttributes(workingSet, data) {
   const line = workingSet.pool.getObjectOfType(readUint16(data, 1), ObjectType.LINE_ATTRIBUTES);
   if (!line) return INVALID_OBJECT;
-  const changes = { colour: data[3], lineWidth: data[4], lineArt: readUint16(data, 5) };
+  const changes = { color: data[3], lineWidth: data[4], lineArt: readUint16(data, 5) };
   return applyChange(workingSet, line, changes, MacroEvent.CHANGE_LINE_ATTRIBUTES);
 }
 
@@ -102,21 +102,20 @@ function changeFillAttributes(workingSet, data) {
   const { pool } = workingSet;
   const fill = pool.getObjectOfType(readUint16(data, 1), ObjectType.FILL_ATTRIBUTES);
   if (!fill) return INVALID_OBJECT;
-  const changes = { fillType: data[3], colour: data[4], patternId: readUint16(data, 5) };
+  const changes = { fillType: data[3], color: data[4], patternId: readUint16(data, 5) };
   if (!isValidValue(pool, fill, 'fillType', changes.fillType)) return INVALID_PARAMETER;
   if (!isValidValue(pool, fill, 'patternId', changes.patternId)) return INVALID_FILL_PATTERN;
   return applyChange(workingSet, fill, changes, MacroEvent.CHANGE_FILL_ATTRIBUTES);
 }
 
-function selectColourMap({ pool }, data) {
+function selectColorMap({ pool }, data) {
   const id = readUint16(data, 1);
   const type = pool.getObject(id)?.type;
   if (id === NULL_OBJECT_ID)
-    pool.updateObject(pool.workingSetId, { colourMapId: id, colourPaletteId: id });
-  else if (type === ObjectType.COLOUR_MAP)
-    pool.updateObject(pool.workingSetId, { colourMapId: id });
-  else if (type === ObjectType.COLOUR_PALETTE)
-    pool.updateObject(pool.workingSetId, { colourPaletteId: id });
+    pool.updateObject(pool.workingSetId, { colorMapId: id, colorPaletteId: id });
+  else if (type === ObjectType.COLOR_MAP) pool.updateObject(pool.workingSetId, { colorMapId: id });
+  else if (type === ObjectType.COLOR_PALETTE)
+    pool.updateObject(pool.workingSetId, { colorPaletteId: id });
   else return type === undefined ? INVALID_OBJECT : INVALID_PARAMETER;
   return NO_ERROR;
 }
@@ -124,9 +123,9 @@ function selectColourMap({ pool }, data) {
 export const ATTRIBUTE_COMMANDS = {
   [FunctionCode.CHANGE_ATTRIBUTE]: echoCommand(4, changeAttribute),
   [FunctionCode.GET_ATTRIBUTE_VALUE]: getAttributeValue,
-  [FunctionCode.CHANGE_BACKGROUND_COLOUR]: echoCommand(4, changeBackgroundColour),
+  [FunctionCode.CHANGE_BACKGROUND_COLOR]: echoCommand(4, changeBackgroundColor),
   [FunctionCode.CHANGE_FONT_ATTRIBUTES]: echoCommand(3, changeFontAttributes),
   [FunctionCode.CHANGE_LINE_ATTRIBUTES]: echoCommand(3, changeLineAttributes),
   [FunctionCode.CHANGE_FILL_ATTRIBUTES]: echoCommand(3, changeFillAttributes),
-  [FunctionCode.SELECT_COLOUR_MAP]: echoCommand(3, selectColourMap),
+  [FunctionCode.SELECT_COLOR_MAP]: echoCommand(3, selectColorMap),
 };

@@ -36,7 +36,7 @@ const SubCommand = {
 };
 const GraphicsError = { INVALID_SUB_COMMAND: 0x02, INVALID_PARAMETER: 0x04 };
 const PARAMETER_OFFSET = 4;
-const USE_ATTRIBUTE_COLOURS_OPTION = 2;
+const USE_ATTRIBUTE_COLORS_OPTION = 2;
 const MAX_ZOOM = 32;
 
 /** Returns the length of the Graphics Context command at `offset`. */
@@ -55,16 +55,14 @@ export function getGraphicsCommandLength(bytes, offset) {
 
 /** Returns the line, fill and font to draw with. Later changes to them leave the drawing as it is. */
 function getStyles(context, pool) {
-  const getStyle = (id, colour) => {
+  const getStyle = (id, color) => {
     const style = pool.getObject(id) ?? null;
-    return style && !(context.options & USE_ATTRIBUTE_COLOURS_OPTION)
-      ? { ...style, colour }
-      : style;
+    return style && !(context.options & USE_ATTRIBUTE_COLORS_OPTION) ? { ...style, color } : style;
   };
   return {
-    line: getStyle(context.lineAttributesId, context.foregroundColour),
-    fill: getStyle(context.fillAttributesId, context.backgroundColour),
-    font: getStyle(context.fontAttributesId, context.foregroundColour),
+    line: getStyle(context.lineAttributesId, context.foregroundColor),
+    fill: getStyle(context.fillAttributesId, context.backgroundColor),
+    font: getStyle(context.fontAttributesId, context.foregroundColor),
   };
 }
 
@@ -106,13 +104,13 @@ function eraseRectangle(context, reader) {
   if (coversCanvas) {
     return {
       operations: [],
-      canvasColour: context.backgroundColour,
+      canvasColor: context.backgroundColor,
       ...moveCursor(getBottomRight(box)),
     };
   }
   return appendOperation(
     context,
-    { kind: 'erase', ...box, colour: context.backgroundColour },
+    { kind: 'erase', ...box, color: context.backgroundColor },
     getBottomRight(box),
   );
 }
@@ -121,7 +119,7 @@ function drawPoint(context, reader) {
   const point = readOffsetPoint(context, reader);
   return appendOperation(
     context,
-    { kind: 'point', ...point, colour: context.foregroundColour },
+    { kind: 'point', ...point, color: context.foregroundColor },
     point,
   );
 }
@@ -155,7 +153,7 @@ function drawPolygon(context, reader, pool) {
 }
 
 function drawText(context, reader, pool) {
-  const backgroundColour = reader.readUint8() === 0 ? context.backgroundColour : null;
+  const backgroundColor = reader.readUint8() === 0 ? context.backgroundColor : null;
   const bytes = reader.readBytes(reader.readUint8());
   const { font } = getStyles(context, pool);
   if (!font) return null;
@@ -169,7 +167,7 @@ function drawText(context, reader, pool) {
   });
   return appendOperation(
     context,
-    { kind: 'text', ...position, text, font, backgroundColour },
+    { kind: 'text', ...position, text, font, backgroundColor },
     cursor,
   );
 }
@@ -224,10 +222,10 @@ const SUB_COMMANDS = {
     cursorY: reader.readInt16(),
   }),
   [SubCommand.MOVE_CURSOR]: (context, reader) => moveCursor(readOffsetPoint(context, reader)),
-  [SubCommand.SET_FOREGROUND]: (context, reader) => ({ foregroundColour: reader.readUint8() }),
+  [SubCommand.SET_FOREGROUND]: (context, reader) => ({ foregroundColor: reader.readUint8() }),
   [SubCommand.SET_BACKGROUND]: (context, reader) => ({
-    canvasColour: context.canvasColour ?? context.backgroundColour,
-    backgroundColour: reader.readUint8(),
+    canvasColor: context.canvasColor ?? context.backgroundColor,
+    backgroundColor: reader.readUint8(),
   }),
   [SubCommand.SET_LINE_ATTRIBUTES]: setReference('lineAttributesId'),
   [SubCommand.SET_FILL_ATTRIBUTES]: setReference('fillAttributesId'),

@@ -15,13 +15,13 @@ beforeEach(async () => {
 
 // prettier-ignore
 test.each([
-  ['erase', '07 0400 0200', { x: 10, y: 20, width: 4, height: 2, colour: 0 }, [13, 21]],
-  ['point', '08 0100 ffff', { x: 11, y: 19, colour: 12 }, [11, 19]],
-  ['line', '09 0500 0600', { x: 10, y: 20, endX: 15, endY: 26, line: { colour: 12 } }, [15, 26]],
+  ['erase', '07 0400 0200', { x: 10, y: 20, width: 4, height: 2, color: 0 }, [13, 21]],
+  ['point', '08 0100 ffff', { x: 11, y: 19, color: 12 }, [11, 19]],
+  ['line', '09 0500 0600', { x: 10, y: 20, endX: 15, endY: 26, line: { color: 12 } }, [15, 26]],
   ['rectangle', '0a 0400 0200', { width: 4, height: 2, fill: null }, [13, 21]],
   ['ellipse', '0b 0400 0200', { width: 4, height: 2 }, [13, 21]],
   ['polygon', '0c 02 05000000 00000000', { points: [{ x: 10 }, { x: 15 }, { x: 10 }], isClosed: true }, [10, 20]],
-  ['text', '0d 01 02 4869', { text: 'Hi', backgroundColour: null }, [21, 27]],
+  ['text', '0d 01 02 4869', { text: 'Hi', backgroundColor: null }, [21, 27]],
   ['object', '12 0b00', { x: 10, y: 20, objectId: 11 }, [109, 39]],
 ])('drawing a %s records it and moves the cursor', (kind, hex, expected, [cursorX, cursorY]) => {
   expect(sendGraphics(hex)).toBe(`b8 24 00 ${hex.slice(0, 2)} 00`);
@@ -30,8 +30,8 @@ test.each([
 
 test.each([
   ['01 0100 0200', { cursorX: 11, cursorY: 22 }],
-  ['02 05', { foregroundColour: 5 }],
-  ['03 05', { backgroundColour: 5, canvasColour: 0 }],
+  ['02 05', { foregroundColor: 5 }],
+  ['03 05', { backgroundColor: 5, canvasColor: 0 }],
   ['04 ffff', { lineAttributesId: 0xffff }],
   ['05 1900', { fillAttributesId: 25 }],
   ['06 ffff', { fontAttributesId: 0xffff }],

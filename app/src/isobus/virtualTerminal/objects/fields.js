@@ -92,7 +92,7 @@ export const defineAngles = (startAttributeId) => [
   defineUint8('endAngle', startAttributeId + 1, { max: MAX_HALF_DEGREES }),
 ];
 
-export const defineBackground = (attributeId) => defineUint8('backgroundColour', attributeId);
+export const defineBackground = (attributeId) => defineUint8('backgroundColor', attributeId);
 export const defineFontReference = (attributeId) =>
   defineReference('fontAttributesId', attributeId, ObjectType.FONT_ATTRIBUTES);
 export const defineLineReference = (attributeId) =>

@@ -22,7 +22,7 @@ test('a data mask has signed child positions', () => {
   expect(parseOne('e803 01 07 a00f 01 00 0500 fbff 0a00')).toEqual({
     id: 1000,
     type: ObjectType.DATA_MASK,
-    backgroundColour: 7,
+    backgroundColor: 7,
     softKeyMaskId: 4000,
     children: [{ id: 5, x: -5, y: 10 }],
     macros: [],
@@ -40,7 +40,7 @@ test('a 16-bit macro id occupies two references', () => {
 
 test('special controls skip the fields of a later version', () => {
   const objects = parseObjectPool(parseHex('0100 2f 0700 ffff 0900 00 aabb  0200 15 01000000'));
-  expect(objects).toMatchObject([{ colourPaletteId: 9 }, { id: 2, value: 1 }]);
+  expect(objects).toMatchObject([{ colorPaletteId: 9 }, { id: 2, value: 1 }]);
 });
 
 test.each([
@@ -52,9 +52,9 @@ test.each([
   [
     'colour palette',
     '0100 2d 00 01 010203ff',
-    { colours: [{ blue: 1, green: 2, red: 3, alpha: 255 }] },
+    { colors: [{ blue: 1, green: 2, red: 3, alpha: 255 }] },
   ],
-  ['special controls', '0100 2f ffff 0900 00', { colourPaletteId: 9 }],
+  ['special controls', '0100 2f ffff 0900 00', { colorPaletteId: 9 }],
 ])('the ISO-Designer layout of the %s loads', (_, hex, expected) => {
   expect(parseOne(hex)).toMatchObject(expected);
 });

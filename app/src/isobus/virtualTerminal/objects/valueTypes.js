@@ -92,7 +92,7 @@ export const LANGUAGE_LIST = createListType(TWO_LETTER_CODE);
 export const LOCALE_LIST = createCountedListType(
   createRecordType({ language: TWO_LETTER_CODE, country: TWO_LETTER_CODE }),
 );
-export const COLOUR_LIST = createListType(
+export const COLOR_LIST = createListType(
   createRecordType({ blue: UINT8, green: UINT8, red: UINT8, alpha: UINT8 }),
 );
 export const LABEL_LIST = createListType(

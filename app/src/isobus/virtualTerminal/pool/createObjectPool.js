@@ -84,8 +84,8 @@ export function createObjectPool({ clock, objects, workingSetId }) {
     applySpecialControls() {
       const controls = findObjectOfType(ObjectType.WORKING_SET_SPECIAL_CONTROLS);
       updateObject(workingSetId, {
-        colourMapId: controls?.colourMapId ?? NULL_OBJECT_ID,
-        colourPaletteId: controls?.colourPaletteId ?? NULL_OBJECT_ID,
+        colorMapId: controls?.colorMapId ?? NULL_OBJECT_ID,
+        colorPaletteId: controls?.colorPaletteId ?? NULL_OBJECT_ID,
       });
     },
 

@@ -30,7 +30,7 @@ const FontStyle = {
   PROPORTIONAL: 0x80,
 };
 
-const DEFAULT_FONT_ATTRIBUTES = { colour: 0, fontSize: 0, fontStyle: 0 };
+const DEFAULT_FONT_ATTRIBUTES = { color: 0, fontSize: 0, fontStyle: 0 };
 
 function getCellSize({ fontSize, fontStyle }) {
   if (fontStyle & FontStyle.PROPORTIONAL) {
@@ -48,7 +48,7 @@ export function describeFont(fontAttributes) {
   return {
     cellWidth,
     cellHeight,
-    colourIndex: attributes.colour,
+    colorIndex: attributes.color,
     isBold: hasStyle(FontStyle.BOLD),
     isItalic: hasStyle(FontStyle.ITALIC),
     isCrossedOut: hasStyle(FontStyle.CROSSED_OUT),

@@ -36,7 +36,7 @@ function createRadialPath(inner, outer, angleDeg) {
   return createPolylinePath([getEllipsePoint(inner, angleDeg), getEllipsePoint(outer, angleDeg)]);
 }
 
-/** Returns the parts of an Output Meter as `{path, colourIndex, strokeWidth}`, in drawing order. */
+/** Returns the parts of an Output Meter as `{path, colorIndex, strokeWidth}`, in drawing order. */
 export function traceMeter(meter, value) {
   const { width, options } = meter;
   const getAngleDeg = createAngleScale(meter, options & MeterOption.CLOCKWISE);
@@ -52,18 +52,18 @@ export function traceMeter(meter, value) {
   return [
     options & MeterOption.BORDER && {
       path: createArcPath(fitCircle(strokeWidth / 2), 0, 360),
-      colourIndex: meter.borderColour,
+      colorIndex: meter.borderColor,
       strokeWidth,
     },
     options & MeterOption.ARC && {
       path: createArcPath(arc, getAngleDeg(0), getAngleDeg(1)),
-      colourIndex: meter.arcAndTickColour,
+      colorIndex: meter.arcAndTickColor,
       strokeWidth,
     },
     options & MeterOption.TICKS &&
       ticks.length > 0 && {
         path: ticks.join(''),
-        colourIndex: meter.arcAndTickColour,
+        colorIndex: meter.arcAndTickColor,
         strokeWidth,
       },
     {
@@ -72,7 +72,7 @@ export function traceMeter(meter, value) {
         fitCircle(arcInset + strokeWidth * 2),
         needleDeg,
       ),
-      colourIndex: meter.needleColour,
+      colorIndex: meter.needleColor,
       strokeWidth: strokeWidth + 1,
     },
   ].filter(Boolean);
@@ -80,7 +80,7 @@ export function traceMeter(meter, value) {
 
 /** Returns the parts of an Output Arched Bar Graph. A part without `strokeWidth` is filled. */
 export function traceArchedBarGraph(graph, value, targetValue) {
-  const { width, height, options, colour: colourIndex } = graph;
+  const { width, height, options, color: colorIndex } = graph;
   const getAngleDeg = createAngleScale(graph, options & ARCHED_CLOCKWISE_OPTION);
   const outer = fitEllipse(width, height, 0.5);
   const inner = fitEllipse(width, height, Math.max(1, graph.barWidth - 0.5));
@@ -94,12 +94,12 @@ export function traceArchedBarGraph(graph, value, targetValue) {
   const fraction = computeFraction(graph, value);
   return [
     options & BarOption.UNFILLED
-      ? { ...traceMark(value), colourIndex }
-      : fraction > 0 && { path: traceBand(fraction), colourIndex },
-    options & BarOption.BORDER && { path: traceBand(1), colourIndex, strokeWidth: 1 },
+      ? { ...traceMark(value), colorIndex }
+      : fraction > 0 && { path: traceBand(fraction), colorIndex },
+    options & BarOption.BORDER && { path: traceBand(1), colorIndex, strokeWidth: 1 },
     options & BarOption.TARGET_LINE && {
       ...traceMark(targetValue),
-      colourIndex: graph.targetLineColour,
+      colorIndex: graph.targetLineColor,
     },
   ].filter(Boolean);
 }
@@ -144,11 +144,11 @@ export function traceLinearBarGraph(graph, value, targetValue) {
       boxes.push(project(start, 1, breadth - tickLength, tickLength));
     }
   }
-  const parts = [{ path: boxes.map(createBoxPath).join(''), colourIndex: graph.colour }];
+  const parts = [{ path: boxes.map(createBoxPath).join(''), colorIndex: graph.color }];
   if (options & BarOption.TARGET_LINE) {
     parts.push({
       path: createBoxPath(projectMark(targetValue)),
-      colourIndex: graph.targetLineColour,
+      colorIndex: graph.targetLineColor,
     });
   }
   return parts;

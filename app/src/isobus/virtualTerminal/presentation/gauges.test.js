@@ -37,10 +37,10 @@ test.each([
 });
 
 test('the target line is drawn last, in its own colour', () => {
-  const graph = { ...LIMITS, width: 100, height: 40, options: 0x33, targetLineColour: 12 };
+  const graph = { ...LIMITS, width: 100, height: 40, options: 0x33, targetLineColor: 12 };
   expect(traceLinearBarGraph(graph, 200, 150).at(-1)).toEqual({
     path: 'M49 0h2v40h-2Z',
-    colourIndex: 12,
+    colorIndex: 12,
   });
 });
 

@@ -2,7 +2,7 @@ import {
   createBoxPath,
   EllipseType,
   FillType,
-  getFillColourIndex,
+  getFillColorIndex,
   getPenWidth,
   traceEllipse,
   tracePoints,
@@ -15,8 +15,8 @@ const MIN_ZOOM = 1 / 1024;
 const CANVAS_ORIGIN = { x: 0, y: 0 };
 
 /** Returns the colour index that a Graphics Context leaves transparent, or null. */
-export function getTransparentColourIndex(context) {
-  return context.options & TRANSPARENT_OPTION ? context.transparencyColour : null;
+export function getTransparentColorIndex(context) {
+  return context.options & TRANSPARENT_OPTION ? context.transparencyColor : null;
 }
 
 /** Returns the magnification of a Graphics Context's viewport. An unusable value means none. */
@@ -35,15 +35,15 @@ export function groupOperations(operations) {
   return groups;
 }
 
-/** Returns whether an operation may draw in `colourIndex`. */
-export function usesColour({ colour, backgroundColour, font, line, fill }, colourIndex) {
-  const indexes = [colour, backgroundColour, font?.colour, line?.colour];
-  return colourIndex !== null && [...indexes, getFillColourIndex(line, fill)].includes(colourIndex);
+/** Returns whether an operation may draw in `colorIndex`. */
+export function usesColor({ color, backgroundColor, font, line, fill }, colorIndex) {
+  const indexes = [color, backgroundColor, font?.color, line?.color];
+  return colorIndex !== null && [...indexes, getFillColorIndex(line, fill)].includes(colorIndex);
 }
 
-function traceFilledBox({ x, y, width = 1, height = 1, colour }) {
+function traceFilledBox({ x, y, width = 1, height = 1, color }) {
   const shape = { fillPath: createBoxPath({ x, y, width, height }) };
-  return { origin: CANVAS_ORIGIN, shape, fill: { fillType: FillType.COLOUR, colour } };
+  return { origin: CANVAS_ORIGIN, shape, fill: { fillType: FillType.COLOR, color } };
 }
 
 function traceConnectedPoints(points, { isClosed, line, fill }) {

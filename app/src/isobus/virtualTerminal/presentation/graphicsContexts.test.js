@@ -1,4 +1,4 @@
-import { getViewportZoom, groupOperations, traceOperation, usesColour } from './graphicsContexts';
+import { getViewportZoom, groupOperations, traceOperation, usesColor } from './graphicsContexts';
 import { FillType } from './shapes';
 
 test.each([0, -2, NaN])('a viewport zoom of %f means no magnification', (viewportZoom) => {
@@ -15,14 +15,14 @@ test('a drawn object keeps its order among the other operations', () => {
 });
 
 test('a point fills one pixel', () => {
-  expect(traceOperation({ kind: 'point', x: 3, y: 4, colour: 9 }).shape.fillPath).toBe(
+  expect(traceOperation({ kind: 'point', x: 3, y: 4, color: 9 }).shape.fillPath).toBe(
     'M3 4h1v1h-1Z',
   );
 });
 
 test.each([
-  [FillType.COLOUR, true],
+  [FillType.COLOR, true],
   [FillType.NONE, false],
 ])('a shape with fill type %i uses its fill colour: %s', (fillType, expectedResult) => {
-  expect(usesColour({ kind: 'rectangle', fill: { fillType, colour: 5 } }, 5)).toBe(expectedResult);
+  expect(usesColor({ kind: 'rectangle', fill: { fillType, color: 5 } }, 5)).toBe(expectedResult);
 });

@@ -47,7 +47,7 @@ export function measurePicture(picture) {
  * Decodes a Picture Graphic to PNG scanlines and a palette, or returns null if it has no pixels.
  * Both formats pack pixels alike, so rows are copied without unpacking. Missing data is colour 0.
  */
-export function decodePicture(picture, colourTable) {
+export function decodePicture(picture, colorTable) {
   const bitmap = measureBitmap(picture);
   if (!bitmap) return null;
   const { bitDepth, sourceStride, width, height } = bitmap;
@@ -61,9 +61,9 @@ export function decodePicture(picture, colourTable) {
     const start = row * sourceStride;
     scanlines.set(source.subarray(start, start + rowLength), row * (rowLength + 1) + 1);
   }
-  const palette = colourTable.components.slice(0, 2 ** bitDepth);
-  if (picture.options & TRANSPARENT_OPTION && picture.transparencyColour < palette.length) {
-    palette[picture.transparencyColour] = [0, 0, 0, 0];
+  const palette = colorTable.components.slice(0, 2 ** bitDepth);
+  if (picture.options & TRANSPARENT_OPTION && picture.transparencyColor < palette.length) {
+    palette[picture.transparencyColor] = [0, 0, 0, 0];
   }
   return { width, height, bitDepth, scanlines, palette };
 }
@@ -72,14 +72,14 @@ const imagesByData = new WeakMap();
 
 function computeVariantKey(picture) {
   const options = picture.options & (TRANSPARENT_OPTION | RUN_LENGTH_OPTION);
-  return `${options}:${picture.transparencyColour}`;
+  return `${options}:${picture.transparencyColor}`;
 }
 
 /** Returns the data URI that `encodePictureUri` last produced for this picture, or undefined. */
-export function getCachedPictureUri(picture, colourTable) {
+export function getCachedPictureUri(picture, colorTable) {
   const image = imagesByData.get(picture.data);
   const isCurrent =
-    image?.variantKey === computeVariantKey(picture) && image.signature === colourTable.signature;
+    image?.variantKey === computeVariantKey(picture) && image.signature === colorTable.signature;
   return isCurrent ? image.uri : undefined;
 }
 
@@ -87,15 +87,15 @@ export function getCachedPictureUri(picture, colourTable) {
  * Returns a Picture Graphic as a PNG data URI, or null if it has no pixels. One URI is cached per
  * picture, and is freed with the picture's data.
  */
-export function encodePictureUri(picture, colourTable) {
-  const cachedUri = getCachedPictureUri(picture, colourTable);
+export function encodePictureUri(picture, colorTable) {
+  const cachedUri = getCachedPictureUri(picture, colorTable);
   if (cachedUri !== undefined) return cachedUri;
-  const decoded = decodePicture(picture, colourTable);
+  const decoded = decodePicture(picture, colorTable);
   const uri = decoded && encodePackedPng(decoded);
   imagesByData.set(picture.data, {
     uri,
     variantKey: computeVariantKey(picture),
-    signature: colourTable.signature,
+    signature: colorTable.signature,
   });
   return uri;
 }

@@ -1,6 +1,6 @@
 import { toByteArray } from 'base64-js';
 import fc from 'fast-check';
-import { createColourTable, STANDARD_COLOUR_TABLE } from './colours';
+import { createColorTable, STANDARD_COLOR_TABLE } from './colors';
 import {
   decodePicture,
   encodePictureUri,
@@ -15,11 +15,11 @@ const RUN_LENGTH = 0x04;
 
 function createPicture(data, attributes) {
   const defaults = { width: 2, actualWidth: 2, actualHeight: 2, format: 2, options: 0 };
-  return { ...defaults, transparencyColour: 0, data: Uint8Array.from(data), ...attributes };
+  return { ...defaults, transparencyColor: 0, data: Uint8Array.from(data), ...attributes };
 }
 
 function decodeScanlines(picture) {
-  return Array.from(decodePicture(picture, STANDARD_COLOUR_TABLE).scanlines);
+  return Array.from(decodePicture(picture, STANDARD_COLOR_TABLE).scanlines);
 }
 
 test('each row of a monochrome picture starts on a byte boundary', () => {
@@ -38,9 +38,9 @@ test('runs that expand past the stated size are clipped', () => {
 });
 
 test('only the transparency colour of a transparent picture loses its alpha', () => {
-  const picture = createPicture([0x80, 0x40], { format: 0, options: 1, transparencyColour: 1 });
-  const { palette } = decodePicture(picture, STANDARD_COLOUR_TABLE);
-  expect(palette.map((colour) => colour[3])).toEqual([255, 0]);
+  const picture = createPicture([0x80, 0x40], { format: 0, options: 1, transparencyColor: 1 });
+  const { palette } = decodePicture(picture, STANDARD_COLOR_TABLE);
+  expect(palette.map((color) => color[3])).toEqual([255, 0]);
 });
 
 test('the displayed height is scaled like the width', () => {
@@ -56,7 +56,7 @@ test('decoded size is bounded for any attributes and data', () => {
     options: fc.nat(7),
   });
   const property = fc.property(fc.uint8Array(), attributes, (data, overrides) => {
-    const decoded = decodePicture(createPicture(data, overrides), STANDARD_COLOUR_TABLE);
+    const decoded = decodePicture(createPicture(data, overrides), STANDARD_COLOR_TABLE);
     const byteCount = decoded?.scanlines.length ?? 0;
     expect(byteCount).toBeLessThanOrEqual(MAX_PICTURE_BYTES + MAX_PICTURE_SIDE_PX);
   });
@@ -65,14 +65,14 @@ test('decoded size is bounded for any attributes and data', () => {
 
 test('a change of width keeps the cached image', () => {
   const picture = createPicture([1, 2, 3, 4]);
-  const uri = encodePictureUri(picture, STANDARD_COLOUR_TABLE);
-  expect(getCachedPictureUri({ ...picture, width: 8 }, STANDARD_COLOUR_TABLE)).toBe(uri);
+  const uri = encodePictureUri(picture, STANDARD_COLOR_TABLE);
+  expect(getCachedPictureUri({ ...picture, width: 8 }, STANDARD_COLOR_TABLE)).toBe(uri);
 });
 
 test('a change of colour table encodes the picture again', () => {
   const picture = createPicture([0, 1, 0, 1]);
-  const uri = encodePictureUri(picture, STANDARD_COLOUR_TABLE);
-  expect(encodePictureUri(picture, createColourTable({ mappedIndexes: [1, 0] }))).not.toBe(uri);
+  const uri = encodePictureUri(picture, STANDARD_COLOR_TABLE);
+  expect(encodePictureUri(picture, createColorTable({ mappedIndexes: [1, 0] }))).not.toBe(uri);
 });
 
 test('graphic data that is not a PNG has no image', () => {
@@ -80,7 +80,7 @@ test('graphic data that is not a PNG has no image', () => {
 });
 
 test('graphic data takes its size from the PNG header', () => {
-  const uri = encodePictureUri(createPicture([], { actualWidth: 5 }), STANDARD_COLOUR_TABLE);
+  const uri = encodePictureUri(createPicture([], { actualWidth: 5 }), STANDARD_COLOR_TABLE);
   const data = toByteArray(uri.split(',')[1]);
   expect(getGraphicDataImage({ data })).toEqual({ width: 5, height: 2, uri });
 });

@@ -133,7 +133,7 @@ export function tracePolygon({ points, polygonType }) {
   return tracePoints(points, polygonType !== OPEN_POLYGON_TYPE);
 }
 
-export const FillType = { NONE: 0, LINE_COLOUR: 1, COLOUR: 2, PATTERN: 3 };
+export const FillType = { NONE: 0, LINE_COLOR: 1, COLOR: 2, PATTERN: 3 };
 
 /** Returns the width that Line Attributes draw with; 0 if they are missing or draw nothing. */
 export function getPenWidth(line) {
@@ -141,7 +141,7 @@ export function getPenWidth(line) {
 }
 
 /** Returns the colour index of a solid fill, or null for a pattern or no fill. */
-export function getFillColourIndex(line, fill) {
-  if (fill?.fillType === FillType.LINE_COLOUR) return line?.colour ?? null;
-  return fill?.fillType === FillType.COLOUR ? fill.colour : null;
+export function getFillColorIndex(line, fill) {
+  if (fill?.fillType === FillType.LINE_COLOR) return line?.color ?? null;
+  return fill?.fillType === FillType.COLOR ? fill.color : null;
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describeFont } from './fonts';
 import { breakLines, layOutText } from './textLayout';
 
-const FONT = describeFont({ colour: 0, fontSize: 2, fontStyle: 0 });
+const FONT = describeFont({ color: 0, fontSize: 2, fontStyle: 0 });
 
 function wrapText(text, columnCount, wrapsOnHyphen = false) {
   return breakLines(text, { columnCount, isWrapped: true, wrapsOnHyphen });

@@ -184,7 +184,7 @@ test("a working set member commands its master's pool", async () => {
   fixture.memoryBus.sendHex(Pgn.WORKING_SET_MASTER, 128, GLOBAL_ADDRESS, '02ffffffffffffff');
   fixture.memoryBus.sendHex(Pgn.WORKING_SET_MEMBER, 128, GLOBAL_ADDRESS, '02000000000000a0');
   expect(member.send('a7 0100 0c')).toBe('a7 01 00 0c 00');
-  expect(master.getObject(Id.DATA_MASK).backgroundColour).toBe(12);
+  expect(master.getObject(Id.DATA_MASK).backgroundColor).toBe(12);
 });
 
 test("the notice of a lost implement prefers the operator's label to the designator", async () => {

@@ -70,9 +70,9 @@ function activatePool(terminal, workingSet, { objects, workingSetId }, poolHash)
 
 function updatePool(terminal, workingSet, { newObjects }) {
   const { pool } = workingSet;
-  const { colourMapId, colourPaletteId } = pool.getObject(pool.workingSetId);
+  const { colorMapId, colorPaletteId } = pool.getObject(pool.workingSetId);
   newObjects.forEach(pool.putObject);
-  pool.updateObject(pool.workingSetId, { colourMapId, colourPaletteId });
+  pool.updateObject(pool.workingSetId, { colorMapId, colorPaletteId });
   if (newObjects.some(({ type }) => type === ObjectType.WORKING_SET_SPECIAL_CONTROLS))
     pool.applySpecialControls();
   terminal.workingSets.update(workingSet, { transfers: [], transferByteCount: 0 });

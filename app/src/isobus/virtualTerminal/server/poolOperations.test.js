@@ -49,7 +49,7 @@ describe('upload', () => {
     client.send('a7 0100 0c');
     expect(await client.upload(parseHex('1500 15 07000000'))).toBe(POOL_ACCEPTED);
     expect(client.getObject(Id.NUMBER_VARIABLE).value).toBe(7);
-    expect(client.getObject(Id.DATA_MASK).backgroundColour).toBe(12);
+    expect(client.getObject(Id.DATA_MASK).backgroundColor).toBe(12);
   });
 
   test('a transfer that fits into one padded frame loads', async () => {

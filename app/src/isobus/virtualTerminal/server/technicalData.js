@@ -16,7 +16,7 @@ import { ObjectType } from '../objects/objectType';
 const NAVIGATION_KEY_COUNT = 0;
 const ALL_FONT_SIZES = 0x7f;
 const ALL_STYLES_BUT_PROPORTIONAL = 0x7f;
-const COLOUR_MODE_256 = 2;
+const COLOR_MODE_256 = 2;
 const Hardware = { TOUCH_SCREEN: 0x01, MULTIPLE_FREQUENCIES: 0x04, ADJUSTABLE_VOLUME: 0x08 };
 const WHITE = 1;
 const INVALID_CODE_PLANE = 0x02;
@@ -99,7 +99,7 @@ export const TECHNICAL_DATA_QUERIES = {
   [FunctionCode.GET_SUPPORTED_OBJECTS]: () => [SUPPORTED_TYPES.length, ...SUPPORTED_TYPES],
   [FunctionCode.GET_HARDWARE]: () => [
     NOT_AVAILABLE,
-    COLOUR_MODE_256,
+    COLOR_MODE_256,
     Hardware.TOUCH_SCREEN | Hardware.MULTIPLE_FREQUENCIES | Hardware.ADJUSTABLE_VOLUME,
     ...toUint16Bytes(DATA_MASK_SIZE_PX),
     ...toUint16Bytes(DATA_MASK_SIZE_PX),

@@ -23,7 +23,7 @@ import {
   READ_ONLY,
 } from '../fields';
 import { ObjectType } from '../objectType';
-import { BYTES, COLOUR_LIST, LOCALE_LIST, POINT_LIST, UINT16, UINT32 } from '../valueTypes';
+import { BYTES, COLOR_LIST, LOCALE_LIST, POINT_LIST, UINT16, UINT32 } from '../valueTypes';
 
 const RUN_LENGTH_ENCODED_OPTION = 4;
 
@@ -37,19 +37,19 @@ const defineGraphicsContext = (defineCursorField) => [
   defineFloat32('viewportZoom', 7),
   defineCursorField('cursorX', 8),
   defineCursorField('cursorY', 9),
-  defineUint8('foregroundColour', 10),
+  defineUint8('foregroundColor', 10),
   defineBackground(11),
   defineFontReference(12),
   defineLineReference(13),
   defineFillReference(14),
   defineUint8('format', 15, { max: 2 }),
   defineUint8('options', 16),
-  defineUint8('transparencyColour', 17),
+  defineUint8('transparencyColor', 17),
 ];
 
 const SPECIAL_CONTROLS = [
-  defineReference('colourMapId', 2, ObjectType.COLOUR_MAP),
-  defineReference('colourPaletteId', 3, ObjectType.COLOUR_PALETTE),
+  defineReference('colorMapId', 2, ObjectType.COLOR_MAP),
+  defineReference('colorPaletteId', 3, ObjectType.COLOR_PALETTE),
   defineValue(LOCALE_LIST, 'locales'),
 ];
 
@@ -92,7 +92,7 @@ export const GRAPHIC_LAYOUTS = {
     defineUint16('actualHeight', 5, READ_ONLY),
     defineUint8('format', 6, READ_ONLY),
     defineUint8('options', 2, { fixedBits: RUN_LENGTH_ENCODED_OPTION }),
-    defineUint8('transparencyColour', 3),
+    defineUint8('transparencyColor', 3),
     defineCount('data', UINT32),
     defineCount('macros'),
     defineList('data', BYTES),
@@ -123,32 +123,29 @@ export const GRAPHIC_LAYOUTS = {
     COUNTED_MACROS,
   ],
   [ObjectType.FONT_ATTRIBUTES]: [
-    defineUint8('colour', 1),
+    defineUint8('color', 1),
     defineUint8('fontSize', 2, { max: 14 }),
     defineUint8('fontType', 3),
     defineUint8('fontStyle', 4),
     COUNTED_MACROS,
   ],
   [ObjectType.LINE_ATTRIBUTES]: [
-    defineUint8('colour', 1),
+    defineUint8('color', 1),
     defineUint8('lineWidth', 2),
     defineUint16('lineArt', 3, { defaultValue: 0xffff }),
     COUNTED_MACROS,
   ],
   [ObjectType.FILL_ATTRIBUTES]: [
     defineUint8('fillType', 1, { max: 3 }),
-    defineUint8('colour', 2),
+    defineUint8('color', 2),
     defineReference('patternId', 3, ObjectType.PICTURE_GRAPHIC),
     COUNTED_MACROS,
   ],
-  [ObjectType.COLOUR_MAP]: [
-    defineCount('colourIndexes', UINT16),
-    defineList('colourIndexes', BYTES),
-  ],
-  [ObjectType.COLOUR_PALETTE]: [
+  [ObjectType.COLOR_MAP]: [defineCount('colorIndexes', UINT16), defineList('colorIndexes', BYTES)],
+  [ObjectType.COLOR_PALETTE]: [
     defineUint8('options', 1),
-    defineCount('colours', UINT16),
-    defineList('colours', COLOUR_LIST),
+    defineCount('colors', UINT16),
+    defineList('colors', COLOR_LIST),
   ],
   [ObjectType.WORKING_SET_SPECIAL_CONTROLS]: [defineRecordLength(), SPECIAL_CONTROLS],
 };
@@ -156,10 +153,10 @@ export const GRAPHIC_LAYOUTS = {
 /** The records that pools exported by ISO-Designer hold for three types. */
 export const ISO_DESIGNER_LAYOUTS = {
   [ObjectType.GRAPHICS_CONTEXT]: defineGraphicsContext(defineInt32),
-  [ObjectType.COLOUR_PALETTE]: [
+  [ObjectType.COLOR_PALETTE]: [
     defineUint8('options', 1),
-    defineCount('colours'),
-    defineList('colours', COLOUR_LIST),
+    defineCount('colors'),
+    defineList('colors', COLOR_LIST),
   ],
   [ObjectType.WORKING_SET_SPECIAL_CONTROLS]: SPECIAL_CONTROLS,
 };

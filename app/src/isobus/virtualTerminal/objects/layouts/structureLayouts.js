@@ -34,7 +34,7 @@ const EXTERNAL_NAME = [
 /** Masks, containers, controls and the objects that link them. */
 export const STRUCTURE_LAYOUTS = {
   [ObjectType.WORKING_SET]: [
-    defineUint8('backgroundColour', 1, READ_ONLY),
+    defineUint8('backgroundColor', 1, READ_ONLY),
     defineUint8('selectable', 2, READ_ONLY),
     defineObjectId('activeMaskId', 3, { isReadOnly: true, referenceTypes: MASK_TYPES }),
     defineCount('children'),
@@ -66,7 +66,7 @@ export const STRUCTURE_LAYOUTS = {
   [ObjectType.BUTTON]: [
     defineSize(1),
     defineBackground(3),
-    defineUint8('borderColour', 4),
+    defineUint8('borderColor', 4),
     defineUint8('keyCode', 5),
     defineUint8('options', 6, { fixedBits: ButtonOption.LATCHABLE }),
     COUNTED_CHILDREN_AND_MACROS,
