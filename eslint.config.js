@@ -46,6 +46,15 @@ const METHODS_MISSING_ON_HERMES = [
 const TIMER_GLOBALS = ['performance', 'setImmediate', 'setInterval', 'setTimeout'];
 const HEADLESS_FILES = ['app/src/{domain,formats,isobus,services,storage}/**/*.js'];
 const TEST_FILES = ['**/*.test.js', '**/*.samples.js', 'testing/**/*.js'];
+// `import/no-restricted-paths` does not follow the symbolic links of workspace packages.
+const WORKSPACE_IMPORT_PATTERN = {
+  regex: '^@drawbar/(dev|functions|testing)',
+  message: 'The release must build from app/ alone.',
+};
+const TEST_IMPORT_PATTERN = {
+  regex: '^(@drawbar/dev|(\\.\\./)+(bench|dev|e2e))/',
+  message: 'A test under app/ takes its support from @drawbar/testing.',
+};
 
 module.exports = defineConfig([
   { ignores: ['**/.expo/', '**/dist/', 'output/', '{app,dev}/{android,ios}/'] },
@@ -95,6 +104,7 @@ module.exports = defineConfig([
           message: 'Absent on Hermes.',
         })),
       ],
+      'no-restricted-imports': ['error', { patterns: [WORKSPACE_IMPORT_PATTERN] }],
       'import/no-nodejs-modules': 'error',
       'import/no-restricted-paths': [
         'error',
@@ -113,6 +123,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['app/**/*.test.js'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [TEST_IMPORT_PATTERN] }] },
+  },
+  {
     files: HEADLESS_FILES,
     ignores: TEST_FILES,
     rules: {
@@ -121,6 +135,7 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [
+            WORKSPACE_IMPORT_PATTERN,
             {
               regex: '^(react|expo|@expo|@react-native)',
               message: 'Receive device modules as adapters.',

@@ -2,6 +2,13 @@ import { createObject } from '@drawbar/app/src/isobus/virtualTerminal/objects/ob
 import { ObjectType } from '@drawbar/app/src/isobus/virtualTerminal/objects/objectType';
 import { serializeObjectPool } from '@drawbar/app/src/isobus/virtualTerminal/objects/serializeObjectPool';
 import { encodeString } from '@drawbar/app/src/isobus/virtualTerminal/objects/strings';
+import { createImplementName } from '@drawbar/dev/simulator/implements/createImplementName';
+
+export {
+  encodeChangeActiveMask,
+  encodeChangeNumericValue,
+  encodeHideShow,
+} from '@drawbar/dev/simulator/isobus/virtualTerminalMessages';
 
 export const WORKING_SET_ID = 0;
 export const MASK_ID = 1;
@@ -76,3 +83,6 @@ export const createPoolConfig = (poolBytes, index = 0) => ({
   kind: 'files',
   poolParts: [poolBytes],
 });
+
+/** Returns the ISO NAME of the implement that uploads the pool at `index`. */
+export const getPoolImplementName = (index) => createImplementName(createPoolConfig(null, index));

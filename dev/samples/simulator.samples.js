@@ -1,7 +1,6 @@
+import { createDemoFixture } from '@drawbar/testing/createFieldFixture';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
-import { createDemoFixture } from '../../e2e/support/createFieldFixture';
 
 const DESCRIPTOR_DIRECTORY = join(process.env.SAMPLES_DIRECTORY, 'ddop');
 /** This drill reports its work states and offers no way to set them. */

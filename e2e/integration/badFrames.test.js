@@ -5,8 +5,7 @@ import {
   createSprayerConfig,
   createSpreaderConfig,
 } from '@drawbar/dev/simulator/implements/implementConfigs';
-
-import { createDemoFixture } from '../support/createFieldFixture';
+import { createDemoFixture } from '@drawbar/testing/createFieldFixture';
 
 /** Longer than the transport, VT and TC timeouts. */
 const OBSERVATION_TIME_MS = 7000;

@@ -4,9 +4,8 @@ import {
   createSprayerConfig,
   createSpreaderConfig,
 } from '@drawbar/dev/simulator/implements/implementConfigs';
+import { createDemoFixture } from '@drawbar/testing/createFieldFixture';
 import { createMemoryAdapters } from '@drawbar/testing/memoryAdapters';
-
-import { createDemoFixture } from '../support/createFieldFixture';
 
 const RECORDING_PERIOD_MS = RECORDING_PERIOD_MINUTES * 60_000;
 const REPLAYED_DURATION_MS = 20_000;

@@ -1,10 +1,9 @@
+import { createFieldFixture } from '@drawbar/testing/createFieldFixture';
 import {
   createBoxRing,
   createPickedFiles,
   createShapefile,
 } from '@drawbar/testing/farmDataFixtures';
-
-import { createFieldFixture } from '../support/createFieldFixture';
 
 const [SHP_FILE] = createPickedFiles(
   createShapefile('farm', [{ rings: [createBoxRing(11, 48, 11.01, 48.01)], id: 1 }]),

@@ -1,11 +1,10 @@
 import { KMH_PER_MPS, SQUARE_METERS_PER_HECTARE } from '@drawbar/app/src/domain/units/units';
-
 import {
   createFieldFixture,
   createSprayer,
   createSpreader,
   listBoxCorners,
-} from '../support/createFieldFixture';
+} from '@drawbar/testing/createFieldFixture';
 
 const ALL_ON = '11111111';
 const ALL_OFF = '00000000';

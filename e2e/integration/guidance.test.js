@@ -1,6 +1,5 @@
 import { convertToPosition, FARM_HEADING_DEG } from '@drawbar/dev/demoFarm/farmLayout';
-
-import { createDemoFixture } from '../support/createFieldFixture';
+import { createDemoFixture } from '@drawbar/testing/createFieldFixture';
 
 /** The demo line runs along u = -96 in farm coordinates, and its passes are 24 m apart. */
 const RIGHT_OF_FIRST_PASS = convertToPosition([-96 + 24 + 1, 0]);

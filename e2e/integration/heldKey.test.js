@@ -1,7 +1,6 @@
 import { Pgn } from '@drawbar/app/src/isobus/network/pgn';
 import { ActivationCode, FunctionCode } from '@drawbar/app/src/isobus/virtualTerminal/functionCode';
-
-import { createDemoFixture } from '../support/createFieldFixture';
+import { createDemoFixture } from '@drawbar/testing/createFieldFixture';
 
 /** Holds the first soft key, and records the activations on the bus. */
 async function holdSoftKey() {

@@ -1,5 +1,5 @@
+import { createFieldFixture } from '@drawbar/testing/createFieldFixture';
 import { millisecondsInDay } from 'date-fns/constants';
-import { createFieldFixture } from '../support/createFieldFixture';
 
 const getLicenseState = (fixture) => fixture.services.license.store.getState();
 

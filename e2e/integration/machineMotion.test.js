@@ -1,4 +1,5 @@
-import { createSprayer, createSpreader, listBoxCorners } from '../support/createFieldFixture';
+import { createSprayer, createSpreader, listBoxCorners } from '@drawbar/testing/createFieldFixture';
+
 import { degradeReceiver } from '../support/degradeReceiver';
 import {
   MAX_SWITCHING_ERROR_M,

@@ -1,7 +1,7 @@
 import { AppError } from '@drawbar/app/src/domain/AppError';
+import { createSprayer, createSpreader, listBoxCorners } from '@drawbar/testing/createFieldFixture';
 import fc from 'fast-check';
 
-import { createSprayer, createSpreader, listBoxCorners } from '../support/createFieldFixture';
 import { startFixture } from '../support/fieldWorkChecks';
 
 /** `SEQUENCE_COUNT=500` searches further. */

@@ -1,4 +1,8 @@
-import { createFieldFixture, createSpreader, listBoxCorners } from '../support/createFieldFixture';
+import {
+  createFieldFixture,
+  createSpreader,
+  listBoxCorners,
+} from '@drawbar/testing/createFieldFixture';
 
 const getRate = (fixture, index = 0) => fixture.getControlState().rates[index];
 const getSetpoint = (fixture, id) => fixture.getMachine(id).getState().products[0].setpointRate;

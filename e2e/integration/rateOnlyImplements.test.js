@@ -1,4 +1,9 @@
-import { createFieldFixture, createSpreader, listBoxCorners } from '../support/createFieldFixture';
+import {
+  createFieldFixture,
+  createSpreader,
+  listBoxCorners,
+} from '@drawbar/testing/createFieldFixture';
+
 import { startFixture } from '../support/fieldWorkChecks';
 
 const FIELD_END_M = 40;

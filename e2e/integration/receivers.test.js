@@ -1,4 +1,5 @@
-import { createSpreader, listBoxCorners } from '../support/createFieldFixture';
+import { createSpreader, listBoxCorners } from '@drawbar/testing/createFieldFixture';
+
 import { degradeReceiver } from '../support/degradeReceiver';
 import {
   expectMappedAreaToMatch,

@@ -1,4 +1,5 @@
-import { createSprayer, createSpreader, listBoxCorners } from '../support/createFieldFixture';
+import { createSprayer, createSpreader, listBoxCorners } from '@drawbar/testing/createFieldFixture';
+
 import { startFixture } from '../support/fieldWorkChecks';
 
 const ALL_OFF = '00000000';

@@ -3,7 +3,8 @@ import {
   createSprayer,
   createSpreader,
   listBoxCorners,
-} from '../support/createFieldFixture';
+} from '@drawbar/testing/createFieldFixture';
+
 import {
   CROSSING_TRACK,
   SHORT_FIELD,

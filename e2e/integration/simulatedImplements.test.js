@@ -2,8 +2,7 @@ import { ObjectType } from '@drawbar/app/src/isobus/virtualTerminal/objects/obje
 import { HOME_FIELD } from '@drawbar/dev/demoFarm/demoFields';
 import { measureApplication } from '@drawbar/dev/simulator/application/measureApplication';
 import { createSprayerConfig } from '@drawbar/dev/simulator/implements/implementConfigs';
-
-import { createDemoFixture } from '../support/createFieldFixture';
+import { createDemoFixture } from '@drawbar/testing/createFieldFixture';
 
 const ALL_ON = Array(8).fill(1);
 const ALL_OFF = Array(8).fill(0);

@@ -1,4 +1,4 @@
-import { createFieldFixture } from '../support/createFieldFixture';
+import { createFieldFixture } from '@drawbar/testing/createFieldFixture';
 
 let fixture;
 let tasks;

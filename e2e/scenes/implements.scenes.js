@@ -1,5 +1,6 @@
+import { createSprayer } from '@drawbar/testing/createFieldFixture';
+
 import { createSpreaderConfig } from '../../dev/simulator/implements/implementConfigs';
-import { createSprayer } from '../support/createFieldFixture';
 
 const IMPLEMENT_TIMEOUT_MS = 40_000;
 

@@ -1,12 +1,11 @@
-import { createPolygon, createTaskData, encodeInt32Cells } from '@drawbar/testing/farmDataFixtures';
-import { importFiles } from '@drawbar/testing/transferSteps';
-
 import {
   createFieldFixture,
   createSprayer,
   createSpreader,
   listBoxCorners,
-} from './createFieldFixture';
+} from '@drawbar/testing/createFieldFixture';
+import { createPolygon, createTaskData, encodeInt32Cells } from '@drawbar/testing/farmDataFixtures';
+import { importFiles } from '@drawbar/testing/transferSteps';
 
 export const FIELD_NAME = '<Müller & "Söhne">';
 

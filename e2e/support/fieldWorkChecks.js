@@ -1,6 +1,7 @@
 /* global expect */
+import { createFieldFixture, listBoxCorners } from '@drawbar/testing/createFieldFixture';
+
 import { measureApplication } from '../../dev/simulator/application/measureApplication';
-import { createFieldFixture, listBoxCorners } from './createFieldFixture';
 
 export const MAX_SWITCHING_ERROR_M = 0.25;
 export const SHORT_FIELD = [listBoxCorners(-50, 0, 50, 40)];

@@ -1,15 +1,15 @@
 import { containsPosition } from '@drawbar/app/src/domain/geometry/polygons';
-import fc from 'fast-check';
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
-
-import { translatePose } from '../../dev/simulator/tractor/planarGeometry';
 import {
   createFieldFixture,
   createSprayer,
   createSpreader,
   listBoxCorners,
-} from './createFieldFixture';
+} from '@drawbar/testing/createFieldFixture';
+import fc from 'fast-check';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+
+import { translatePose } from '../../dev/simulator/tractor/planarGeometry';
 
 const CHECK_INTERVAL_MS = 250;
 const SPEED_KMH = 12;

@@ -1,14 +1,10 @@
-import { createImplementName } from '@drawbar/dev/simulator/implements/createImplementName';
-import { createMessage, toUint16 } from '@drawbar/dev/simulator/isobus/messageBytes';
-import {
-  encodeChangeNumericValue,
-  encodeHideShow,
-} from '@drawbar/dev/simulator/isobus/virtualTerminalMessages';
 import {
   buildPool,
-  createPoolConfig,
   defineNumber,
   defineText,
+  encodeChangeNumericValue,
+  encodeHideShow,
+  getPoolImplementName,
 } from '@drawbar/testing/poolImplements';
 import { renderTerminal } from '@drawbar/testing/renderTerminal';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -88,9 +84,7 @@ test('a pointer follows its new value', async () => {
 });
 
 test('an external pointer shows the offered object until its owner is lost', async () => {
-  const [hostName, ownerName] = [0, 1].map((index) =>
-    createImplementName(createPoolConfig(null, index)),
-  );
+  const [hostName, ownerName] = [0, 1].map(getPoolImplementName);
   const defineName = (name) => ({
     options: 1,
     nameHigh: parseInt(name.slice(0, 8), 16),
@@ -179,7 +173,9 @@ test('Svg views stop at the surface budget', async () => {
 test('Select Colour Map recolours the mask', async () => {
   const colorMap = { id: 21, type: ObjectType.COLOR_MAP, colorIndexes: Uint8Array.of(1, 0) };
   const { sendCommands } = await renderObjects(defineText(20, 'Night'), colorMap);
-  await sendCommands(createMessage(FunctionCode.SELECT_COLOR_MAP, toUint16(21)));
+  await sendCommands(
+    Uint8Array.of(FunctionCode.SELECT_COLOR_MAP, 21, 0, 0xff, 0xff, 0xff, 0xff, 0xff),
+  );
   expect(screen.getByLabelText('Night').findByType(Text).props.fill).toBe('#ffffff');
 });
 

@@ -1,30 +1,32 @@
-import { convertToPosition, FARM_HEADING_DEG } from '@drawbar/dev/demoFarm/farmLayout';
-import { createSprayerConfig } from '@drawbar/dev/simulator/implements/implementConfigs';
+import {
+  convertToPosition,
+  createDemoFixture,
+  createSprayer,
+  FARM_HEADING_DEG,
+} from '@drawbar/testing/createFieldFixture';
 import { renderRun } from '@drawbar/testing/renderRun';
 import { createTestServices } from '@drawbar/testing/renderWithServices';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createDemoFixture } from '../../../../e2e/support/createFieldFixture';
-
 const MID_FIELD = { ...convertToPosition([0, -80]), headingDeg: FARM_HEADING_DEG };
 
 /** Renders Run with one sprayer in Home Field; with `isWorking` it is spraying at 10 km/h. */
-async function openCab({ isWorking = true, ...sprayerOptions } = {}) {
-  const implementList = [createSprayerConfig({ hasVirtualTerminal: false, ...sprayerOptions })];
-  const cab = await createDemoFixture({ implementList });
-  cab.simulator.tractor.teleportTo(MID_FIELD);
+async function renderRunFixture({ isWorking = true, ...sprayerOptions } = {}) {
+  const implementList = [createSprayer(sprayerOptions)];
+  const fixture = await createDemoFixture({ implementList });
+  fixture.simulator.tractor.teleportTo(MID_FIELD);
   if (isWorking) {
-    await cab.startWork();
-    cab.simulator.tractor.setSpeed(10);
+    await fixture.startWork();
+    fixture.simulator.tractor.setSpeed(10);
   }
-  await cab.clock.advanceAsync(1500);
-  await renderRun(cab.services);
-  const advance = (durationMs = 200) => act(() => cab.clock.advanceAsync(durationMs));
-  const press = async (label) => {
+  await fixture.clock.advanceAsync(1500);
+  await renderRun(fixture.services);
+  const advance = (durationMs = 200) => act(() => fixture.clock.advanceAsync(durationMs));
+  const pressLabel = async (label) => {
     fireEvent.press(screen.getByLabelText(label));
     await advance();
   };
-  return { ...cab, sprayer: cab.simulator.getImplement('sprayer'), advance, press };
+  return { ...fixture, sprayer: fixture.simulator.getImplement('sprayer'), advance, pressLabel };
 }
 
 const getStatus = () => screen.getByTestId('section-status');
@@ -47,7 +49,7 @@ describe('states', () => {
       (simulator) => simulator.getImplement('sprayer').setManualMode(true),
     ],
   ])('says "%s"', async (text, changeSimulator) => {
-    const { simulator, advance } = await openCab();
+    const { simulator, advance } = await renderRunFixture();
 
     changeSimulator(simulator);
     await advance(1500);
@@ -56,18 +58,18 @@ describe('states', () => {
   });
 
   test('works on DGPS only after the warning is confirmed', async () => {
-    const { simulator, advance, press } = await openCab();
+    const { simulator, advance, pressLabel } = await renderRunFixture();
     simulator.gnss.setFix('dgps');
     await advance();
     expect(getStatus()).toHaveTextContent('Sections off: confirm DGPS accuracy');
 
-    await press('Use DGPS');
+    await pressLabel('Use DGPS');
 
     expect(getStatus()).toHaveTextContent('Sections switch automatically');
   });
 
   test('offers Resume only once the gateway is back', async () => {
-    const { simulator, services, advance, press } = await openCab();
+    const { simulator, services, advance, pressLabel } = await renderRunFixture();
     simulator.gateway.setPaused(true);
     await advance(2200);
     expect(screen.getByText('Gateway lost')).toBeOnTheScreen();
@@ -75,7 +77,7 @@ describe('states', () => {
 
     simulator.gateway.setPaused(false);
     await advance(4000);
-    await press('Resume');
+    await pressLabel('Resume');
 
     expect(getTaskStatus(services)).toBe('running');
     expect(screen.getByLabelText('Master switch')).toBeChecked();
@@ -84,23 +86,23 @@ describe('states', () => {
 
 describe('task', () => {
   test('starts in two taps in the field where the tractor stands', async () => {
-    const { services, press } = await openCab({ isWorking: false });
+    const { services, pressLabel } = await renderRunFixture({ isWorking: false });
 
-    await press('Start task');
+    await pressLabel('Start task');
     expect(screen.getByText('Start a task on Home Field')).toBeOnTheScreen();
     expect(screen.getByText('150 l/ha')).toBeOnTheScreen();
-    await press('Start');
+    await pressLabel('Start');
 
     expect(getTaskStatus(services)).toBe('running');
   });
 
   test('shows the range of the prescription that suits the product', async () => {
-    const { press } = await openCab({
+    const { pressLabel } = await renderRunFixture({
       isWorking: false,
       products: [{ name: 'Urea', unit: 'kg/ha' }],
     });
 
-    await press('Start task');
+    await pressLabel('Start task');
 
     expect(screen.getByLabelText('Prescription · Urea: Spring nitrogen')).toHaveTextContent(
       /90–180 kg\/ha/,
@@ -108,9 +110,9 @@ describe('task', () => {
   });
 
   test('the start dialog keeps the master switch within reach while it is on', async () => {
-    const { services, press } = await openCab({ isWorking: false });
-    await press('Master switch');
-    await press('Start task');
+    const { services, pressLabel } = await renderRunFixture({ isWorking: false });
+    await pressLabel('Master switch');
+    await pressLabel('Start task');
 
     const switches = screen.getAllByLabelText('Master switch');
     fireEvent.press(switches.at(-1));
@@ -120,10 +122,10 @@ describe('task', () => {
   });
 
   test('cannot start with every implement left out', async () => {
-    const { press } = await openCab({ isWorking: false });
+    const { pressLabel } = await renderRunFixture({ isWorking: false });
 
-    await press('Start task');
-    await press('Sprayer');
+    await pressLabel('Start task');
+    await pressLabel('Sprayer');
 
     expect(screen.getByLabelText('Start')).toBeDisabled();
   });
@@ -132,10 +134,10 @@ describe('task', () => {
     ['Pause', 'paused'],
     ['Finish', 'done'],
   ])('%s takes two taps and switches the master off', async (action, expectedStatus) => {
-    const { services, press } = await openCab();
+    const { services, pressLabel } = await renderRunFixture();
 
-    await press(/^Task on Home Field/);
-    await press(action);
+    await pressLabel(/^Task on Home Field/);
+    await pressLabel(action);
 
     expect(getTaskStatus(services)).toBe(expectedStatus);
     expect(getStatus()).toHaveTextContent('Sections off: master switch is off');
@@ -144,7 +146,7 @@ describe('task', () => {
 
 describe('sections', () => {
   test('Stop acts as soon as it is touched', async () => {
-    const { sprayer, advance } = await openCab();
+    const { sprayer, advance } = await renderRunFixture();
 
     fireEvent(screen.getByLabelText('Stop'), 'pressIn');
     await advance(600);
@@ -154,7 +156,7 @@ describe('sections', () => {
   });
 
   test('a long press forces a section on', async () => {
-    await openCab();
+    await renderRunFixture();
 
     fireEvent(screen.getByLabelText('Sprayer section 2: on'), 'longPress');
 
@@ -162,11 +164,11 @@ describe('sections', () => {
   });
 
   test('one of 64 sections can be forced off on a small phone', async () => {
-    const { sprayer, advance, press } = await openCab({ sectionCount: 64 });
+    const { sprayer, advance, pressLabel } = await renderRunFixture({ sectionCount: 64 });
     const strip = screen.getByLabelText(/64 of 64 sections on/);
 
     fireEvent.press(strip, { nativeEvent: { locationX: 370 } });
-    await press('Sprayer section 63: on');
+    await pressLabel('Sprayer section 63: on');
     await advance(500);
 
     const closedNumbers = [...sprayer.getState().sectionStates].flatMap((isOn, index) =>
@@ -178,16 +180,16 @@ describe('sections', () => {
 
 describe('rates', () => {
   test('the keypad changes the target', async () => {
-    const { press } = await openCab();
+    const { pressLabel } = await renderRunFixture();
 
-    await press(/^Herbicide: target 150/);
-    for (const name of ['9', '5', 'Set rate']) await press(name);
+    await pressLabel(/^Herbicide: target 150/);
+    for (const name of ['9', '5', 'Set rate']) await pressLabel(name);
 
     expect(screen.getByLabelText(/^Herbicide: target 95,/)).toBeOnTheScreen();
   });
 
   test('a lasting deviation turns the panel to its alarm state', async () => {
-    const { sprayer, advance } = await openCab();
+    const { sprayer, advance } = await renderRunFixture();
 
     sprayer.holdActualRate(130);
     await advance(4500);
@@ -197,7 +199,7 @@ describe('rates', () => {
 });
 
 test('a nudge to the right moves the line towards the right', async () => {
-  const { services, fieldIds, advance, press } = await openCab({ isWorking: false });
+  const { services, fieldIds, advance, pressLabel } = await renderRunFixture({ isWorking: false });
   const points = [
     [0, -100],
     [0, 0],
@@ -217,7 +219,7 @@ test('a nudge to the right moves the line towards the right', async () => {
   await advance();
 
   for (const name of ['Nudge line', 'Change step, now 2 cm', 'Nudge right 10 cm'])
-    await press(name);
+    await pressLabel(name);
 
   expect(screen.getByLabelText('Steer right 10 cm')).toBeOnTheScreen();
 });

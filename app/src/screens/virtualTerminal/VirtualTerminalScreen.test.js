@@ -1,8 +1,8 @@
-import { encodeChangeActiveMask } from '@drawbar/dev/simulator/isobus/virtualTerminalMessages';
 import {
   buildPool,
   defineNumber,
   defineText,
+  encodeChangeActiveMask,
   FONT_ID,
   MASK_ID,
   WORKING_SET_ID,

@@ -1,5 +1,3 @@
-import { createStore } from 'zustand/vanilla';
-
 import { TaskCoverage } from '../../domain/coverage/TaskCoverage';
 import { createSerialQueue } from '../../domain/time/createSerialQueue';
 import { createTimeSlicer } from '../../domain/time/createTimeSlicer';
@@ -11,13 +9,9 @@ const SLICE_MS = 8;
 const hasUnsavedBlocks = (coverage) =>
   coverage.layers.some((layer) => layer.unsavedBlocks.size > 0);
 
-/**
- * Loads, caches and saves the coverage of tasks. The store's `resetCount` rises whenever coverage
- * is deleted, so that a map which shows it can open it again.
- */
+/** Loads, caches and saves the coverage of tasks. */
 export function createCoverageService({ clock, recordStore }) {
   const repository = createCoverageRepository({ recordStore });
-  const store = createStore(() => ({ resetCount: 0 }));
   const enqueueWrite = createSerialQueue();
   /** By task id, least recently opened first. */
   const entries = new Map();
@@ -82,7 +76,6 @@ export function createCoverageService({ clock, recordStore }) {
   }
 
   return {
-    store,
     openTaskCoverage,
 
     /** Opens the coverage for painting; it stays cached until another task's is activated. */
@@ -99,7 +92,6 @@ export function createCoverageService({ clock, recordStore }) {
         await entries.get(taskId)?.loading;
         await repository.removeCoverage(taskId);
         entries.get(taskId)?.coverage.clear();
-        store.setState(({ resetCount }) => ({ resetCount: resetCount + 1 }));
       }),
   };
 }

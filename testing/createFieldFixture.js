@@ -3,11 +3,12 @@ import {
   createSprayerConfig,
   createSpreaderConfig,
 } from '@drawbar/dev/simulator/implements/implementConfigs';
-import { installLicense } from '@drawbar/testing/licenseFixtures';
-import { createMemoryAdapters } from '@drawbar/testing/memoryAdapters';
 
 import { createPortableFieldFixture } from './createPortableFieldFixture';
+import { installLicense } from './licenseFixtures';
+import { createMemoryAdapters } from './memoryAdapters';
 
+export { convertToPosition, FARM_HEADING_DEG } from '@drawbar/dev/demoFarm/farmLayout';
 export { createSprayer, createSpreader, listBoxCorners } from './createPortableFieldFixture';
 
 /** With no implement to wait for, the app has not claimed its addresses when the link is up. */

@@ -1,19 +1,18 @@
 import { createLocalProjection } from '@drawbar/app/src/domain/geometry/localProjection';
 import { createServices } from '@drawbar/app/src/services/createServices';
+import { createSimulator } from '@drawbar/dev/simulator/createSimulator';
+import {
+  createSprayerConfig,
+  createSpreaderConfig,
+} from '@drawbar/dev/simulator/implements/implementConfigs';
 
+import { createAppProcess } from './createAppProcess';
 import {
   createMemoryAdapters,
   createMemoryFileStore,
   createMemoryKeyValueStore,
-} from '@drawbar/testing/memoryAdapters';
-import { createSimulatedClock } from '@drawbar/testing/simulatedClock';
-
-import { createSimulator } from '../../dev/simulator/createSimulator';
-import {
-  createSprayerConfig,
-  createSpreaderConfig,
-} from '../../dev/simulator/implements/implementConfigs';
-import { createAppProcess } from './createAppProcess';
+} from './memoryAdapters';
+import { createSimulatedClock } from './simulatedClock';
 
 const GATEWAY_ADDRESS = { host: '127.0.0.1', port: 11783 };
 /** Far from the demo farm, so that the simulator centres its plane on the test field. */
