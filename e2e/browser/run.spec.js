@@ -22,6 +22,9 @@ const STRIP_START = [0, -100];
 const STRIP_END = [0, -75];
 const STRIP_MIDDLE = [1, -92];
 const SPEED_KMH = 25;
+/** The link times out 2 s after its last message, which may precede the pause by 0.2 s. */
+const MIN_ALERT_DELAY_MS = 1800;
+const MAX_ALERT_DELAY_MS = 5000;
 const SPRAYER_SECTION_COUNT = 8;
 const SPREADER_SECTION_COUNT = 6;
 
@@ -153,8 +156,13 @@ test('Acceptance check 10: silence shows "Gateway lost", pauses the task and kee
   driveThrough(simulator, [STRIP_START, [0, 100]], 10);
   await expect(getSections(page, 'Sprayer', 'on')).toHaveCount(SPRAYER_SECTION_COUNT);
 
+  const pauseMs = performance.now();
   simulator.gateway.setPaused(true);
 
+  await page.waitForFunction(() => document.querySelector('[role=alert]') !== null);
+  const alertDelayMs = performance.now() - pauseMs;
+  expect(alertDelayMs).toBeGreaterThanOrEqual(MIN_ALERT_DELAY_MS);
+  expect(alertDelayMs).toBeLessThan(MAX_ALERT_DELAY_MS);
   await expect(page.getByRole('alert')).toContainText('Gateway lost');
   await expect(getSections(page, 'Sprayer', 'off')).toHaveCount(SPRAYER_SECTION_COUNT);
   await expect(page.getByTestId('task-card')).toContainText('Paused');

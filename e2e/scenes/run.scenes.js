@@ -19,10 +19,10 @@ const FAST_SPEED_KMH = 60;
 const NOTCH_INSETS = { left: 47, right: 47, bottom: 21 };
 const SOCKET_FAILURE_PATTERN = /WebSocket connection/;
 
-const withImplements = (...implementList) => ({
+const createImplementOptions = (...implementList) => ({
   simulatorOptions: { implementList, startsWithTask: false },
 });
-const FOUR_PRODUCTS = withImplements(
+const FOUR_PRODUCTS = createImplementOptions(
   createSprayerConfig({
     hasVirtualTerminal: false,
     widthM: 32,
@@ -172,7 +172,7 @@ export const scenes = [
   ),
   createScene('no-gateway', null, null, { options: { isConnected: false } }),
   createScene('no-implement', null, ({ page }) => page.getByText('No implement').waitFor(), {
-    options: withImplements(),
+    options: createImplementOptions(),
   }),
   createScene('no-field', waitForReadyImplements, null, {
     options: { hasDemoFarm: false, tileSource: null },

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CENTIMETERS_PER_METER } from '../../domain/units/units';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useServiceState } from '../../stores/servicesContext';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { NumericText } from '../NumericText';
 
-const CENTIMETERS_PER_METER = 100;
 const MAX_CENTIMETERS = 999;
 const TWO_DIGITS_EM = 1.34;
 const ARROW_ICONS = { left: 'arrow-left-bold', right: 'arrow-right-bold' };

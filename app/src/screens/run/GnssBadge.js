@@ -64,7 +64,7 @@ export function GnssBadge() {
   const ageText = ageS === null ? '–' : t('gnss.seconds', { seconds: ageS });
   return (
     <RunPanel
-      style={[styles.badge, { width: badgeWidth }, isTablet && styles.roomy]}
+      style={[styles.badge, { width: badgeWidth }, isTablet && styles.large]}
       testID="gnss-badge"
     >
       <View style={styles.fix}>
@@ -85,7 +85,7 @@ export function GnssBadge() {
 
 const styles = StyleSheet.create({
   badge: { justifyContent: 'center', gap: 2, paddingHorizontal: spacing.sm + 1 },
-  roomy: { paddingHorizontal: spacing.md },
+  large: { paddingHorizontal: spacing.md },
   fix: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   quality: { flex: 1 },
   speed: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },

@@ -41,7 +41,7 @@ export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
   const subjectsByLayer = useLayerSubjects(work);
   const mapLayer = resolveMapLayer(view, subjectsByLayer);
   const cellPosition = work.task && selectedPosition;
-  const hasRoomForLegend = isTablet || !(isNudgeOpen || range || cellPosition);
+  const fitsLegend = isTablet || !(isNudgeOpen || range || cellPosition);
   const closeSheet = () => onChangeSheet(null);
 
   const paddingRight = sideColumn ? padding.right : margin;
@@ -107,7 +107,7 @@ export function MapPane({ work, sideColumn, sheet, onChangeSheet }) {
                   onClose={() => setSelectedPosition(null)}
                 />
               )}
-              {hasRoomForLegend && <MapLegend mapLayer={mapLayer} />}
+              {fitsLegend && <MapLegend mapLayer={mapLayer} />}
             </View>
             {(isTablet || !range) && (
               <MapButtons

@@ -188,6 +188,15 @@ describe('rates', () => {
     expect(screen.getByLabelText(/^Herbicide: target 95,/)).toBeOnTheScreen();
   });
 
+  test.each([
+    ['l/ha', 25000, /^Product: target 25,000, .* l\/ha/],
+    ['seeds/ha', 85000, /^Product: target 85, .* ×1000\/ha/],
+  ])('only seeds are shown in thousands: %s', async (unit, defaultRate, expectedLabel) => {
+    await renderRunFixture({ products: [{ name: 'Product', unit, defaultRate }] });
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
   test('a lasting deviation turns the panel to its alarm state', async () => {
     const { sprayer, advance } = await renderRunFixture();
 

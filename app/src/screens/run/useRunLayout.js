@@ -62,15 +62,15 @@ export function useRunLayout() {
   const insets = useSafeAreaInsets();
   const phoneMetrics = selectPhoneMetrics(width - insets.right * 2);
   const metrics = isTablet ? TABLET_METRICS : phoneMetrics;
-  const pad = (inset) => Math.max(metrics.margin, inset);
+  const computePadding = (inset) => Math.max(metrics.margin, inset);
   return {
     ...metrics,
     isTablet,
     padding: {
-      top: pad(insets.top),
-      right: pad(insets.right),
+      top: computePadding(insets.top),
+      right: computePadding(insets.right),
       bottom: Math.max(ATTRIBUTION_HEIGHT, insets.bottom),
-      left: pad(insets.left),
+      left: computePadding(insets.left),
     },
   };
 }

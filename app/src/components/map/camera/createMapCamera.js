@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { clamp } from '../../../domain/clamp';
 import { toRadians } from '../../../domain/geometry/angles';
 import {
   computeWorldSizePx,
@@ -10,7 +11,7 @@ import {
   unprojectY,
 } from '../../../domain/geometry/webMercator';
 
-export const MIN_ZOOM = 3;
+const MIN_ZOOM = 3;
 export const MAX_ZOOM = 22;
 const MAX_FIT_ZOOM = 19;
 const FIT_PADDING_PX = 24;
@@ -18,11 +19,11 @@ const MIN_FIT_SIZE_PX = 64;
 
 /** Limits a zoom level to the range that the map can show. */
 export function clampZoom(zoom) {
-  return Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom));
+  return clamp(zoom, MIN_ZOOM, MAX_ZOOM);
 }
 
 /** Returns the world coordinates under a point of the viewport. */
-export function convertScreenToWorld(view, screenX, screenY) {
+function convertScreenToWorld(view, screenX, screenY) {
   const worldSizePx = computeWorldSizePx(view.zoom);
   const cosine = Math.cos(toRadians(view.bearingDeg));
   const sine = Math.sin(toRadians(view.bearingDeg));
@@ -90,10 +91,10 @@ export function createMapCamera() {
     const { innerWidth, innerHeight } = store.getState();
     const [minX, maxX] = [projectLongitude(west), projectLongitude(east)];
     const [minY, maxY] = [projectLatitude(north), projectLatitude(south)];
-    const getRoomPx = (sizePx) => Math.max(MIN_FIT_SIZE_PX, sizePx - 2 * FIT_PADDING_PX);
+    const getAvailablePx = (sizePx) => Math.max(MIN_FIT_SIZE_PX, sizePx - 2 * FIT_PADDING_PX);
     const worldSizePx = Math.min(
-      getRoomPx(innerWidth) / (maxX - minX),
-      getRoomPx(innerHeight) / (maxY - minY),
+      getAvailablePx(innerWidth) / (maxX - minX),
+      getAvailablePx(innerHeight) / (maxY - minY),
     );
     const zoom = clampZoom(Math.min(MAX_FIT_ZOOM, Math.log2(worldSizePx / TILE_SIZE_PX)));
     store.setState({ x: (minX + maxX) / 2, y: (minY + maxY) / 2, zoom, bearingDeg: 0 });
@@ -114,7 +115,7 @@ export function createMapCamera() {
       view.width / 2 + (view.focusX - view.width / 2) / appliedScale - offsetX,
       view.height / 2 + (view.focusY - view.height / 2) / appliedScale - offsetY,
     );
-    store.setState({ x: focus.x, y: Math.max(0, Math.min(1, focus.y)), zoom });
+    store.setState({ x: focus.x, y: clamp(focus.y, 0, 1), zoom });
   }
 
   function getPositionAt(screenX, screenY) {

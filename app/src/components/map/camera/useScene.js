@@ -2,7 +2,7 @@ import { useLayoutEffect, useState } from 'react';
 
 import { updateScene } from './updateScene';
 
-const ZOOM_SETTLE_DELAY_MS = 120;
+const ZOOM_DEBOUNCE_MS = 120;
 
 /** Returns the scene for the camera, rendering only when the layers need a new layout. */
 export function useScene(camera) {
@@ -10,7 +10,7 @@ export function useScene(camera) {
 
   useLayoutEffect(() => {
     let currentScene = null;
-    let settleTimer;
+    let debounceTimer;
 
     function refreshScene(options) {
       const nextScene = updateScene(currentScene, camera.getView(), options);
@@ -23,12 +23,12 @@ export function useScene(camera) {
     const unsubscribe = camera.subscribe((view, previousView) => {
       refreshScene();
       if (view.zoom === previousView.zoom) return;
-      clearTimeout(settleTimer);
-      settleTimer = setTimeout(() => refreshScene({ isSettled: true }), ZOOM_SETTLE_DELAY_MS);
+      clearTimeout(debounceTimer);
+      debounceTimer = setTimeout(() => refreshScene({ isSettled: true }), ZOOM_DEBOUNCE_MS);
     });
     return () => {
       unsubscribe();
-      clearTimeout(settleTimer);
+      clearTimeout(debounceTimer);
     };
   }, [camera]);
 

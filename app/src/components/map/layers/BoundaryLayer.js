@@ -1,12 +1,11 @@
 import { memo } from 'react';
 
-import { getPolygons } from '../../../domain/geometry/polygons';
+import { doBoundingBoxesIntersect, getPolygons } from '../../../domain/geometry/polygons';
 import { mapColors } from '../../../theme/mapColors';
 import { useMapPlane, useMapRegion } from '../mapContext';
 import { MarkerLayer } from './MarkerLayer';
 import { PolygonShapes } from './PolygonShapes';
 import { CoordinateLine } from './PolylineLayer';
-import { intersectsBbox } from './projectPaths';
 
 const OUTLINE_WIDTH = 3;
 const MIN_LABELED_WIDTH_PX = 40;
@@ -23,7 +22,7 @@ const SELECTED_PAINT = {
 };
 
 /** Labels the selected and then the largest fields, leaving out any label that would touch another. */
-function placeLabels(fields, selectedId, plane) {
+function layOutLabels(fields, selectedId, plane) {
   const labels = [];
   const rankField = ({ id, areaHa }) => (id === selectedId ? Number.MAX_VALUE : (areaHa ?? 0));
   for (const { id, name, bbox } of [...fields].sort(
@@ -35,7 +34,7 @@ function placeLabels(fields, selectedId, plane) {
     const [x, y] = [plane.toPixelX(position.lon), plane.toPixelY(position.lat)];
     const halfWidth = (name.length * LABEL_CHARACTER_WIDTH_PX + LABEL_PADDING_PX) / 2;
     const box = [x - halfWidth, y - LABEL_HEIGHT_PX / 2, x + halfWidth, y + LABEL_HEIGHT_PX / 2];
-    if (!labels.some((label) => intersectsBbox(label.box, box)))
+    if (!labels.some((label) => doBoundingBoxesIntersect(label.box, box)))
       labels.push({ id, label: name, position, box });
   }
   return labels;
@@ -44,7 +43,7 @@ function placeLabels(fields, selectedId, plane) {
 function FieldBoundaries({ fields, selectedId, showLabels, isMuted }) {
   const { plane } = useMapPlane();
   const region = useMapRegion();
-  const visibleFields = fields.filter((field) => intersectsBbox(field.bbox, region.bbox));
+  const visibleFields = fields.filter((field) => doBoundingBoxesIntersect(field.bbox, region.bbox));
   const paint = isMuted ? MUTED_PAINT : FIELD_PAINT;
   const shapes = visibleFields.map(({ id, boundary }) => ({
     geometry: boundary,
@@ -54,7 +53,7 @@ function FieldBoundaries({ fields, selectedId, showLabels, isMuted }) {
     <>
       <PolygonShapes shapes={shapes} />
       {showLabels && !isMuted && (
-        <MarkerLayer markers={placeLabels(visibleFields, selectedId, plane)} />
+        <MarkerLayer markers={layOutLabels(visibleFields, selectedId, plane)} />
       )}
     </>
   );

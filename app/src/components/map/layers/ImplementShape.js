@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clamp } from '../../../domain/clamp';
 import { useServiceState } from '../../../stores/servicesContext';
 import { mapColors } from '../../../theme/mapColors';
 
@@ -18,7 +19,7 @@ function getSectionColor(state) {
 }
 
 /** Returns the layout of a box whose center is `forwardM` ahead and `rightM` right of the hitch. */
-function placeBox({ forwardM, rightM = 0, widthPx, lengthPx, pixelsPerMeter }) {
+function computeBoxStyle({ forwardM, rightM = 0, widthPx, lengthPx, pixelsPerMeter }) {
   return {
     position: 'absolute',
     left: rightM * pixelsPerMeter - widthPx / 2,
@@ -32,11 +33,11 @@ function ImplementBody({ implement, pixelsPerMeter }) {
   const boomOffsetM = implement.sections[0]?.offsetXM ?? implement.products[0]?.offsetXM ?? 0;
   const reachM = Math.abs(boomOffsetM);
   const isTrailed = implement.mounting === 'trailed';
-  const tankLengthM = Math.min(MAX_TANK_LENGTH_M, Math.max(1.2, reachM * 0.6));
+  const tankLengthM = clamp(reachM * 0.6, 1.2, MAX_TANK_LENGTH_M);
   const direction = Math.sign(boomOffsetM) || (implement.mounting === 'front' ? 1 : -1);
   const tankCenterM = direction * Math.max(tankLengthM / 2, reachM - tankLengthM / 2 - 0.6);
-  const placePart = (forwardM, widthM, lengthM) =>
-    placeBox({
+  const computePartStyle = (forwardM, widthM, lengthM) =>
+    computeBoxStyle({
       forwardM,
       widthPx: widthM * pixelsPerMeter,
       lengthPx: lengthM * pixelsPerMeter,
@@ -44,11 +45,13 @@ function ImplementBody({ implement, pixelsPerMeter }) {
     });
   return (
     <>
-      <View style={[placePart(boomOffsetM / 2, DRAWBAR_WIDTH_M, reachM), styles.drawbar]} />
-      {isTrailed && <View style={[placePart(tankCenterM, TANK_WIDTH_M + 1, 1.6), styles.wheels]} />}
+      <View style={[computePartStyle(boomOffsetM / 2, DRAWBAR_WIDTH_M, reachM), styles.drawbar]} />
+      {isTrailed && (
+        <View style={[computePartStyle(tankCenterM, TANK_WIDTH_M + 1, 1.6), styles.wheels]} />
+      )}
       <View
         style={[
-          placePart(tankCenterM, TANK_WIDTH_M, tankLengthM),
+          computePartStyle(tankCenterM, TANK_WIDTH_M, tankLengthM),
           styles.tank,
           { borderRadius: 0.7 * pixelsPerMeter },
         ]}
@@ -59,7 +62,7 @@ function ImplementBody({ implement, pixelsPerMeter }) {
 
 const Section = memo(function Section({ section, color, pixelsPerMeter }) {
   const widthPx = section.widthM * pixelsPerMeter;
-  const layout = placeBox({
+  const layout = computeBoxStyle({
     forwardM: section.offsetXM,
     rightM: section.offsetM,
     widthPx,

@@ -3,7 +3,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { mapColors } from '../../../theme/mapColors';
 
-export const TRACTOR_LENGTH_M = 5.6;
+const TRACTOR_LENGTH_M = 5.6;
 export const TRACTOR_WIDTH_M = 3.2;
 /** Distance from the nose to the antenna on the cab roof. */
 export const TRACTOR_NOSE_TO_ANTENNA_M = 3.7;

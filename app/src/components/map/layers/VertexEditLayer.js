@@ -8,9 +8,9 @@ import { MapAnchor } from './MapAnchor';
 import { PolygonShapes } from './PolygonShapes';
 import { PolylineLayer } from './PolylineLayer';
 
-const GRAB_RADIUS_PX = 26;
+const HIT_RADIUS_PX = 26;
 const MIN_HANDLE_SPACING_PX = 14;
-const MIN_SPLITTABLE_EDGE_PX = 4 * GRAB_RADIUS_PX;
+const MIN_SPLITTABLE_EDGE_PX = 4 * HIT_RADIUS_PX;
 
 function computeDistancePx(plane, first, second) {
   return Math.hypot(
@@ -41,7 +41,7 @@ function listHandles({ plane, vertices, isClosed, canInsert, selectedIndex }) {
 
 function findNearestHandle(handles, plane, position) {
   let nearest = null;
-  let nearestDistancePx = GRAB_RADIUS_PX;
+  let nearestDistancePx = HIT_RADIUS_PX;
   for (const handle of handles) {
     const distancePx = computeDistancePx(plane, handle.position, position);
     if (distancePx <= nearestDistancePx) [nearest, nearestDistancePx] = [handle, distancePx];

@@ -26,10 +26,3 @@ export function projectLine(coordinates, plane, region) {
 export function projectRing(ring, plane, region) {
   return simplifyPath(projectCoordinates(lineclip.polygon(ring, region.bbox), plane));
 }
-
-/** Tells whether two bounding boxes share any ground. */
-export function intersectsBbox(first, second) {
-  return (
-    first[0] <= second[2] && first[2] >= second[0] && first[1] <= second[3] && first[3] >= second[1]
-  );
-}

@@ -1,3 +1,4 @@
+import { clamp } from '../../../domain/clamp';
 import { mapColors } from '../../../theme/mapColors';
 
 const TRANSPARENT = [0, 0, 0, 0];
@@ -50,9 +51,7 @@ export function createRateScale({ minRate, maxRate }) {
   function getColorIndex(rate) {
     if (rate === 0) return ZERO_RATE_INDEX;
     const fraction = maxRate > minRate ? (rate - minRate) / (maxRate - minRate) : 0.5;
-    return (
-      FIRST_RATE_INDEX + Math.max(0, Math.min(classCount - 1, Math.floor(fraction * classCount)))
-    );
+    return FIRST_RATE_INDEX + clamp(Math.floor(fraction * classCount), 0, classCount - 1);
   }
 
   return { palette: createPalette([mapColors.zeroRate, ...mapColors.rateScale]), getColorIndex };

@@ -6,6 +6,9 @@ import { encodePackedPng } from '../../../formats/png/encodeIndexedPng';
 import { packRaster } from './packRaster';
 
 export const REDRAW_INTERVAL_MS = 200;
+/** A step that starts this late shows a busy thread, which then gets half as many redraws. */
+const MAX_LATENESS_MS = 16;
+const BUSY_REDRAW_INTERVAL_MS = 400;
 const CATCH_UP_INTERVAL_MS = 16;
 const MAX_ENCODED_IMAGES_PER_STEP = 4;
 const SCREEN_PIXELS_PER_SAMPLE = 2;
@@ -23,7 +26,7 @@ export function createCoverageImages({ layer, palette, hatch, rateScale, clock, 
   let publishedImages = [];
   let view = null;
   let timer = null;
-  let nextRedrawMs = 0;
+  let nextRedrawMs = null;
   let drawnRevision = null;
 
   /** A raster is redrawn when any coverage near it changes, often without a pixel of its own. */
@@ -79,7 +82,10 @@ export function createCoverageImages({ layer, palette, hatch, rateScale, clock, 
 
   function runStep() {
     const startMs = clock.getMonotonicMs();
-    if (startMs >= nextRedrawMs) nextRedrawMs = startMs + REDRAW_INTERVAL_MS;
+    if (nextRedrawMs === null || startMs >= nextRedrawMs) {
+      const isBusy = nextRedrawMs !== null && startMs - nextRedrawMs > MAX_LATENESS_MS;
+      nextRedrawMs = startMs + (isBusy ? BUSY_REDRAW_INTERVAL_MS : REDRAW_INTERVAL_MS);
+    }
     const delayMs = drawChanges() ? nextRedrawMs - clock.getMonotonicMs() : 0;
     timer = clock.setTimeout(runStep, Math.max(CATCH_UP_INTERVAL_MS, delayMs));
   }

@@ -15,7 +15,7 @@ const [low, high] = [
 const BBOX = [low.lon, low.lat, high.lon, high.lat];
 
 /** Returns the images of a layer in which a 100 m square is covered, drawn at 4 px/m. */
-function createDrawnLayer() {
+function createDrawnLayer({ timerLatenessMs = 0 } = {}) {
   const coverage = new TaskCoverage('task');
   const layer = coverage.getOrCreateLayer('sprayer', []);
   const clock = createSimulatedClock();
@@ -34,7 +34,10 @@ function createDrawnLayer() {
   const images = createCoverageImages({
     layer,
     palette: PASS_COUNT_PALETTE,
-    clock,
+    clock: {
+      ...clock,
+      setTimeout: (callback, delayMs) => clock.setTimeout(callback, delayMs + timerLatenessMs),
+    },
     onChange: (list) => updates.push(list),
   });
   paintSquare(0, 100);
@@ -52,6 +55,20 @@ test('new coverage shows within one redraw interval, in only the image that it t
   expect(drawnImages.length).toBeGreaterThan(3);
   expect(updates).toHaveLength(1);
   expect(updates[0].filter((image) => !drawnImages.includes(image))).toHaveLength(1);
+});
+
+test.each([
+  [0, 20],
+  [20, 10],
+])('with timers %i ms late, redraws about %i times in 4 s', (timerLatenessMs, expectedCount) => {
+  const { clock, updates, paintSquare } = createDrawnLayer({ timerLatenessMs });
+
+  for (let startM = 0; startM < 40; startM++) {
+    paintSquare(startM, startM + 1);
+    clock.advance(100);
+  }
+
+  expect(Math.abs(updates.length - expectedCount)).toBeLessThanOrEqual(1);
 });
 
 test('nothing is published while the coverage does not change', () => {

@@ -12,7 +12,7 @@ const createRing = (west, south, east, north) => [
 const createZone = (rate, ...coordinates) => ({ rate, polygon: { type: 'Polygon', coordinates } });
 
 /** Returns `getPixel(lon, lat)` for a raster whose palette index is the rate itself. */
-async function rasterize(rateMap) {
+async function rasterizeMap(rateMap) {
   const slicer = { yieldIfDue: async () => undefined };
   const pixels = await rasterizeRateMap({
     rateMap,
@@ -25,7 +25,7 @@ async function rasterize(rateMap) {
 }
 
 test('fills a zone and leaves its hole and its surroundings empty', async () => {
-  const getPixel = await rasterize({
+  const getPixel = await rasterizeMap({
     zones: [createZone(5, createRing(1, 1, 5, 5), createRing(2, 2, 3, 3))],
   });
 
@@ -33,7 +33,7 @@ test('fills a zone and leaves its hole and its surroundings empty', async () => 
 });
 
 test('shows the later of two overlapping zones, as rate control applies it', async () => {
-  const getPixel = await rasterize({
+  const getPixel = await rasterizeMap({
     zones: [createZone(1, createRing(0, 0, 5, 5)), createZone(2, createRing(3, 3, 8, 8))],
   });
 
@@ -41,7 +41,7 @@ test('shows the later of two overlapping zones, as rate control applies it', asy
 });
 
 test('fills a zone that is larger than the tile', async () => {
-  const getPixel = await rasterize({ zones: [createZone(3, createRing(-50, -50, 50, 50))] });
+  const getPixel = await rasterizeMap({ zones: [createZone(3, createRing(-50, -50, 50, 50))] });
 
   expect([getPixel(0.01, 0.01), getPixel(7.99, 7.99)]).toEqual([3, 3]);
 });
@@ -55,11 +55,11 @@ test('draws the first row of a grid in the south and leaves cells without a rate
     columnCount: 2,
     rowCount: 2,
   };
-  const getPixel = await rasterize({ grid: { ...grid, rates: Float64Array.of(1, 2, 3, NaN) } });
+  const getPixel = await rasterizeMap({ grid: { ...grid, rates: Float64Array.of(1, 2, 3, NaN) } });
 
   expect([getPixel(2, 2), getPixel(6, 2), getPixel(2, 6), getPixel(6, 6)]).toEqual([1, 2, 3, 0]);
 });
 
 test('returns null for a tile that the map does not reach', async () => {
-  expect(await rasterize({ zones: [createZone(1, createRing(20, 20, 21, 21))] })).toBeNull();
+  expect(await rasterizeMap({ zones: [createZone(1, createRing(20, 20, 21, 21))] })).toBeNull();
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useAction } from '../../../components/useAction';
-import { convertFromDisplay } from '../../../domain/units/units';
+import { CENTIMETERS_PER_METER, convertFromDisplay } from '../../../domain/units/units';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useServices, useServiceState } from '../../../stores/servicesContext';
 import {
@@ -17,7 +17,6 @@ import {
 import { formatSigned } from '../formatSigned';
 import { PanelText, RunPanel } from '../RunPanel';
 
-const CENTIMETERS_PER_METER = 100;
 /** In centimeters or inches. */
 const STEP_SIZES = { metric: [2, 10, 50], imperial: [1, 4, 12] };
 

@@ -14,7 +14,7 @@ const SPAN_PER_WORKING_WIDTH = 4.5;
 /** The tractor sits below the middle by half this share of the free area, to show more ahead. */
 const LOOK_AHEAD_FRACTION = { phone: 0.1, tablet: 0.3 };
 /** Keeps the implement in view when the free area is low. */
-const MIN_ROOM_BEHIND_PX = 60;
+const MIN_REAR_MARGIN_PX = 60;
 
 /** Returns the zoom that the operator last chose, and `noteZoom`, whose value is saved on leaving. */
 function useRememberedZoom() {
@@ -46,7 +46,7 @@ export function RunMap(props) {
   const workingWidthM = Math.max(0, ...work.implementList.map((item) => item.workingWidthM ?? 0));
   const { insets, height } = freeArea;
   const fractionAhead = isHeadingUp ? LOOK_AHEAD_FRACTION[isTablet ? 'tablet' : 'phone'] : 0;
-  const lookAheadPx = Math.min(height * fractionAhead, height - 2 * MIN_ROOM_BEHIND_PX);
+  const lookAheadPx = Math.min(height * fractionAhead, height - 2 * MIN_REAR_MARGIN_PX);
 
   function handleViewportChange({ zoom }) {
     if (isFollowing && workingWidthM > 0 && positioning.getPose()) noteZoom(zoom);

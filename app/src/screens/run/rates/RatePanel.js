@@ -13,7 +13,7 @@ import { PanelText, RunPanel } from '../RunPanel';
 
 const COMPACT_MAX_WIDTH = 150;
 const COMPACT_PADDING = 5;
-const ROOMY_MIN_SIZE = { width: 230, height: 104 };
+const LARGE_MIN_SIZE = { width: 230, height: 104 };
 const THOUSANDS_MIN_RATE = 10000;
 const CHARACTER_WIDTH_EM = 0.66;
 const LINE_HEIGHT_EM = 1.2;
@@ -23,7 +23,7 @@ const MAX_VALUE_SIZE = 48;
 function describeRate(rate, { formatValue, formatPercent, getUnitLabel }, t) {
   if (!rate) return null;
   const { name, unit, target, actual, deviation, isAlarm, source } = rate;
-  const divisor = (target ?? actual) >= THOUSANDS_MIN_RATE ? 1000 : 1;
+  const divisor = unit === 'seeds/ha' && (target ?? actual) >= THOUSANDS_MIN_RATE ? 1000 : 1;
   const formatRate = (value) => formatValue(value === null ? null : value / divisor, unit);
   return {
     name: name ?? t('rates.product'),
@@ -75,16 +75,16 @@ function FullContent({ rate, width, height }) {
   const { t } = useTranslation('run');
   const styles = useStyles();
   const { color, mutedColor } = getTextColors(rate);
-  const isRoomy = width >= ROOMY_MIN_SIZE.width && height >= ROOMY_MIN_SIZE.height;
-  const variant = isRoomy ? 'label' : 'small';
+  const isLarge = width >= LARGE_MIN_SIZE.width && height >= LARGE_MIN_SIZE.height;
+  const variant = isLarge ? 'label' : 'small';
   const size = fitValueSize(rate, {
     width: width / 2 - spacing.md,
     height: height - 44,
     minCharacterCount: 4,
   });
-  const captionProps = { color: mutedColor, style: !isRoomy && styles.caption };
+  const captionProps = { color: mutedColor, style: !isLarge && styles.caption };
   return (
-    <View style={isRoomy ? styles.roomy : styles.full}>
+    <View style={isLarge ? styles.large : styles.full}>
       <View style={styles.line}>
         <PanelText color={color} style={[styles.bold, styles.name]} variant={variant}>
           {rate.name}
@@ -175,7 +175,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   compactPanel: { borderRadius: radius.md },
   alarm: { backgroundColor: colors.alarm },
   full: { paddingHorizontal: spacing.md },
-  roomy: { gap: 2, paddingHorizontal: spacing.lg },
+  large: { gap: 2, paddingHorizontal: spacing.lg },
   compact: { paddingHorizontal: COMPACT_PADDING },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   pair: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

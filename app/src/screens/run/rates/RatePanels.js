@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { clamp } from '../../../domain/clamp';
 import { useServiceState } from '../../../stores/servicesContext';
 import { useRunLayout } from '../useRunLayout';
 import { RatePanel } from './RatePanel';
@@ -12,15 +13,15 @@ const TWO_COLUMN_MIN_WIDTH = 400;
 
 /** Stacks the panels while each has room, else pairs them; beyond that the list scrolls. */
 function computePanelSize({ width, height }, panelCount, gap, maxHeight) {
-  const divide = (length, count) => (length - gap * (count - 1)) / count;
+  const computeCellLength = (length, count) => (length - gap * (count - 1)) / count;
   const isPaired =
     panelCount > 1 &&
-    (width >= TWO_COLUMN_MIN_WIDTH || divide(height, panelCount) < MIN_PANEL_HEIGHT);
+    (width >= TWO_COLUMN_MIN_WIDTH || computeCellLength(height, panelCount) < MIN_PANEL_HEIGHT);
   const columnCount = isPaired ? 2 : 1;
-  const rowHeight = divide(height, Math.ceil(panelCount / columnCount));
+  const rowHeight = computeCellLength(height, Math.ceil(panelCount / columnCount));
   return {
-    width: Math.floor(divide(width, columnCount)),
-    height: Math.floor(Math.max(MIN_PANEL_HEIGHT, Math.min(maxHeight, rowHeight))),
+    width: Math.floor(computeCellLength(width, columnCount)),
+    height: Math.floor(clamp(rowHeight, MIN_PANEL_HEIGHT, maxHeight)),
   };
 }
 

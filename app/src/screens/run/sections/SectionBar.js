@@ -6,7 +6,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { useServiceState } from '../../../stores/servicesContext';
 import { createThemedStyles, fonts, radius, spacing } from '../../../theme/theme';
 import { PanelText } from '../RunPanel';
-import { getSectionLook, SECTION_GAP, SectionButton } from './SectionButton';
+import { getSectionAppearance, SECTION_GAP, SectionButton } from './SectionButton';
 import { SectionStrip } from './SectionStrip';
 
 /** A button also takes touches in the gaps beside it, so its target is then 48 dp wide. */
@@ -89,7 +89,7 @@ export const SectionBar = memo(function SectionBar(props) {
             implementLabel={implement.label}
             index={index}
             isUnderTag={!hasLabelColumn}
-            look={getSectionLook(states?.[index])}
+            appearance={getSectionAppearance(states?.[index])}
           />
         ))
       ) : (

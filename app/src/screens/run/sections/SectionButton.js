@@ -11,7 +11,7 @@ import { PanelText } from '../RunPanel';
 export const SECTION_GAP = 2;
 
 /** `fill` is a theme color; the icon tells the states apart without color. */
-export const SECTION_LOOKS = {
+export const SECTION_APPEARANCES = {
   on: { fill: 'sectionOn', icon: 'water' },
   off: { fill: 'sectionOff', icon: null },
   forcedOff: { fill: 'alarm', icon: 'hand-back-right-off' },
@@ -19,19 +19,19 @@ export const SECTION_LOOKS = {
 };
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress' }];
 
-/** Returns the key of SECTION_LOOKS for a section's state in the control store. */
-export function getSectionLook(state) {
+/** Returns the key of SECTION_APPEARANCES for a section's state in the control store. */
+export function getSectionAppearance(state) {
   if (state?.override) return state.override === 'on' ? 'forcedOn' : 'forcedOff';
   return state?.isOn ? 'on' : 'off';
 }
 
 /** One section. A tap forces it off or clears its override; a long press forces it on. */
 export const SectionButton = memo(function SectionButton(props) {
-  const { implementId, implementLabel, index, look, height, isUnderTag, onOperate } = props;
+  const { implementId, implementLabel, index, appearance, height, isUnderTag, onOperate } = props;
   const { t } = useTranslation('run');
   const { colors } = useAppTheme();
   const { control } = useServices();
-  const { fill, icon } = SECTION_LOOKS[look];
+  const { fill, icon } = SECTION_APPEARANCES[appearance];
 
   function toggleForcedOff() {
     control.toggleSectionForcedOff(implementId, index);
@@ -51,7 +51,7 @@ export const SectionButton = memo(function SectionButton(props) {
       label={t('sections.label', {
         implement: implementLabel,
         number: index + 1,
-        state: t(`sections.states.${look}`),
+        state: t(`sections.states.${appearance}`),
       })}
       style={[
         styles.button,

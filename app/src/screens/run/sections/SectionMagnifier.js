@@ -5,7 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { useServiceState } from '../../../stores/servicesContext';
 import { shadows, spacing, TOUCH_TARGET_SIZE } from '../../../theme/theme';
 import { RunPanel } from '../RunPanel';
-import { getSectionLook, SECTION_GAP, SectionButton } from './SectionButton';
+import { getSectionAppearance, SECTION_GAP, SectionButton } from './SectionButton';
 
 /** Full-size buttons for the sections in `range`, with arrows that page along the boom. */
 export function SectionMagnifier({ range, onPage, onOperate }) {
@@ -27,7 +27,7 @@ export function SectionMagnifier({ range, onPage, onOperate }) {
           implementId={implement.id}
           implementLabel={implement.label}
           index={index}
-          look={getSectionLook(states?.[index])}
+          appearance={getSectionAppearance(states?.[index])}
           onOperate={onOperate}
         />
       ))}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { clamp } from '../../../domain/clamp';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles, radius, useAppTheme } from '../../../theme/theme';
-import { getSectionLook, SECTION_LOOKS } from './SectionButton';
+import { getSectionAppearance, SECTION_APPEARANCES } from './SectionButton';
 
 /** Working sections stand taller than the others, so that the state shows without color. */
 const BAR_HEIGHTS = { on: '100%', forcedOn: '100%', off: '40%', forcedOff: '40%' };
@@ -23,7 +24,7 @@ export function SectionStrip({ implement, states, width, height, isUnderTag, ran
   function handlePress({ nativeEvent }) {
     // A press from a mouse or a screen reader has no `locationX`.
     const x = nativeEvent.locationX ?? nativeEvent.offsetX ?? 0;
-    onSelect(Math.max(0, Math.min(sectionCount - 1, Math.floor(x / sectionWidth))));
+    onSelect(clamp(Math.floor(x / sectionWidth), 0, sectionCount - 1));
   }
 
   return (
@@ -35,12 +36,12 @@ export function SectionStrip({ implement, states, width, height, isUnderTag, ran
     >
       <View style={[styles.bars, isUnderTag && styles.underTag]}>
         {implement.sections.map(({ index }) => {
-          const look = getSectionLook(states?.[index]);
-          const backgroundColor = colors[SECTION_LOOKS[look].fill];
+          const appearance = getSectionAppearance(states?.[index]);
+          const backgroundColor = colors[SECTION_APPEARANCES[appearance].fill];
           return (
             <View
               key={index}
-              style={[styles.bar, { height: BAR_HEIGHTS[look], backgroundColor }]}
+              style={[styles.bar, { height: BAR_HEIGHTS[appearance], backgroundColor }]}
             />
           );
         })}

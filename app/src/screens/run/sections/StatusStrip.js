@@ -8,7 +8,7 @@ import { PanelText } from '../RunPanel';
 import { useRunLayout } from '../useRunLayout';
 
 /** By the control store's `offReason`, `warning` or, while sections work, `mode`. */
-export const STATUS_LOOKS = {
+export const STATUS_APPEARANCES = {
   noGateway: ['lan-disconnect', 'warning'],
   linkLost: ['lan-disconnect', 'danger'],
   stopActive: ['alert-octagon', 'danger'],
@@ -48,13 +48,13 @@ export function StatusStrip() {
   const { tones } = useAppTheme();
   const { statusVariant, isTablet } = useRunLayout();
   const status = useServiceState('control', selectStatus);
-  const [icon, tone] = STATUS_LOOKS[status];
+  const [icon, tone] = STATUS_APPEARANCES[status];
   const { color, background } = tones[tone];
   return (
     <View
       aria-live="polite"
       role="status"
-      style={[styles.strip, { backgroundColor: background }, isTablet && styles.roomy]}
+      style={[styles.strip, { backgroundColor: background }, isTablet && styles.large]}
       testID="section-status"
     >
       <Icon color={color} name={icon} size={isTablet ? 20 : 16} />
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.md,
   },
-  roomy: { height: 34 },
+  large: { height: 34 },
   text: { flex: 1 },
 });

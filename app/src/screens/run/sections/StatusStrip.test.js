@@ -1,7 +1,7 @@
 import { OffReason } from '../../../domain/sectionControl/offReasons';
 import texts from '../../../i18n/locales/en/run.json';
 import { ControlWarning } from '../../../services/control/describeStep';
-import { STATUS_LOOKS } from './StatusStrip';
+import { STATUS_APPEARANCES } from './StatusStrip';
 
 test('every reason and warning of the control loop has an icon and a text', () => {
   const expectedStatuses = [
@@ -11,6 +11,6 @@ test('every reason and warning of the control loop has an icon and a text', () =
     'manual',
   ].sort();
 
-  expect(Object.keys(STATUS_LOOKS).sort()).toEqual(expectedStatuses);
+  expect(Object.keys(STATUS_APPEARANCES).sort()).toEqual(expectedStatuses);
   expect(Object.keys(texts.status).sort()).toEqual(expectedStatuses);
 });

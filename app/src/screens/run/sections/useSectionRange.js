@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { clamp } from '../../../domain/clamp';
 import { TOUCH_TARGET_SIZE } from '../../../theme/theme';
 import { SECTION_GAP } from './SectionButton';
 
@@ -8,7 +9,7 @@ const PAGE_BUTTON_COUNT = 2;
 
 function createRange({ implement, centerIndex }, count) {
   const lastFirstIndex = Math.max(0, implement.sections.length - count);
-  const firstIndex = Math.max(0, Math.min(lastFirstIndex, centerIndex - Math.floor(count / 2)));
+  const firstIndex = clamp(centerIndex - Math.floor(count / 2), 0, lastFirstIndex);
   return { implement, count, firstIndex };
 }
 

@@ -23,7 +23,7 @@ function Figure({ label, value }) {
   );
 }
 
-function TaskFigures({ field, task }) {
+function TaskTotals({ field, task }) {
   const { t } = useTranslation('run');
   const styles = useStyles();
   const { formatQuantity } = useFormatters();
@@ -74,7 +74,7 @@ export function TaskSheet({ work: { field, task }, onClose }) {
   const isRunning = task.status === 'running';
   return (
     <RunSheet title={task.name ?? field.name} onClose={onClose}>
-      <TaskFigures field={field} task={task} />
+      <TaskTotals field={field} task={task} />
       <View style={styles.actions}>
         <AppButton
           isLarge
