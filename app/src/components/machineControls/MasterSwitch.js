@@ -9,6 +9,8 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { useAdditionalTouch } from './AdditionalTouchHost';
 
+const MAX_HEADLINE_LENGTH = 4;
+
 /** The master switch of all sections. It cannot be switched on without a gateway. */
 export function MasterSwitch({ style }) {
   const { t } = useTranslation('run');
@@ -19,6 +21,8 @@ export function MasterSwitch({ style }) {
   const switchRef = useRef(null);
   // A stray second finger may switch off, but never on.
   useAdditionalTouch(switchRef, () => control.setMasterOn(false));
+  const [onText, offText] = [t('controls.on'), t('controls.off')];
+  const isTextLong = Math.max(onText.length, offText.length) > MAX_HEADLINE_LENGTH;
   const textProps = { color: 'onFill', maxFontSizeMultiplier: 1.1, numberOfLines: 1 };
   return (
     <View style={[styles.backing, style]}>
@@ -36,8 +40,8 @@ export function MasterSwitch({ style }) {
           <AppText variant="caption" {...textProps}>
             {t('controls.master')}
           </AppText>
-          <AppText style={styles.state} variant="headline" {...textProps}>
-            {t(isOn ? 'controls.on' : 'controls.off')}
+          <AppText style={styles.state} variant={isTextLong ? 'label' : 'headline'} {...textProps}>
+            {isOn ? onText : offText}
           </AppText>
         </View>
       </Touchable>
@@ -53,8 +57,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    gap: 6,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.lg,
     backgroundColor: colors.sectionOff,
   },

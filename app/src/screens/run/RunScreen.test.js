@@ -192,7 +192,11 @@ describe('rates', () => {
     ['l/ha', 25000, /^Product: target 25,000, .* l\/ha/],
     ['seeds/ha', 85000, /^Product: target 85, .* ×1000\/ha/],
   ])('only seeds are shown in thousands: %s', async (unit, defaultRate, expectedLabel) => {
-    await renderRunFixture({ products: [{ name: 'Product', unit, defaultRate }] });
+    const { services, advance } = await renderRunFixture({ products: [{ name: 'Product', unit }] });
+    const [{ implementId, productId }] = services.control.store.getState().rates;
+
+    await act(() => services.control.setDefaultRate(implementId, productId, defaultRate));
+    await advance();
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });

@@ -1,13 +1,14 @@
 import { Image } from 'expo-image';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 
 import { TILE_SIZE_PX } from '../../../domain/geometry/webMercator';
 import { useMapPlane } from '../mapContext';
 
 /**
- * Stretches an image over a geographic bounding box. It is placed by a transform, because layout
- * rounds to whole pixels and would open seams. `overlapPx` hides those of antialiasing.
+ * Stretches an image over a geographic bounding box, with edges on whole device pixels so that
+ * neighbors meet without a seam. A transform places it, because a resized image view loads its
+ * source again. `overlapPx` enlarges an opaque image, to cover the antialiasing of a rotated map.
  */
 export const TileImage = memo(function TileImage({
   west,
@@ -22,8 +23,12 @@ export const TileImage = memo(function TileImage({
   testID,
 }) {
   const { plane } = useMapPlane();
-  const [left, right] = [plane.toPixelX(west), plane.toPixelX(east)];
-  const [top, bottom] = [plane.toPixelY(north), plane.toPixelY(south)];
+  const [left, right] = [west, east].map((lon) =>
+    PixelRatio.roundToNearestPixel(plane.toPixelX(lon)),
+  );
+  const [top, bottom] = [north, south].map((lat) =>
+    PixelRatio.roundToNearestPixel(plane.toPixelY(lat)),
+  );
   const transform = [
     { translateX: (left + right) / 2 },
     { translateY: (top + bottom) / 2 },

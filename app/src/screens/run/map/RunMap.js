@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { FieldMap } from '../../../components/map/FieldMap';
 import { ATTRIBUTION_HEIGHT } from '../../../components/map/MapAttribution';
+import { clamp } from '../../../domain/clamp';
 import { mergeBoundingBoxes } from '../../../domain/geometry/polygons';
 import { useServices, useServiceState } from '../../../stores/servicesContext';
 import { useRunLayout } from '../useRunLayout';
@@ -46,7 +47,7 @@ export function RunMap(props) {
   const workingWidthM = Math.max(0, ...work.implementList.map((item) => item.workingWidthM ?? 0));
   const { insets, height } = freeArea;
   const fractionAhead = isHeadingUp ? LOOK_AHEAD_FRACTION[isTablet ? 'tablet' : 'phone'] : 0;
-  const lookAheadPx = Math.min(height * fractionAhead, height - 2 * MIN_REAR_MARGIN_PX);
+  const lookAheadPx = clamp(height - 2 * MIN_REAR_MARGIN_PX, -height / 2, height * fractionAhead);
 
   function handleViewportChange({ zoom }) {
     if (isFollowing && workingWidthM > 0 && positioning.getPose()) noteZoom(zoom);
