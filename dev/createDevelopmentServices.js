@@ -33,7 +33,7 @@ const options = {
 };
 
 async function createPlatformAdapters() {
-  // The bundler drops the branch of the other platform, whose modules it could not resolve.
+  // The other platform's modules do not resolve. Metro never loads them, and an export drops them.
   if (process.env.EXPO_OS === 'web') {
     const { createBrowserAdapters } = await import('./standIns/createBrowserAdapters');
     return createBrowserAdapters(options.hasDemoFarm ? 'demo' : 'empty');
