@@ -171,7 +171,7 @@ export const RatePanel = memo(function RatePanel({ productId, width, height, onP
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  panel: { justifyContent: 'center' },
+  panel: { justifyContent: 'center', pointerEvents: 'box-only' },
   compactPanel: { borderRadius: radius.md },
   alarm: { backgroundColor: colors.alarm },
   full: { paddingHorizontal: spacing.md },

@@ -78,6 +78,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
     borderRadius: radius.sm,
+    // The icon unmounts when the state changes, and a touch that began on it would be lost.
+    pointerEvents: 'box-only',
   },
   underTag: { paddingTop: 12 },
 });
