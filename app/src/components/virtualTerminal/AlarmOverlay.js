@@ -48,7 +48,7 @@ function AlarmBanner({ alarm, layout: { isStacked, bar } }) {
   const { colors } = useAppTheme();
   const label = useWorkingSetLabel(alarm.name);
   const { key, icon, fill, content } = selectAppearance(alarm);
-  const isSpacious = !isStacked && bar.width >= MIN_WIDE_BAR_WIDTH;
+  const isWideBar = !isStacked && bar.width >= MIN_WIDE_BAR_WIDTH;
   const textProps = {
     color: content,
     align: 'center',
@@ -58,13 +58,13 @@ function AlarmBanner({ alarm, layout: { isStacked, bar } }) {
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} size={isStacked ? 28 : 56} color={content} />
-      <AppText variant={isSpacious ? 'headline' : 'title'} {...textProps}>
+      <AppText variant={isWideBar ? 'headline' : 'title'} {...textProps}>
         {t(`alarm.${key}`)}
       </AppText>
-      <AppText variant={isSpacious ? 'label' : 'caption'} {...textProps}>
+      <AppText variant={isWideBar ? 'label' : 'caption'} {...textProps}>
         {label}
       </AppText>
-      {alarm.hasEnded && isSpacious && (
+      {alarm.hasEnded && isWideBar && (
         <AppText variant="caption" {...textProps}>
           {t('alarm.endedMessage')}
         </AppText>

@@ -12,7 +12,7 @@ import { ProgressBar } from '../ProgressBar';
 import { useWorkingSetLabel } from './useWorkingSetLabel';
 
 /** A state that fills the area of the mask and its keys. */
-export function StateCard(props) {
+function StateCard(props) {
   const styles = useStyles();
   return (
     <View style={styles.card}>
@@ -26,15 +26,16 @@ export function NoWorkingSetState() {
   const { t } = useTranslation('virtualTerminal');
   const navigation = useNavigation();
   const status = useServiceState('gateway', (state) => state.status);
-  const describe = (key) => ({
+  const describeState = (key) => ({
     title: t(`states.${key}.title`),
     message: t(`states.${key}.message`),
   });
   if (status === 'connected')
-    return <StateCard icon="tractor-variant" {...describe('noImplement')} />;
-  if (status !== 'disconnected') return <StateCard isLoading {...describe('joiningGateway')} />;
+    return <StateCard icon="tractor-variant" {...describeState('noImplement')} />;
+  if (status !== 'disconnected')
+    return <StateCard isLoading {...describeState('joiningGateway')} />;
   return (
-    <StateCard icon="router-wireless-off" {...describe('noGateway')}>
+    <StateCard icon="router-wireless-off" {...describeState('noGateway')}>
       <AppButton
         icon="router-wireless"
         label={t('states.noGateway.action')}

@@ -28,13 +28,13 @@ function createFrame(parent, objectKey, { x, y, width, height }) {
 export const PoolObject = memo(function PoolObject({ id, x = 0, y = 0, parent }) {
   const { name, budgets, renderers } = useCanvas();
   const object = useObject(id);
-  const isAffordable = useBudgetClaim(budgets.objects, 1);
+  const isWithinBudget = useBudgetClaim(budgets.objects, 1);
   const { width, height } = (object && measureObject(object)) ?? {};
   const frame = useMemo(
     () => createFrame(parent, `${name}:${id}`, { x, y, width, height }),
     [parent, name, id, x, y, width, height],
   );
-  if (!object || !renderers[object.type] || !frame || !isAffordable) return null;
+  if (!object || !renderers[object.type] || !frame || !isWithinBudget) return null;
   // The key ends a held press and restarts an animation when a pointer changes its target.
   return createElement(renderers[object.type], { key: id, object, frame });
 });

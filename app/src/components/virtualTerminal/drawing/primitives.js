@@ -49,8 +49,8 @@ export function VectorSurface({ frame, box, children, ...viewProps }) {
   const area = visibleBox
     ? visibleBox.width * visibleBox.height * (scale * PixelRatio.get()) ** 2
     : 0;
-  const isAffordable = useBudgetClaim(budgets.surfaceArea, area);
-  if (!visibleBox || !isAffordable) return null;
+  const isWithinBudget = useBudgetClaim(budgets.surfaceArea, area);
+  if (!visibleBox || !isWithinBudget) return null;
   const style = createBoxStyle(visibleBox, scale);
   // Deriving the view box from the rounded style keeps rounding from stretching the drawing.
   const viewBox = [

@@ -21,7 +21,7 @@ function TextField({ object, frame, font, text, isWrapped = false, wrapsOnHyphen
   const isAlternatePhase = useFlashing(font.flashesHidden || font.flashesInverted);
   const isHidden = isAlternatePhase && font.flashesHidden;
   const isInverted = font.isInverted !== (isAlternatePhase && !font.flashesHidden);
-  const [inkIndex, backgroundIndex] = isInverted
+  const [foregroundIndex, backgroundIndex] = isInverted
     ? [object.backgroundColor, font.colorIndex]
     : [font.colorIndex, object.backgroundColor];
   const { width, height, justification } = object;
@@ -46,7 +46,7 @@ function TextField({ object, frame, font, text, isWrapped = false, wrapsOnHyphen
           role="img"
           aria-label={condenseText(text)}
         >
-          <GlyphLines lines={lines} font={font} color={colors.styles[inkIndex]} />
+          <GlyphLines lines={lines} font={font} color={colors.styles[foregroundIndex]} />
         </VectorSurface>
       )}
     </>

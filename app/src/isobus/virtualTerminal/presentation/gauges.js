@@ -111,13 +111,13 @@ function createBarProjection({ width, height, options }) {
   const [length, breadth] = isHorizontal ? [width, height] : [height, width];
   // Positive means rightwards or upwards, and screen y points down.
   const isReversed = isHorizontal !== growsPositive;
-  const project = (start, extent, crossStart = 0, crossExtent = breadth) => {
+  const projectBox = (start, extent, crossStart = 0, crossExtent = breadth) => {
     const position = isReversed ? length - start - extent : start;
     return isHorizontal
       ? { x: position, y: crossStart, width: extent, height: crossExtent }
       : { x: crossStart, y: position, width: crossExtent, height: extent };
   };
-  return { length, breadth, project };
+  return { length, breadth, project: projectBox };
 }
 
 /** Returns the parts of an Output Linear Bar Graph as filled paths. */

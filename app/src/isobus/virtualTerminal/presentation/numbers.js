@@ -50,7 +50,7 @@ export function convertToDisplayedValue(object, rawValue) {
 }
 
 /** Converts a displayed number to the nearest raw value. The result may be out of range. */
-export function convertToRawValue(object, displayedValue) {
+function convertToRawValue(object, displayedValue) {
   return Math.round(displayedValue / restoreDecimalScale(object.scale) - object.offset) + 0;
 }
 

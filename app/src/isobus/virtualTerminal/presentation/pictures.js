@@ -9,7 +9,7 @@ export const MAX_PICTURE_BYTES = 1024 * 1024;
 export const MAX_PICTURE_SIDE_PX = 4096;
 
 /** Expands (count, byte) pairs up to `maxLength` bytes. Surplus data is ignored. */
-export function expandRunLengths(data, maxLength) {
+function expandRunLengths(data, maxLength) {
   const bytes = new Uint8Array(maxLength);
   let length = 0;
   for (let index = 0; index + 1 < data.length && length < maxLength; index += 2) {
