@@ -64,6 +64,8 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
   testTimeout: 60000,
   projects: [
     {

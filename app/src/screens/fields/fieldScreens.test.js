@@ -21,6 +21,10 @@ async function createFarm(...names) {
 }
 
 describe('Fields', () => {
+  // The list renders further rows on a timer, which would otherwise fire outside `act`.
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   test('the empty state leads to Import', async () => {
     const { services } = await createFarm();
     const { navigation } = renderWithServices(FieldsScreen, { services, routeName: 'Fields' });
