@@ -21,6 +21,14 @@ export function MasterSwitch({ style }) {
   const switchRef = useRef(null);
   // A stray second finger may switch off, but never on.
   useAdditionalTouch(switchRef, () => control.setMasterOn(false));
+
+  // A press that began while the switch was on must not undo an "off" that came in the meantime.
+  const wasOnAtPressInRef = useRef(false);
+  function handlePress() {
+    control.setMasterOn(!isOn && !wasOnAtPressInRef.current);
+    wasOnAtPressInRef.current = false;
+  }
+
   const [onText, offText] = [t('controls.on'), t('controls.off')];
   const isTextLong = Math.max(onText.length, offText.length) > MAX_HEADLINE_LENGTH;
   const textProps = { color: 'onFill', maxFontSizeMultiplier: 1.1, numberOfLines: 1 };
@@ -33,7 +41,10 @@ export function MasterSwitch({ style }) {
         label={t('controls.masterSwitch')}
         role="switch"
         style={[styles.switch, isOn && styles.on]}
-        onPress={() => control.setMasterOn(!isOn)}
+        onPress={handlePress}
+        onPressIn={() => {
+          wasOnAtPressInRef.current = isOn;
+        }}
       >
         <Icon color="onFill" name="power" size={28} />
         <View>

@@ -236,3 +236,16 @@ test('a nudge to the right moves the line towards the right', async () => {
 
   expect(screen.getByLabelText('Steer right 10 cm')).toBeOnTheScreen();
 });
+
+test('a press on the master switch does not undo an "off" that came while it was held', async () => {
+  const { services } = await renderRunFixture();
+  const masterSwitch = screen.getByLabelText('Master switch');
+
+  fireEvent(masterSwitch, 'pressIn');
+  act(() => {
+    services.control.setMasterOn(false);
+  });
+  fireEvent.press(masterSwitch);
+
+  expect(services.control.store.getState().isMasterOn).toBe(false);
+});
