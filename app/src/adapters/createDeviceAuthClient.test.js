@@ -19,6 +19,9 @@ const USER_KEY = 'firebase:authUser:test-key:drawbar';
 
 const waitForUser = (authClient) => new Promise((resolve) => authClient.subscribe(resolve));
 
+// After a failed request, Firebase leaves its timeout running, which would outlive the test.
+jest.useFakeTimers();
+
 beforeEach(async () => {
   globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
   await AsyncStorage.clear();
