@@ -6,9 +6,11 @@ import { browserErrorSource } from './browserErrorSource';
 import { browserFilePicker, browserFileSharer } from './browserFiles';
 import { createBrowserFileStore, createBrowserKeyValueStore } from './browserStorage';
 import { createBrowserSound } from './createBrowserSound';
+import { disablePageGestures } from './disablePageGestures';
 
 /** Creates the browser preview's adapters. Each `profileName` has its own stored data. */
 export async function createBrowserAdapters(profileName) {
+  disablePageGestures();
   const adapters = createMemoryAdapters({
     appState,
     clock: systemClock,
