@@ -1,3 +1,5 @@
+import { computeRingBounds } from './rings';
+
 /** Returns the polygons of a GeoJSON Polygon or MultiPolygon, each as `[exterior, ...holes]`. */
 export function getPolygons(geometry) {
   return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
@@ -12,19 +14,8 @@ export function createGeometry(polygons) {
 
 /** Returns `[west, south, east, north]` of a Polygon or MultiPolygon. */
 export function computeBoundingBox(geometry) {
-  const bbox = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const polygon of getPolygons(geometry)) {
-    const exterior = polygon[0];
-    for (let index = 0; index < exterior.length; index += 1) {
-      const lon = exterior[index][0];
-      const lat = exterior[index][1];
-      if (lon < bbox[0]) bbox[0] = lon;
-      if (lat < bbox[1]) bbox[1] = lat;
-      if (lon > bbox[2]) bbox[2] = lon;
-      if (lat > bbox[3]) bbox[3] = lat;
-    }
-  }
-  return bbox;
+  const exteriors = getPolygons(geometry).map(([exterior]) => exterior);
+  return computeRingBounds(exteriors.length === 1 ? exteriors[0] : exteriors.flat());
 }
 
 /** Returns the bounding box around all `boxes`, or null when there are none. */
